@@ -1,0 +1,57 @@
+import { CATEGORY_LABELS, type Category } from "../league/api";
+import { conflict, type Refusal } from "../refusal";
+import { countOf } from "../words";
+import { mvpListOf, type Contender } from "./ranking";
+
+/** A match day and a category, or the season (no match day) and a category. */
+export type Slot = { matchDayId: string | null; category: Category };
+
+export type SlotFacts<Row extends Contender = Contender> = {
+  leagueCategory: Category;
+  /** The season's awards that have not been revoked. */
+  standing: readonly (Slot & { userId: string })[];
+  unsettledGames: readonly { id: string }[];
+  contenders: readonly Row[];
+};
+
+export const isSameSlot = (a: Slot, b: Slot): boolean =>
+  a.matchDayId === b.matchDayId && a.category === b.category;
+
+export const awardTitle = (category: Category, matchDayNumber: number | null): string =>
+  `${matchDayNumber === null ? "Season" : `Match day ${matchDayNumber}`} ${CATEGORY_LABELS[category].toLowerCase()} MVP`;
+
+export const listForSlot = <Row extends Contender>(facts: SlotFacts<Row>, category: Category) =>
+  mvpListOf(facts.contenders, {
+    category,
+    leagueCategory: facts.leagueCategory,
+    holderIds: new Set(facts.standing.map(({ userId }) => userId)),
+  });
+
+/** Why a player cannot be given a slot at the rating that the admin saw: the first reason that applies. */
+export function refuseAward(
+  wanted: Slot & { userId: string; rating: number },
+  facts: SlotFacts,
+): Refusal | undefined {
+  if (facts.standing.some(({ userId }) => userId === wanted.userId)) {
+    return conflict("already_awarded", "This player already holds an award this season.");
+  }
+  if (facts.standing.some((award) => isSameSlot(award, wanted))) {
+    return conflict("slot_taken", "This award has already been given. Revoke it to choose again.");
+  }
+  if (facts.unsettledGames.length > 0) {
+    const message = `${countOf(facts.unsettledGames.length, "game")} must be final, forfeit or cancelled first.`;
+    return conflict("games_unsettled", message, { games: facts.unsettledGames.map(({ id }) => ({ id })) });
+  }
+  if (wanted.category === "mixed" && facts.leagueCategory !== "mixed") {
+    return conflict("not_eligible", "Only a mixed league gives mixed awards.");
+  }
+  const listed = listForSlot(facts, wanted.category).candidates.find(
+    ({ userId }) => userId === wanted.userId,
+  );
+  if (!listed) return conflict("not_eligible", "This player is not on the list for this award.");
+  if (listed.rating !== wanted.rating) {
+    const message = `This player's rating is now ${listed.rating}, not ${wanted.rating}. Check the new list.`;
+    return conflict("rating_changed", message);
+  }
+  return undefined;
+}

@@ -1,0 +1,101 @@
+import * as z from "zod";
+import { person } from "../account/api";
+import type { EndpointTable } from "../api/endpoint";
+import { clientMadeId, done, id, idField, idParams, typedText } from "../api/fields";
+import { joinCodeField } from "../invite/codes";
+import { seasonStage } from "./lifecycle";
+
+export const season = z.object({
+  id: z.string(),
+  leagueId: z.string(),
+  name: z.string(),
+  status: seasonStage,
+  startDate: z.string(),
+  endDate: z.string().nullable(),
+  closedAt: z.string().nullable(),
+  pointsRules: z.object({ win: z.number(), draw: z.number(), loss: z.number() }),
+});
+export type Season = z.output<typeof season>;
+
+const registrationStatus = z.enum(["pending", "approved", "rejected", "withdrawn"]);
+export type RegistrationStatus = z.output<typeof registrationStatus>;
+
+export const registration = z.object({
+  id: z.string(),
+  status: registrationStatus,
+  teamId: z.string(),
+  teamName: z.string(),
+  playerCount: z.number(),
+  requestedByName: z.string(),
+  seasonId: z.string(),
+  seasonName: z.string(),
+  seasonStatus: seasonStage,
+  leagueId: z.string(),
+  leagueName: z.string(),
+  /** A team with a fixture can no longer be rejected or withdrawn. */
+  hasFixture: z.boolean(),
+  decidedAt: z.string().nullable(),
+});
+export type Registration = z.output<typeof registration>;
+
+export const seasonEndpoints = {
+  season: {
+    method: "GET",
+    path: "/seasons/:id",
+    summary: "A season and its approved teams",
+    params: idParams,
+    reply: season.extend({ teams: z.array(z.object({ id: z.string(), name: z.string() })) }),
+  },
+  addSeason: {
+    method: "POST",
+    path: "/leagues/:id/seasons",
+    summary: "Add the next season, once the last is closed; its referees carry over",
+    params: idParams,
+    body: z.object({ id: clientMadeId, name: typedText("a season name").optional() }),
+    reply: season,
+  },
+  moveSeason: {
+    method: "PATCH",
+    path: "/seasons/:id",
+    summary: "Open registration, start or close; a blocked close is 409 with the unsettled games",
+    params: idParams,
+    body: z.object({ status: seasonStage }),
+    reply: season,
+  },
+  registerTeam: {
+    method: "POST",
+    path: "/registrations",
+    summary: "Ask for a team to join the league that has this code",
+    body: z.object({ id: clientMadeId, joinCode: joinCodeField, teamId: idField("Choose a team.") }),
+    reply: registration,
+  },
+  registrations: {
+    method: "GET",
+    path: "/registrations",
+    summary: "A season's registrations",
+    query: z.object({ seasonId: id }),
+    reply: z.object({ registrations: z.array(registration) }),
+  },
+  decideRegistration: {
+    method: "PATCH",
+    path: "/registrations/:id",
+    summary: "Approve or reject as an admin, or withdraw as the coach",
+    params: idParams,
+    body: z.object({ status: registrationStatus }),
+    reply: registration,
+  },
+  referees: {
+    method: "GET",
+    path: "/seasons/:id/referees",
+    summary: "A season's referees, with the number of games that each has yet to finish",
+    params: idParams,
+    reply: z.object({ referees: z.array(person.extend({ openGames: z.number() })) }),
+  },
+  removeReferee: {
+    method: "DELETE",
+    path: "/seasons/:id/referees/:userId",
+    summary: "Remove a referee and unassign their games that have not started",
+    params: z.object({ id, userId: id }),
+    reply: done,
+  },
+} satisfies EndpointTable;

@@ -1,0 +1,7 @@
+export const countOf = (count: number, singular: string, plural = `${singular}s`): string =>
+  `${count} ${count === 1 ? singular : plural}`;
+
+const collator = new Intl.Collator("en", { numeric: true });
+
+/** One order for names everywhere, whatever the database's or the device's locale. */
+export const compareNames = (a: string, b: string): number => collator.compare(a, b);
