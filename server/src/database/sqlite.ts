@@ -1,0 +1,62 @@
+import { closeSync, mkdirSync, openSync, statSync } from "node:fs";
+import { join } from "node:path";
+import Database from "better-sqlite3";
+import { Kysely, SqliteDialect, type SqliteDatabase } from "kysely";
+import { LRUCache } from "lru-cache";
+import type { ChangeListener, Engine } from "./engine";
+import { groupCommits } from "./group-commit";
+import { migrate } from "./migrate";
+import type { Tables } from "./tables";
+
+export const sqliteFileIn = (dataDir: string): string => join(dataDir, "league.db");
+
+/** Kysely prepares each query afresh, which costs more than running most of ours. */
+function withStatementCache(connection: Database.Database): SqliteDatabase {
+  const statements = new LRUCache<string, Database.Statement>({
+    max: 500,
+    memoMethod: (text) => connection.prepare(text),
+  });
+  return { prepare: (text) => statements.memo(text), close: () => connection.close() };
+}
+
+/** SQLite goes on writing to a file that has been deleted, and would let us acknowledge what nobody can read. */
+function watchForLoss(files: string[]): () => void {
+  const identify = () => files.map((file) => statSync(file, { throwIfNoEntry: false })?.ino).join();
+  const opened = identify();
+  return () => {
+    if (identify() !== opened)
+      throw new Error(`${files[0]} was removed or replaced. Restore it and restart.`);
+  };
+}
+
+export async function openSqlite(dataDir: string, onChange: ChangeListener): Promise<Engine> {
+  const file = sqliteFileIn(dataDir);
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  closeSync(openSync(file, "a", 0o600));
+
+  const connection = new Database(file);
+  connection.pragma("journal_mode = WAL");
+  // In WAL mode, anything less than FULL leaves a commit unsynced.
+  connection.pragma("synchronous = FULL");
+  connection.pragma("secure_delete = ON");
+  connection.pragma("temp_store = MEMORY");
+  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: withStatementCache(connection) }) });
+
+  const dialect = { serial: "integer primary key autoincrement", bytes: "blob", clustered: "without rowid" };
+  // Kysely leaves SQLite's migrations outside a transaction.
+  connection.exec("begin immediate");
+  await migrate(db, dialect);
+  connection.exec("commit");
+
+  const assertNotLost = watchForLoss([file, `${file}-wal`]);
+  const inGroup = groupCommits(db, connection, assertNotLost);
+  return {
+    db,
+    async commit(work, changes) {
+      const result = await inGroup(work);
+      changes.forEach(onChange);
+      return result;
+    },
+    close: () => db.destroy(),
+  };
+}

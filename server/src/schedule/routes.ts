@@ -1,0 +1,42 @@
+import { endpoints } from "@flag-league/domain";
+import { lockGames } from "../game/summaries";
+import { found } from "../http/access";
+import type { Router } from "../http/router";
+import { seasonForMember, seasonToChange } from "../season/seasons";
+import { gameSummaryOf, moveFixture, refereeCheckFor, warningsFor } from "./fixtures";
+import { gamesOfSeason, saveMatchDay, scheduleOf } from "./match-days";
+
+export function scheduleRoutes({ route, store }: Router): void {
+  route(endpoints.matchDays, async ({ actor, query }) => {
+    await seasonForMember(store.db, actor, query.seasonId);
+    return { matchDays: await scheduleOf(store.db, query.seasonId) };
+  });
+
+  route(endpoints.saveMatchDay, ({ actor, body }) =>
+    store.write(async (tx) => {
+      const season = await seasonToChange(tx.db, actor, body.seasonId);
+      const { fixtures, ...day } = await saveMatchDay(tx, season, body);
+      const games = await gamesOfSeason(tx.db, season.id);
+      return {
+        ...day,
+        games: fixtures.flatMap(({ id }) => games.find((game) => game.id === id) ?? []),
+        warnings: warningsFor(season, games, (game) => game.matchDayId === day.id),
+      };
+    }),
+  );
+
+  route(endpoints.assignReferee, ({ actor, params: { id }, body: { refereeId } }) =>
+    store.write(async (tx) => {
+      const { db } = tx;
+      const { seasonId } = found(
+        await lockGames(db).where("id", "=", id).returning("seasonId").executeTakeFirst(),
+        "game",
+      );
+      const season = await seasonToChange(db, actor, seasonId);
+      const game = await gameSummaryOf(db, id);
+      (await refereeCheckFor(db, season))(refereeId, game, "refereeId");
+      await moveFixture(tx, game, { ...game, refereeId });
+      return { warnings: warningsFor(season, await gamesOfSeason(db, seasonId), (other) => other.id === id) };
+    }),
+  );
+}

@@ -1,0 +1,54 @@
+import type { Person } from "@flag-league/domain";
+import { asPerson, PERSON_COLUMNS } from "../account/people";
+import { rolesChanged } from "../account/roles";
+import type { Tx } from "../database/store";
+import type { Db } from "../database/tables";
+import { byDisplayName } from "../league/members";
+import { unassignUnstartedGames } from "../schedule/fixtures";
+import type { SeasonRow } from "./seasons";
+
+export async function refereesOf(db: Db, seasonId: string): Promise<(Person & { openGames: number })[]> {
+  const rows = await db
+    .selectFrom("referees")
+    .innerJoin("users", "users.id", "referees.userId")
+    .select(PERSON_COLUMNS)
+    .select((eb) =>
+      eb
+        .selectFrom("games")
+        .select((games) => games.fn.countAll<number>().as("count"))
+        .whereRef("refereeId", "=", "users.id")
+        .where("games.seasonId", "=", seasonId)
+        .where("state", "in", ["scheduled", "live"])
+        .as("openGames"),
+    )
+    .where("seasonId", "=", seasonId)
+    .where("active", "=", 1)
+    .execute();
+  return rows.map((row) => ({ ...asPerson(row), openGames: row.openGames ?? 0 })).sort(byDisplayName);
+}
+
+export async function addReferee(tx: Tx, season: SeasonRow, userId: string): Promise<void> {
+  await tx.db
+    .insertInto("referees")
+    .values({ seasonId: season.id, userId, active: 1 })
+    .onConflict((clash) => clash.columns(["seasonId", "userId"]).doUpdateSet({ active: 1 }))
+    .execute();
+  await rolesChanged(tx, [userId]);
+  tx.publish({ kind: "league", leagueId: season.leagueId });
+}
+
+/** Ends the role for the whole league, or an earlier season would keep the door open. */
+export async function removeReferee(tx: Tx, season: SeasonRow, userId: string): Promise<void> {
+  const removed = await tx.db
+    .updateTable("referees")
+    .set({ active: 0 })
+    .where("userId", "=", userId)
+    .where("active", "=", 1)
+    .where("seasonId", "in", tx.db.selectFrom("seasons").select("id").where("leagueId", "=", season.leagueId))
+    .returning("userId")
+    .execute();
+  if (removed.length === 0) return;
+  await unassignUnstartedGames(tx, userId, season.id);
+  await rolesChanged(tx, [userId]);
+  tx.publish({ kind: "league", leagueId: season.leagueId });
+}

@@ -1,0 +1,23 @@
+import { buildApp, type AppOptions } from "./app";
+import { openStore } from "./database/store";
+import type { Settings } from "./settings";
+import { startTimers } from "./timers";
+
+export type RunningServer = Awaited<ReturnType<typeof startServer>>;
+
+export async function startServer(settings: Settings, options: AppOptions & { clock?: () => number } = {}) {
+  const store = await openStore(settings, options.clock);
+  const app = await buildApp(store, settings, options);
+  const stopTimers = startTimers(store, app.log);
+  app.addHook("onClose", async () => {
+    await stopTimers();
+    await store.close();
+  });
+  try {
+    const origin = await app.listen({ port: settings.port, host: settings.host });
+    return { origin, app, store, stop: () => app.close() };
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+}
