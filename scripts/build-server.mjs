@@ -1,11 +1,12 @@
-import { readFileSync } from "node:fs";
+import { readFileSync, rmSync } from "node:fs";
 import { build } from "esbuild";
 
 const { dependencies } = JSON.parse(readFileSync("package.json", "utf8"));
 
+rmSync("dist/server", { recursive: true, force: true });
 await build({
   entryPoints: ["server/src/cli.ts"],
-  outdir: "dist",
+  outdir: "dist/server",
   bundle: true,
   splitting: true,
   format: "esm",

@@ -5,3 +5,6 @@ const collator = new Intl.Collator("en", { numeric: true });
 
 /** One order for names everywhere, whatever the database's or the device's locale. */
 export const compareNames = (a: string, b: string): number => collator.compare(a, b);
+
+/** A title as it reads in the middle of a sentence. */
+export const inSentence = (title: string): string => title.charAt(0).toLowerCase() + title.slice(1);

@@ -1,5 +1,5 @@
 import { endpoints, LIMITS, notFound } from "@flag-league/domain";
-import Fastify, { type FastifyInstance } from "fastify";
+import Fastify, { LogController, type FastifyInstance } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { createAccessTokens } from "./account/access-tokens";
 import { photoRoutes } from "./account/photos";
@@ -59,7 +59,7 @@ export async function buildApp(
   const app = Fastify({
     // A URL can hold an invite code or a reset token, so logs name only the route's pattern.
     logger: { level: settings.logLevel, serializers: { req: ({ method }) => ({ method }) } },
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 120_000,

@@ -30,3 +30,9 @@ const codeField = (length: number, message: string) =>
 
 export const joinCodeField = codeField(JOIN_CODE.length, "A join code has 6 letters and digits.");
 export const inviteCodeField = codeField(INVITE_CODE.length, "An invite code has 10 letters and digits.");
+
+/** The code in one of our QR codes. Any other has none, even if it happens to hold six letters. */
+export function codeInQr(text: string): string | undefined {
+  if (!/^\s*league:|\/(join|invite)\?code=/i.test(text)) return undefined;
+  return joinCodeField.safeParse(text).data ?? inviteCodeField.safeParse(text).data;
+}

@@ -32,3 +32,10 @@ export function refuseStageChange(season: SeasonFacts, target: SeasonStage): Ref
   }
   return undefined;
 }
+
+export const STAGE_LABELS: Record<SeasonStage, string> = {
+  draft: "Draft",
+  registration: "Registration open",
+  active: "Active",
+  closed: "Closed",
+};

@@ -1,4 +1,12 @@
-import { awardTitle, conflict, refuseAward, rememberList, type Actor, type Slot } from "@flag-league/domain";
+import {
+  awardTitle,
+  conflict,
+  inSentence,
+  refuseAward,
+  rememberList,
+  type Actor,
+  type Slot,
+} from "@flag-league/domain";
 import type { Tx } from "../database/store";
 import { notify, postToFeed } from "../feed/news";
 import { found, idTaken } from "../http/access";
@@ -59,7 +67,7 @@ export async function giveAward(tx: Tx, actor: Actor, { id = newId(), ...wanted 
       awardedAt: now,
     })
     .execute();
-  const title = awardTitle(wanted.category, facts.matchDayNumber);
+  const title = inSentence(awardTitle(wanted.category, facts.matchDayNumber));
   await announceAward(tx, season, { id, ...wanted }, `is the ${title}, with a rating of ${wanted.rating}.`);
   return id;
 }
@@ -87,6 +95,6 @@ export async function revokeAward(tx: Tx, actor: Actor, id: string, reason: stri
     tx,
     season,
     award,
-    `is no longer the ${awardTitle(award.category, award.matchDayNumber)}: ${reason}`,
+    `is no longer the ${inSentence(awardTitle(award.category, award.matchDayNumber))}: ${reason}`,
   );
 }

@@ -4,7 +4,7 @@ import type { Settings } from "../settings";
 import { startServer, type RunningServer } from "../start-server";
 
 /** The build puts the web app beside the bundled command. */
-const WEB_ROOT = fileURLToPath(new URL("web", import.meta.url));
+const WEB_ROOT = fileURLToPath(new URL("../web", import.meta.url));
 
 export async function serve(settings: Settings): Promise<RunningServer> {
   if (!existsSync(WEB_ROOT)) throw new Error("The web app has not been built. Run: npm run build");
