@@ -1,0 +1,67 @@
+import type { Endpoint, InputOf, ReplyOf } from "@flag-league/domain";
+import { useIsFocused } from "@react-navigation/native";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { toast, toastFailure } from "@/lib/toast";
+import { reloadEverything } from "./query-cache";
+import { request } from "./request";
+
+export const queryKeyOf = (endpoint: Endpoint, input: object = {}) => [endpoint.path, input] as const;
+
+/** Reads an endpoint while its screen is in front. A screen further back catches up when it returns. */
+export function useRead<E extends Endpoint>(
+  endpoint: E,
+  input?: InputOf<E>,
+  options: { enabled?: boolean } = {},
+) {
+  return useQuery<ReplyOf<E>>({
+    queryKey: queryKeyOf(endpoint, input),
+    queryFn: () => request(endpoint, input),
+    subscribed: useIsFocused(),
+    enabled: options.enabled,
+  });
+}
+
+/** Writes, then reloads the screen. A refusal reloads it too, since it often means that the screen was behind. */
+export async function write<E extends Endpoint>(
+  endpoint: E,
+  input?: Parameters<typeof request<E>>[1],
+): Promise<ReplyOf<E>> {
+  try {
+    return await request(endpoint, input);
+  } finally {
+    void reloadEverything();
+  }
+}
+
+type TaskOptions<Result> = {
+  /** Shown when it has worked. */
+  done?: string;
+  onDone?(result: Result): void;
+  /** Returns true if it has shown the error itself. */
+  onFailure?(error: Error): boolean;
+};
+
+/** Something that a button does. If it fails, a toast says why and offers Retry. */
+export function useTask<Input = void, Result = unknown>(
+  work: (input: Input) => Promise<Result>,
+  options: TaskOptions<Result> = {},
+) {
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn: work,
+    onSuccess(result) {
+      if (options.done) toast("good", options.done);
+      options.onDone?.(result);
+    },
+    onError(error, input): void {
+      if (!options.onFailure?.(error)) toastFailure(error, () => mutate(input));
+    },
+  });
+  return {
+    run: (input: Input): void => mutate(input),
+    busy: isPending,
+    busyWith: isPending ? variables : undefined,
+  };
+}
+
+export const useWrite = <E extends Endpoint>(endpoint: E, options?: TaskOptions<ReplyOf<E>>) =>
+  useTask((input: InputOf<E>) => write(endpoint, input), options);

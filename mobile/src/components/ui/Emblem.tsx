@@ -1,0 +1,64 @@
+import { Image } from "expo-image";
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSession } from "@/api/session";
+import { SERVER_ORIGIN } from "@/lib/server-origin";
+import { AppText } from "./AppText";
+
+const initialsOf = (name: string): string =>
+  name
+    .split(" ")
+    .flatMap((word) => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? [])
+    .slice(0, 2)
+    .join("")
+    .toUpperCase();
+
+type EmblemProps = { name: string; size?: number };
+
+function Initials({ name, size, ink }: Required<EmblemProps> & { ink: "white" | "onGold" }) {
+  return (
+    <AppText
+      variant="strong"
+      ink={ink}
+      allowFontScaling={false}
+      style={{ fontSize: size * 0.38, lineHeight: size * 0.6 }}
+    >
+      {initialsOf(name)}
+    </AppText>
+  );
+}
+
+/** A team's or a league's rounded square. Gold marks the home side where two stand together. */
+export function Crest({ name, size = 40, gold = false }: EmblemProps & { gold?: boolean }) {
+  return (
+    <View
+      aria-hidden
+      className={`items-center justify-center ${gold ? "bg-gold-400" : "bg-purple-action"}`}
+      style={{ width: size, height: size, borderRadius: size * 0.3 }}
+    >
+      <Initials name={name} size={size} ink={gold ? "onGold" : "white"} />
+    </View>
+  );
+}
+
+function Photo({ path }: { path: string }) {
+  const token = useSession(({ session }) => session?.accessToken);
+  const source = useMemo(
+    () => ({ uri: SERVER_ORIGIN + path, headers: { authorization: `Bearer ${token}` } }),
+    [path, token],
+  );
+  return <Image source={source} style={StyleSheet.absoluteFill} accessibilityLabel="Profile photo" />;
+}
+
+export function Avatar({ name, size = 40, photoUrl }: EmblemProps & { photoUrl: string | null }) {
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center overflow-hidden rounded-full bg-purple-500"
+      style={{ width: size, height: size }}
+    >
+      <Initials name={name} size={size} ink="white" />
+      {photoUrl && <Photo path={photoUrl} />}
+    </View>
+  );
+}

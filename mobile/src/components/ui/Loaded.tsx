@@ -1,0 +1,36 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
+import { ActivityIndicator, View } from "react-native";
+import { isDenial } from "@/api/query-cache";
+import { useTone } from "@/theme";
+import { Button } from "./Button";
+import { EmptyState } from "./EmptyState";
+
+type LoadedProps<Data> = {
+  query: Pick<UseQueryResult<Data>, "data" | "error" | "isFetching"> & { refetch(): unknown };
+  /** For a form, which reads its values once: waits for a reload under way, so that it cannot save old ones. */
+  fresh?: boolean;
+  children(data: Data): ReactNode;
+};
+
+/** Loading, failed or ready. Old data stays up through a failed reload, unless access to it has gone. */
+export function Loaded<Data>({ query, fresh, children }: LoadedProps<Data>) {
+  const { ink } = useTone();
+  const { data, error } = query;
+  const [isWaiting, setWaiting] = useState(fresh);
+  if (isWaiting && !query.isFetching) setWaiting(false);
+  if (error && isDenial(error)) return <EmptyState icon="key" title="Not available" text={error.message} />;
+  if (data !== undefined && !isWaiting) return children(data);
+  if (error) {
+    return (
+      <EmptyState icon="offline" title="Could not load this" text={error.message}>
+        <Button label="Retry" busy={query.isFetching} onPress={() => void query.refetch()} />
+      </EmptyState>
+    );
+  }
+  return (
+    <View className="items-center py-16">
+      <ActivityIndicator size="large" color={ink.gold} aria-label="Loading" />
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+/** Runs `work` once, `delayMs` after the first of a burst of calls. */
+export function batched(work: () => void, delayMs: number): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  return () => {
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      work();
+    }, delayMs);
+  };
+}
+
+/** The wait before the next try, doubling from a second to fifteen, and spread so that phones do not try in step. */
+export const backOffMs = (failures: number): number =>
+  Math.min(1000 * 2 ** failures, 15_000) * (0.5 + Math.random() / 2);

@@ -1,0 +1,12 @@
+import * as SecureStore from "expo-secure-store";
+import type { KeyValueStore } from "./key-value-store";
+
+// The queue may still be sending when the phone locks in a pocket.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secretStore: Omit<KeyValueStore, "keys"> = {
+  get: (key) => SecureStore.getItem(key, OPTIONS),
+  set: (key, value) => SecureStore.setItem(key, value, OPTIONS),
+  // Deleting is asynchronous, and could finish after the next sign-in has stored its tokens.
+  remove: (key) => SecureStore.setItem(key, "", OPTIONS),
+};
