@@ -1,0 +1,2 @@
+export { useLiveConnection } from "./hooks";
+export { onGameEvent, useLiveScore, useLiveVersion } from "./scores";

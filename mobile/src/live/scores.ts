@@ -1,0 +1,28 @@
+import type { GameSummary, LiveEvents } from "@flag-league/domain";
+import { create } from "zustand";
+
+type GameEvent = LiveEvents["game"];
+
+const useLatestEvents = create<Record<string, GameEvent | undefined>>(() => ({}));
+const listeners = new Set<(event: GameEvent) => void>();
+
+export function noteGameEvent(event: GameEvent): void {
+  useLatestEvents.setState({ [event.gameId]: event });
+  listeners.forEach((listener) => listener(event));
+}
+
+export const forgetGameEvents = (): void => useLatestEvents.setState({}, true);
+
+export function onGameEvent(listener: (event: GameEvent) => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+/** A game with the score and state of its latest event, which show before anything is reloaded. */
+export function useLiveScore<Game extends GameSummary>(game: Game): Game {
+  const event = useLatestEvents((events) => events[game.id]);
+  return event && event.version > game.version ? { ...game, ...event } : game;
+}
+
+export const useLiveVersion = (gameId: string): number =>
+  useLatestEvents((events) => events[gameId]?.version ?? 0);
