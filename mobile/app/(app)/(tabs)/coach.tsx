@@ -1,0 +1,5 @@
+import { TeamsScreen } from "@/home";
+
+export default function CoachPage() {
+  return <TeamsScreen role="coach" />;
+}

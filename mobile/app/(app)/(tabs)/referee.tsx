@@ -1,0 +1,1 @@
+export { AssignedGamesScreen as default } from "@/recorder";

@@ -1,0 +1,1 @@
+export { JoinWithCodeScreen as default } from "@/invite";

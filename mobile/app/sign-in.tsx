@@ -1,0 +1,5 @@
+import { CredentialsScreen } from "@/account";
+
+export default function SignInPage() {
+  return <CredentialsScreen mode="signIn" />;
+}

@@ -1,0 +1,5 @@
+import { CredentialsScreen } from "@/account";
+
+export default function SignUpPage() {
+  return <CredentialsScreen mode="signUp" />;
+}

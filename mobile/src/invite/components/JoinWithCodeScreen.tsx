@@ -1,0 +1,61 @@
+import { endpoints, inviteCodeField, type TeamSummary } from "@flag-league/domain";
+import { router } from "expo-router";
+import { useActor, useApiForm, useRead, write } from "@/api";
+import { AppText, FormCard, Loaded, Notice, Page, SelectField, SubmitButton } from "@/components/ui";
+import { useCreationId } from "@/lib/new-id";
+import { toast } from "@/lib/toast";
+import { useParam } from "@/lib/url-state";
+import { CodeField } from "./CodeField";
+
+function JoinForm({ teams }: { teams: TeamSummary[] }) {
+  const id = useCreationId();
+  const chosenTeam = useParam("team") ?? (teams.length === 1 ? teams[0]?.id : undefined);
+  const defaults = { joinCode: useParam("code") ?? "", teamId: chosenTeam ?? "" };
+  const registration = useApiForm(endpoints.registerTeam.body, defaults, async (body) => {
+    const { teamId, leagueName } = await write(endpoints.registerTeam, { body: { ...body, id } });
+    toast("good", `Request sent to ${leagueName}`);
+    router.dismissTo(`/teams/${teamId}`);
+  });
+
+  // People do not know which kind of code they hold, so an invite's is taken here too.
+  function submit(): void {
+    const typed = registration.getValues("joinCode");
+    const inviteCode = inviteCodeField.safeParse(typed).data;
+    const joinCode = endpoints.registerTeam.body.shape.joinCode.safeParse(typed).data;
+    if (inviteCode) router.replace(`/invite?code=${inviteCode}`);
+    else if (joinCode && teams.length === 0) router.replace(`/teams/new?code=${joinCode}`);
+    else registration.submit();
+  }
+  const form = { ...registration, submit };
+
+  return (
+    <FormCard>
+      <AppText ink="muted">
+        Enter a league’s 6-character code to ask for a place for your team, or the code of an invite.
+      </AppText>
+      <CodeField form={form} name="joinCode" label="Code" />
+      {teams.length > 0 ? (
+        <SelectField
+          form={form}
+          name="teamId"
+          label="Team"
+          options={teams.map((team) => ({ value: team.id, label: team.name }))}
+        />
+      ) : (
+        <Notice text="You coach no team yet. With a league’s code, you will create one next." />
+      )}
+      <SubmitButton form={form} label={teams.length > 0 ? "Ask to join" : "Continue"} />
+    </FormCard>
+  );
+}
+
+export function JoinWithCodeScreen() {
+  const { coach } = useActor().roles;
+  return (
+    <Page title="Join with a code" narrow>
+      <Loaded query={useRead(endpoints.home)} fresh>
+        {({ teams }) => <JoinForm teams={teams.filter(({ id }) => coach.includes(id))} />}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,3 @@
+export { AcceptInviteScreen } from "./components/AcceptInviteScreen";
+export { Invites } from "./components/Invites";
+export { JoinWithCodeScreen } from "./components/JoinWithCodeScreen";

@@ -1,0 +1,50 @@
+import { DarkTheme, ThemeProvider } from "@react-navigation/native";
+import { focusManager } from "@tanstack/react-query";
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { Stack } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import { enableScreens } from "react-native-screens";
+import { persistOptions, queryClient, rereadSession } from "@/api";
+import { ConfirmSheetHost, KeyboardProvider, ToastHost } from "@/components/ui";
+import { deviceStore } from "@/lib/device-store";
+import { keepAppOnDevice } from "@/lib/offline-web";
+import { palette } from "@/theme";
+import { useAppFonts } from "@/theme/use-app-fonts";
+
+// In a browser this hides the tabs that are not in front, from the keyboard too.
+enableScreens();
+
+const THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: palette.night.ground, primary: palette.gold[400] },
+};
+
+export function AppRoot() {
+  useEffect(() => {
+    keepAppOnDevice();
+    const appState = AppState.addEventListener("change", (state) =>
+      focusManager.setFocused(state === "active"),
+    );
+    const stopWatching = deviceStore.watch(rereadSession);
+    return () => {
+      appState.remove();
+      stopWatching();
+    };
+  }, []);
+  if (!useAppFonts()) return null;
+
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <KeyboardProvider>
+        <ThemeProvider value={THEME}>
+          <StatusBar style="light" />
+          <Stack screenOptions={{ headerShown: false }} />
+          <ConfirmSheetHost />
+          <ToastHost />
+        </ThemeProvider>
+      </KeyboardProvider>
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,35 @@
+import { Redirect, Stack, useUnstableGlobalHref } from "expo-router";
+import { useState } from "react";
+import { withNextPath } from "@/account";
+import { useSession } from "@/api";
+import { useNotificationToasts } from "@/feed";
+import { useLiveConnection } from "@/live";
+import { RecorderProvider } from "@/recorder";
+
+function BackgroundWork() {
+  useLiveConnection();
+  useNotificationToasts();
+  return null;
+}
+
+/** A link carries on to its page after sign-in. Someone who has just signed out starts again at Home. */
+function SendToEntry({ path, keepPlace }: { path: string; keepPlace: boolean }) {
+  const href = useUnstableGlobalHref();
+  const [next] = useState(keepPlace ? href : "/");
+  const isNewcomer = path === "/sign-in" && next.startsWith("/invite");
+  return <Redirect href={withNextPath(isNewcomer ? "/sign-up" : path, next)} />;
+}
+
+export function SignedInArea() {
+  const userId = useSession(({ session }) => session?.userId);
+  const hasProfile = useSession(({ session }) => session?.hasProfile);
+  const [arrivedAs] = useState(userId);
+  if (!userId) return <SendToEntry path="/sign-in" keepPlace={!arrivedAs} />;
+  if (!hasProfile) return <SendToEntry path="/welcome" keepPlace />;
+  return (
+    <RecorderProvider key={userId}>
+      <BackgroundWork />
+      <Stack screenOptions={{ headerShown: false }} />
+    </RecorderProvider>
+  );
+}

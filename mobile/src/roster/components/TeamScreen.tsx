@@ -1,0 +1,80 @@
+import { endpoints, type Team } from "@flag-league/domain";
+import { useState } from "react";
+import { useActor, useApiForm, write } from "@/api";
+import {
+  BottomSheet,
+  Button,
+  EmptyState,
+  Loaded,
+  optionsOf,
+  Page,
+  SubmitButton,
+  TextField,
+  UnderlineTabs,
+  useSeasonChoice,
+} from "@/components/ui";
+import { useUrlChoice } from "@/lib/url-state";
+import { useTeam } from "../hooks";
+import { RosterTab } from "./RosterTab";
+import { TeamSeasonTab } from "./TeamSeasonTab";
+
+const TABS = optionsOf({ roster: "Roster", schedule: "Schedule", stats: "Stats" });
+
+function RenameSheet({ team: { id, name }, onClose }: { team: Team; onClose(): void }) {
+  const form = useApiForm(endpoints.renameTeam.body, { name }, (body) =>
+    write(endpoints.renameTeam, { params: { id }, body }).then(onClose),
+  );
+  return (
+    <BottomSheet title="Rename team" tone="light" onClose={onClose}>
+      <TextField form={form} name="name" label="Team name" />
+      <SubmitButton form={form} label="Save name" />
+    </BottomSheet>
+  );
+}
+
+export function TeamScreen({ teamId }: { teamId: string }) {
+  const team = useTeam(teamId);
+  const isCoach = useActor().roles.coach.includes(teamId);
+  const [tab = "roster", setTab] = useUrlChoice("tab", TABS);
+  const { season, selector } = useSeasonChoice(team.data?.seasons);
+  const [isRenaming, setRenaming] = useState(false);
+
+  return (
+    <Page
+      title={team.data?.name ?? "Team"}
+      subtitle={season && `${season.leagueName} · ${season.name}`}
+      action={
+        isCoach && (
+          <Button
+            label="Rename team"
+            icon="edit"
+            size="round"
+            variant="quiet"
+            onPress={() => setRenaming(true)}
+          />
+        )
+      }
+      pinned={
+        <>
+          {selector}
+          <UnderlineTabs label="Team" options={TABS} value={tab} onChange={setTab} />
+        </>
+      }
+    >
+      <Loaded query={team}>
+        {(loaded) => {
+          if (tab === "roster") return <RosterTab team={loaded} isCoach={isCoach} />;
+          if (season) return <TeamSeasonTab team={loaded} seasonId={season.id} tab={tab} />;
+          return (
+            <EmptyState
+              icon="admin"
+              title="Not in a league yet"
+              text="Games and stats appear once a league has approved the team."
+            />
+          );
+        }}
+      </Loaded>
+      {isRenaming && team.data && <RenameSheet team={team.data} onClose={() => setRenaming(false)} />}
+    </Page>
+  );
+}

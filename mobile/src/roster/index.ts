@@ -1,0 +1,2 @@
+export { NewTeamScreen } from "./components/NewTeamScreen";
+export { TeamScreen } from "./components/TeamScreen";

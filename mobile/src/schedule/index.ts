@@ -1,0 +1,5 @@
+export { MatchDayEditorScreen } from "./components/MatchDayEditorScreen";
+export { MatchDaysScreen } from "./components/MatchDaysScreen";
+export { Schedule } from "./components/Schedule";
+export { useSeasonGames } from "./hooks";
+export { NO_REFEREE, refereeIdOf, refereeOptions } from "./referee-options";

@@ -1,0 +1,94 @@
+import { countOf, endpoints, type Registration, type RegistrationStatus } from "@flag-league/domain";
+import { View } from "react-native";
+import { useWrite } from "@/api";
+import { Button, Crest, EmptyState, ListCard, ListRow, Loaded, Page, Section } from "@/components/ui";
+import { Invites } from "@/invite";
+import type { AdminSeason } from "@/lib/admin-season";
+import { useRegistrations } from "../hooks";
+
+const GROUPS: [RegistrationStatus, string][] = [
+  ["pending", "Pending"],
+  ["approved", "Approved"],
+  ["rejected", "Rejected"],
+  ["withdrawn", "Withdrawn"],
+];
+
+function RegistrationRow({ registration, isClosed }: { registration: Registration; isClosed: boolean }) {
+  const decide = useWrite(endpoints.decideRegistration);
+  const { id, status, teamName, playerCount, requestedByName, hasFixture } = registration;
+  const canDecide = !isClosed && !hasFixture && status !== "withdrawn";
+  const button = (decision: "approved" | "rejected", label: string) => (
+    <Button
+      label={label}
+      aria-label={`${label} ${teamName}`}
+      size="small"
+      variant={decision === "approved" ? "primary" : "danger"}
+      className="grow"
+      busy={decide.busyWith?.body.status === decision}
+      onPress={() => decide.run({ params: { id }, body: { status: decision } })}
+    />
+  );
+  const secondThought = status === "approved" ? button("rejected", "Reject") : button("approved", "Approve");
+  return (
+    <>
+      <ListRow
+        leading={<Crest name={teamName} />}
+        title={teamName}
+        detail={`${countOf(playerCount, "player")} · ${requestedByName}`}
+        action={canDecide && status !== "pending" && secondThought}
+      />
+      {canDecide && status === "pending" && (
+        <View className="flex-row gap-2 px-4 pb-4">
+          {button("rejected", "Reject")}
+          {button("approved", "Approve")}
+        </View>
+      )}
+    </>
+  );
+}
+
+export function RegistrationsScreen({ season, league, subtitle, isClosed }: AdminSeason) {
+  const emptyText =
+    season.status === "draft"
+      ? "Open registration on the dashboard, then share the join code."
+      : "Share the join code, or invite a coach.";
+  return (
+    <Page title="Registrations" subtitle={subtitle}>
+      <Loaded query={useRegistrations(season.id)}>
+        {({ registrations }) =>
+          registrations.length === 0 ? (
+            <EmptyState icon="team" title="No teams yet" text={emptyText} />
+          ) : (
+            GROUPS.map(([status, title]) => {
+              const group = registrations.filter((registration) => registration.status === status);
+              const note =
+                status === "approved" && !isClosed
+                  ? "A decision can be changed until the team has a fixture."
+                  : undefined;
+              return (
+                group.length > 0 && (
+                  <Section key={status} title={`${title} · ${group.length}`} note={note}>
+                    <ListCard>
+                      {group.map((registration) => (
+                        <RegistrationRow
+                          key={registration.id}
+                          registration={registration}
+                          isClosed={isClosed}
+                        />
+                      ))}
+                    </ListCard>
+                  </Section>
+                )
+              );
+            })
+          )
+        }
+      </Loaded>
+      {(season.status === "draft" || season.status === "registration") && (
+        <Section title="Invites">
+          <Invites kind="team" scopeId={season.id} scopeName={league.name} />
+        </Section>
+      )}
+    </Page>
+  );
+}

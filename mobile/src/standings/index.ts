@@ -1,0 +1,2 @@
+export { ReportsScreen } from "./components/ReportsScreen";
+export { Standings } from "./components/Tables";
