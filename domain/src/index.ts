@@ -31,6 +31,7 @@ export * from "./schedule/api";
 export * from "./schedule/double-booking";
 export * from "./season/api";
 export * from "./season/lifecycle";
+export * from "./seeded-random";
 export * from "./standings/api";
 export * from "./standings/attendance-rate";
 export * from "./standings/projection";

@@ -149,6 +149,9 @@ export async function decideRegistration(
   requireUnclosed(season);
   if (registration.status === status) return registration;
   if (registration.status === "withdrawn") throw conflict("withdrawn", `${teamName} has withdrawn.`);
+  // Or withdrawing and asking again would undo the admin's answer.
+  if (registration.status === "rejected" && status === "withdrawn")
+    throw conflict("rejected", `${teamName} has been rejected.`);
   if (registration.hasFixture)
     throw conflict("has_fixture", `${teamName} already has a fixture, so it stays in the season.`);
   if (status === "approved" || status === "pending") await requireRosterFits(db, teamId, season);

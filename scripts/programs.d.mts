@@ -1,0 +1,3 @@
+export function findChromium(): string | undefined;
+export function findNginx(): string | undefined;
+export function findPostgres(): string | undefined;
