@@ -58,7 +58,7 @@ export function rankContenders<Row extends Contender>(contenders: readonly Row[]
   return ordered.map((row, index) => {
     const tieAbove = tieBetween(ordered[index - 1], row);
     if (tieAbove !== "level") rank = index + 1;
-    return { ...row, rank, tieAbove, tieBelow: tieBetween(row, ordered[index + 1]) };
+    return Object.assign({}, row, { rank, tieAbove, tieBelow: tieBetween(row, ordered[index + 1]) });
   });
 }
 

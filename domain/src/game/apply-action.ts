@@ -73,10 +73,11 @@ export const previewActions = (sheet: Sheet, actions: readonly Action[], userId:
   withTotals(actions.reduce((next, action) => withEffect(next, action, userId), sheet));
 
 /** The sheet after an action that is known to be accepted. */
-export const afterAction = (sheet: Sheet, action: Action, userId: string): Sheet => ({
-  ...previewActions(sheet, [action], userId),
-  version: sheet.version + 1,
-});
+export function afterAction(sheet: Sheet, action: Action, userId: string): Sheet {
+  const next = previewActions(sheet, [action], userId);
+  next.version += 1;
+  return next;
+}
 
 export const VERSION_CONFLICT = "version_conflict";
 

@@ -1,7 +1,7 @@
 import { sumOf } from "../collections";
 import { PLAY_RULES } from "../game/play-types";
 import type { Play, Sheet } from "../game/sheet";
-import { NO_STATS, ratingOf } from "./rating";
+import { STAT_RULES } from "./rating";
 
 export const pointsRecordedFor = (plays: readonly Play[], teamId: string): number =>
   sumOf(plays, (play) => (play.teamId === teamId && !play.undone ? play.points : 0));
@@ -13,17 +13,21 @@ function scoreOf(sheet: Sheet, teamId: string): number {
 
 function statsOf({ state, attendance, plays }: Sheet): Sheet["stats"] {
   if (state === "forfeit" || state === "cancelled") return [];
-  const present = attendance.filter((entry) => entry.present);
-  const lines = new Map(present.map(({ userId }) => [userId, { userId, ...NO_STATS }]));
+  const lines = new Map<string, Sheet["stats"][number]>();
+  for (const { userId, present } of attendance) {
+    if (present)
+      lines.set(userId, { userId, td: 0, xp: 0, int: 0, flagPulls: 0, sacks: 0, completions: 0, rating: 0 });
+  }
   for (const { type, playerIds, undone } of plays) {
     if (undone) continue;
     playerIds.forEach((userId, position) => {
       const line = lines.get(userId);
       const stat = PLAY_RULES[type].parts[position]?.stat;
-      if (line && stat) line[stat] += 1;
+      if (!line || !stat) return;
+      line[stat] += 1;
+      line.rating += STAT_RULES[stat].weight;
     });
   }
-  for (const line of lines.values()) line.rating = ratingOf(line);
   return [...lines.values()];
 }
 

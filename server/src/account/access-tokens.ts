@@ -1,6 +1,7 @@
 import { Refusal, type Actor, type Roles } from "@flag-league/domain";
 import { errors, jwtVerify, SignJWT } from "jose";
 import { LRUCache } from "lru-cache";
+import { prepared } from "../database/prepared";
 import type { Store } from "../database/store";
 
 const LIFETIME_SECONDS = 15 * 60;
@@ -13,10 +14,18 @@ export type AccessTokens = Awaited<ReturnType<typeof createAccessTokens>>;
 
 export const signedOut = (): Refusal => new Refusal(401, "signed_out", "Sign in to continue.");
 
+const ownerOfSession = prepared((db, { sessionId }: Caller) =>
+  db
+    .selectFrom("sessions")
+    .innerJoin("users", "users.id", "sessions.userId")
+    .select("rolesVersion")
+    .where("sessions.id", "=", sessionId),
+);
+
 export async function createAccessTokens(store: Store) {
   const { signingKey } = await store.db.selectFrom("server").select("signingKey").executeTakeFirstOrThrow();
   const key = new TextEncoder().encode(signingKey);
-  const nowInSeconds = () => Math.floor(Date.parse(store.now()) / 1000);
+  const nowInSeconds = () => Math.floor(store.clock() / 1000);
   // Checking a signature costs more than recording a play. Expiry and revocation are checked every time.
   const verified = new LRUCache<string, Claims>({ max: 5000 });
 
@@ -26,7 +35,7 @@ export async function createAccessTokens(store: Store) {
     try {
       const { payload } = await jwtVerify<Claims>(token, key, {
         algorithms: ["HS256"],
-        currentDate: new Date(store.now()),
+        currentDate: new Date(store.clock()),
       });
       verified.set(token, payload);
       return payload;
@@ -35,15 +44,8 @@ export async function createAccessTokens(store: Store) {
     }
   }
 
-  async function isCurrent({ sessionId, rolesVersion }: Caller): Promise<boolean> {
-    const user = await store.db
-      .selectFrom("sessions")
-      .innerJoin("users", "users.id", "sessions.userId")
-      .select("rolesVersion")
-      .where("sessions.id", "=", sessionId)
-      .executeTakeFirst();
-    return user?.rolesVersion === rolesVersion;
-  }
+  const isCurrent = async (caller: Caller): Promise<boolean> =>
+    (await ownerOfSession(store.db, caller))[0]?.rolesVersion === caller.rolesVersion;
 
   return {
     isCurrent,

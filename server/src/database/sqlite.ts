@@ -40,6 +40,8 @@ export async function openSqlite(dataDir: string, onChange: ChangeListener): Pro
   connection.pragma("synchronous = FULL");
   connection.pragma("secure_delete = ON");
   connection.pragma("temp_store = MEMORY");
+  // Live games rewrite the same few pages, so a longer log means far fewer of them copied back.
+  connection.pragma("wal_autocheckpoint = 4000");
   const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: withStatementCache(connection) }) });
 
   const dialect = { serial: "integer primary key autoincrement", bytes: "blob", clustered: "without rowid" };

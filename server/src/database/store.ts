@@ -26,6 +26,7 @@ export async function openStore(settings: Pick<Settings, "dataDir" | "databaseUr
 
   return {
     db: engine.db,
+    clock,
     now,
     writeUnlocked,
 

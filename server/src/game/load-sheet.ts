@@ -26,7 +26,7 @@ async function attendanceOf(db: Db, gameId: string): Promise<Sheet["attendance"]
     .select(["userId", "teamId", "displayName", "jersey", "present", "named"])
     .where("gameId", "=", gameId)
     .execute();
-  return inJerseyOrder(rows.map((row) => ({ ...row, present: row.present === 1, named: row.named === 1 })));
+  return inJerseyOrder(rows.map(({ userId, teamId, displayName, jersey, present, named }) => ({ userId, teamId, displayName, jersey, present: present === 1, named: named === 1 })));
 }
 
 async function squadsOf(db: Db, teamIds: string[]): Promise<Sheet["squads"]> {
@@ -39,7 +39,7 @@ async function squadsOf(db: Db, teamIds: string[]): Promise<Sheet["squads"]> {
     .orderBy("teamId")
     .orderBy("jersey")
     .execute();
-  return rows.map(({ status, ...member }) => ({ ...member, active: status === "active" }));
+  return rows.map((row) => Object.assign(row, { active: row.status === "active" }));
 }
 
 /** Call it in a snapshot or with the game locked, so that the plays belong to the version. */

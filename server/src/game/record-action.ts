@@ -7,28 +7,44 @@ import {
   type Action,
   type Actor,
   type Intent,
-  type Receipt,
   type Sheet,
 } from "@flag-league/domain";
 import { recheckAwards } from "../awards/recheck";
+import { prepared } from "../database/prepared";
 import type { Tx } from "../database/store";
+import type { Tables } from "../database/tables";
 import { found } from "../http/access";
 import { newId } from "../ids";
 import { announceAction } from "./announce-action";
 import { loadSheet } from "./load-sheet";
+import type { RecentSheets } from "./recent-sheets";
 import { saveSheet } from "./save-sheet";
 import { lockGames, publishGame } from "./summaries";
 
-type SentAction = Action & { version: number };
+export type SentAction = Action & { version: number };
 
-const receiptOf = (sheet: Sheet, { clientId }: Action, version: number): Receipt => ({
-  version,
-  play: sheet.plays.findLast((play) => play.clientId === clientId),
-});
+const lockGame = prepared((db, { gameId }: { gameId: string }) =>
+  lockGames(db).where("id", "=", gameId).returning(["version", "countsForAwards"]),
+);
 
-async function openGame({ db }: Tx, gameId: string) {
-  const locked = await lockGames(db).where("id", "=", gameId).returning("countsForAwards").executeTakeFirst();
-  return { countsForAwards: found(locked, "game").countsForAwards === 1, sheet: await loadSheet(db, gameId) };
+const findAction = prepared((db, { gameId, clientId }: { gameId: string; clientId: string }) =>
+  db
+    .selectFrom("gameActions")
+    .select(["userId", "version"])
+    .where("gameId", "=", gameId)
+    .where("clientId", "=", clientId),
+);
+
+const insertAction = prepared((db, { gameId, clientId, userId, version }: Tables["gameActions"]) =>
+  db.insertInto("gameActions").values({ gameId, clientId, userId, version }),
+);
+
+async function openGame({ db }: Tx, gameId: string, keptAt?: (version: number) => Sheet | undefined) {
+  const { version, countsForAwards } = found((await lockGame(db, { gameId }))[0], "game");
+  return {
+    countsForAwards: countsForAwards === 1,
+    sheet: keptAt?.(version) ?? (await loadSheet(db, gameId)),
+  };
 }
 
 type OpenGame = Awaited<ReturnType<typeof openGame>>;
@@ -48,23 +64,19 @@ async function change(
   return next;
 }
 
-/** In this order: a repeat is answered as the first time, then access, the version and the rules are checked. */
+/**
+ * In this order: a repeat is answered as the first time, then access, the version and the rules are checked.
+ * Returns the sheet as it now stands, and the version that this action made.
+ */
 export async function recordAction(
   tx: Tx,
-  gameId: string,
-  action: SentAction,
-  actor: Actor,
-): Promise<Receipt> {
-  const { db } = tx;
+  { gameId, action, actor }: { gameId: string; action: SentAction; actor: Actor },
+  recent: RecentSheets,
+): Promise<{ sheet: Sheet; version: number }> {
   const { clientId } = action;
-  const game = await openGame(tx, gameId);
-  const earlier = await db
-    .selectFrom("gameActions")
-    .select(["userId", "version"])
-    .where("gameId", "=", gameId)
-    .where("clientId", "=", clientId)
-    .executeTakeFirst();
-  if (earlier?.userId === actor.userId) return receiptOf(game.sheet, action, earlier.version);
+  const game = await openGame(tx, gameId, (version) => recent.get(gameId, version, action));
+  const [earlier] = await findAction(tx.db, { gameId, clientId });
+  if (earlier?.userId === actor.userId) return { sheet: game.sheet, version: earlier.version };
   if (earlier) {
     throw (
       refuseActor(game.sheet, action.kind, actor) ??
@@ -72,12 +84,9 @@ export async function recordAction(
     );
   }
 
-  const next = await change(tx, game, action, actor);
-  await db
-    .insertInto("gameActions")
-    .values({ gameId, clientId, userId: actor.userId, version: next.version })
-    .execute();
-  return receiptOf(next, action, next.version);
+  const sheet = await change(tx, game, action, actor);
+  await insertAction(tx.db, { gameId, clientId, userId: actor.userId, version: sheet.version });
+  return { sheet, version: sheet.version };
 }
 
 /** An action that the server takes itself, with an admin's rights and at whatever version the game has. */

@@ -3,7 +3,6 @@ import {
   endpoints,
   isAdminAction,
   mayRecord,
-  type Action,
   type ActionKind,
   type Actor,
 } from "@flag-league/domain";
@@ -12,7 +11,8 @@ import { requireMember } from "../http/access";
 import type { Router } from "../http/router";
 import { DAY_MS, shifted } from "../time";
 import { loadSheet } from "./load-sheet";
-import { recordAction } from "./record-action";
+import { createRecentSheets } from "./recent-sheets";
+import { recordAction, type SentAction } from "./record-action";
 import { selectGames } from "./summaries";
 
 /** A phone's store is small, so it keeps the sheets of this many next games. */
@@ -46,11 +46,17 @@ export function gameRoutes({ route, store }: Router): void {
     store.snapshot((db) => assignmentsOf(db, actor, store.now())),
   );
 
+  const recent = createRecentSheets(store);
   for (const kind of Object.keys(actionEndpoints) as ActionKind[]) {
     // An admin's action can race a season's close or an award; a referee's touches its own game alone.
     const write = isAdminAction(kind) ? store.write : store.writeUnlocked;
-    route(actionEndpoints[kind], ({ actor, params, body }) =>
-      write((tx) => recordAction(tx, params.id, { ...body, kind } as Action & { version: number }, actor)),
-    );
+    route(actionEndpoints[kind], async ({ actor, params, body }) => {
+      const action = { kind, ...body } as SentAction;
+      const { sheet, version } = await write((tx) =>
+        recordAction(tx, { gameId: params.id, action, actor }, recent),
+      );
+      recent.keep(sheet);
+      return { version, play: sheet.plays.findLast(({ clientId }) => clientId === body.clientId) };
+    });
   }
 }

@@ -1,102 +1,133 @@
-import { firstPlayTimes, isSettled, NO_STATS, type Play, type Sheet } from "@flag-league/domain";
+import {
+  firstPlayTimes,
+  isSettled,
+  NO_STATS,
+  STAT_NAMES,
+  type Attendee,
+  type Play,
+  type Sheet,
+} from "@flag-league/domain";
+import { prepared } from "../database/prepared";
 import type { Tx } from "../database/store";
 import { flag, type Db, type Tables } from "../database/tables";
 
 type PlayerRow = Tables["gamePlayers"];
 
-/** Until Start, only those who were checked in or out are stored; the rest are read from the rosters. */
-function playerRowsOf(sheet: Sheet): PlayerRow[] {
-  const stats = new Map(sheet.stats.map((line) => [line.userId, line]));
+const PLAYER_COLUMNS = [
+  "teamId",
+  "jersey",
+  "present",
+  "named",
+  ...STAT_NAMES,
+  "rating",
+  "firstPlayAt",
+] as const;
+const PLAY_COLUMNS = [
+  "clientId",
+  "type",
+  "teamId",
+  "firstPlayerId",
+  "secondPlayerId",
+  "points",
+  "undone",
+  "createdBy",
+  "createdAt",
+] as const;
+
+const only = <Row, Column extends keyof Row>(row: Row, columns: readonly Column[]) =>
+  Object.fromEntries(columns.map((column) => [column, row[column]])) as Pick<Row, Column>;
+
+const putPlayer = prepared((db, row: PlayerRow) =>
+  db
+    .insertInto("gamePlayers")
+    .values(only(row, ["gameId", "userId", ...PLAYER_COLUMNS]))
+    .onConflict((clash) => clash.columns(["gameId", "userId"]).doUpdateSet(only(row, PLAYER_COLUMNS))),
+);
+
+const putPlay = prepared((db, row: Tables["plays"]) =>
+  db
+    .insertInto("plays")
+    .values(only(row, ["gameId", "seq", ...PLAY_COLUMNS]))
+    .onConflict((clash) =>
+      clash.columns(["gameId", "seq"]).doUpdateSet(only(row, ["firstPlayerId", "secondPlayerId", "undone"])),
+    ),
+);
+
+const putScore = prepared((db, game: Sheet) =>
+  db
+    .updateTable("games")
+    .set(only(game, ["version", "homeScore", "awayScore"]))
+    .where("id", "=", game.id),
+);
+
+function savePlay(db: Db, gameId: string, play: Play): Promise<unknown> {
+  const { seq, clientId, type, teamId, points, createdBy, createdAt } = play;
+  const [firstPlayerId = null, secondPlayerId = null] = play.playerIds;
+  return putPlay(db, {
+    gameId,
+    seq,
+    clientId,
+    type,
+    teamId,
+    firstPlayerId,
+    secondPlayerId,
+    points,
+    undone: flag(play.undone),
+    createdBy,
+    createdAt,
+  });
+}
+
+async function savePlayers(db: Db, sheet: Sheet, players: readonly Attendee[]): Promise<void> {
   const firstPlays = firstPlayTimes(sheet.plays);
-  return sheet.attendance
-    .filter(({ named }) => named || sheet.startedAt !== null)
-    .map(({ userId, teamId, jersey, present, named }) => {
-      const { td, xp, int, flagPulls, sacks, completions, rating } = stats.get(userId) ?? NO_STATS;
-      const firstPlayAt = firstPlays.get(userId) ?? null;
-      const marks = { present: flag(present), named: flag(named) };
-      return {
-        gameId: sheet.id,
-        userId,
-        teamId,
-        jersey,
-        ...marks,
-        td,
-        xp,
-        int,
-        flagPulls,
-        sacks,
-        completions,
-        rating,
-        firstPlayAt,
-      };
+  // Until Start, only those who were checked in or out are stored; the rest are read from the rosters.
+  for (const { userId, teamId, jersey, present, named } of players.filter(
+    (player) => player.named || sheet.startedAt !== null,
+  )) {
+    const { td, xp, int, flagPulls, sacks, completions, rating } =
+      sheet.stats.find((line) => line.userId === userId) ?? NO_STATS;
+    const firstPlayAt = firstPlays.get(userId) ?? null;
+    await putPlayer(db, {
+      gameId: sheet.id,
+      userId,
+      teamId,
+      jersey,
+      present: flag(present),
+      named: flag(named),
+      td,
+      xp,
+      int,
+      flagPulls,
+      sacks,
+      completions,
+      rating,
+      firstPlayAt,
     });
-}
-
-async function savePlayers(db: Db, before: Sheet, after: Sheet): Promise<void> {
-  const stored = new Map(playerRowsOf(before).map((row) => [row.userId, row]));
-  const added: PlayerRow[] = [];
-  for (const row of playerRowsOf(after)) {
-    const old = stored.get(row.userId);
-    if (!old) {
-      added.push(row);
-      continue;
-    }
-    // A jersey read before Start is the roster's, which may no longer be the stored one.
-    const fixesJersey = before.startedAt !== after.startedAt;
-    const changed = Object.entries(row).filter(
-      ([column, value]) => old[column as keyof PlayerRow] !== value || (fixesJersey && column === "jersey"),
-    );
-    if (changed.length === 0) continue;
-    await db
-      .updateTable("gamePlayers")
-      .set(Object.fromEntries(changed))
-      .where("gameId", "=", row.gameId)
-      .where("userId", "=", row.userId)
-      .execute();
-  }
-  if (added.length > 0) await db.insertInto("gamePlayers").values(added).execute();
-}
-
-async function savePlay(db: Db, gameId: string, play: Play, isNew: boolean): Promise<void> {
-  const { seq, clientId, type, teamId, points, createdBy, createdAt, playerIds, undone } = play;
-  const changeable = {
-    firstPlayerId: playerIds[0] ?? null,
-    secondPlayerId: playerIds[1] ?? null,
-    undone: flag(undone),
-  };
-  if (isNew) {
-    await db
-      .insertInto("plays")
-      .values({ gameId, seq, clientId, type, teamId, points, createdBy, createdAt, ...changeable })
-      .execute();
-  } else {
-    await db
-      .updateTable("plays")
-      .set(changeable)
-      .where("gameId", "=", gameId)
-      .where("seq", "=", seq)
-      .execute();
   }
 }
 
-/** Writes what differs between two versions of a sheet: its plays, its players' lines, its score and state. */
+/** Writes what differs between two versions of a sheet. What an action leaves alone is the same object in both. */
 export async function saveSheet({ db, now }: Tx, before: Sheet, after: Sheet): Promise<void> {
-  for (const [index, play] of after.plays.entries()) {
-    if (play !== before.plays[index]) await savePlay(db, after.id, play, index >= before.plays.length);
+  const involved = new Set<string>();
+  for (const play of after.plays.filter((candidate, index) => candidate !== before.plays[index])) {
+    await savePlay(db, after.id, play);
+    for (const userId of [...play.playerIds, ...(before.plays[play.seq - 1]?.playerIds ?? [])])
+      involved.add(userId);
   }
-  await savePlayers(db, before, after);
 
-  const { version, homeScore, awayScore, state, startedAt, forfeitWinnerId } = after;
-  const stateColumns = state !== before.state && {
-    state,
-    startedAt,
-    forfeitWinnerId,
-    submittedAt: state === "submitted" ? now : null,
-    ...(isSettled(state) && { countsForAwards: flag(state === "final") }),
-  };
+  const { id, state, startedAt, forfeitWinnerId } = after;
+  const stateChanged = state !== before.state;
+  const isAffected = (player: Attendee) =>
+    stateChanged || involved.has(player.userId) || !before.attendance.includes(player);
+  await savePlayers(db, after, after.attendance.filter(isAffected));
+  await putScore(db, after);
+
+  if (!stateChanged) return;
+  const submittedAt = state === "submitted" ? now : null;
+  const counting = isSettled(state) && { countsForAwards: flag(state === "final") };
   await db
     .updateTable("games")
-    .set({ version, homeScore, awayScore, ...stateColumns })
-    .where("id", "=", after.id)
+    .set({ state, startedAt, forfeitWinnerId, submittedAt, ...counting })
+    .where("id", "=", id)
     .execute();
 }
