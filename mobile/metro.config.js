@@ -11,6 +11,11 @@ config.resolver.sourceExts.push("svg");
 // The package ships them, but leaves them out of its exports.
 const ICONS = { prefix: "ionicons/dist/svg/", folder: join(dirname(require.resolve("ionicons")), "svg") };
 
+// A module runs when it is first used, so the first screen does not pay for the others.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // Libraries import these for features that the app never uses.
 const UNUSED = [/^expo-symbols$/, /\/locales\/index\.c?js$/];
 const UNUSED_ON_WEB = [/^react-native-reanimated$/];

@@ -2,10 +2,14 @@ import type { Endpoint, InputOf, ReplyOf } from "@flag-league/domain";
 import { useIsFocused } from "@react-navigation/native";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { toast, toastFailure } from "@/lib/toast";
-import { reloadEverything } from "./query-cache";
+import { queryClient, reloadEverything } from "./query-cache";
 import { request } from "./request";
 
 export const queryKeyOf = (endpoint: Endpoint, input: object = {}) => [endpoint.path, input] as const;
+
+/** Starts a read before its screen is drawn. */
+export const readAhead = (endpoint: Endpoint): void =>
+  void queryClient.prefetchQuery({ queryKey: queryKeyOf(endpoint), queryFn: () => request(endpoint) });
 
 /** Reads an endpoint while its screen is in front. A screen further back catches up when it returns. */
 export function useRead<E extends Endpoint>(

@@ -1,3 +1,4 @@
+import { endpoints } from "@flag-league/domain";
 import { DarkTheme, ThemeProvider } from "@react-navigation/native";
 import { focusManager } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
@@ -6,7 +7,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { enableScreens } from "react-native-screens";
-import { persistOptions, queryClient, rereadSession } from "@/api";
+import { currentSession, persistOptions, queryClient, readAhead, rereadSession } from "@/api";
 import { ConfirmSheetHost, KeyboardProvider, ToastHost } from "@/components/ui";
 import { deviceStore } from "@/lib/device-store";
 import { keepAppOnDevice } from "@/lib/offline-web";
@@ -15,6 +16,8 @@ import { useAppFonts } from "@/theme/use-app-fonts";
 
 // In a browser this hides the tabs that are not in front, from the keyboard too.
 enableScreens();
+
+if (currentSession()) readAhead(endpoints.home);
 
 const THEME = {
   ...DarkTheme,
