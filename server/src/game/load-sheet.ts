@@ -26,7 +26,16 @@ async function attendanceOf(db: Db, gameId: string): Promise<Sheet["attendance"]
     .select(["userId", "teamId", "displayName", "jersey", "present", "named"])
     .where("gameId", "=", gameId)
     .execute();
-  return inJerseyOrder(rows.map(({ userId, teamId, displayName, jersey, present, named }) => ({ userId, teamId, displayName, jersey, present: present === 1, named: named === 1 })));
+  return inJerseyOrder(
+    rows.map(({ userId, teamId, displayName, jersey, present, named }) => ({
+      userId,
+      teamId,
+      displayName,
+      jersey,
+      present: present === 1,
+      named: named === 1,
+    })),
+  );
 }
 
 async function squadsOf(db: Db, teamIds: string[]): Promise<Sheet["squads"]> {

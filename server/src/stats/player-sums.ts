@@ -49,5 +49,11 @@ export async function playerSums(db: Db, scope: SumScope): Promise<PlayerSum[]> 
     .selectAll("sums")
     .select(["displayName", "gender", "photoId", "deletedAt"])
     .execute();
-  return rows.map((row) => Object.assign(row, { rating: ratingOf(row), photoUrl: photoUrlOf(row.photoId), deleted: row.deletedAt !== null }));
+  return rows.map((row) =>
+    Object.assign(row, {
+      rating: ratingOf(row),
+      photoUrl: photoUrlOf(row.photoId),
+      deleted: row.deletedAt !== null,
+    }),
+  );
 }
