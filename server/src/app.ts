@@ -82,7 +82,8 @@ export async function buildApp(
   const tokens = await createAccessTokens(store);
   const router = createRouter(app, { store, tokens, throttles: createThrottles(settings.rateLimitScale) });
   router.route(endpoints.health, async () => {
-    await store.db.selectFrom("server").select("id").execute();
+    // A transaction, since a read alone would not notice that the file has gone.
+    await store.writeUnlocked(({ db }) => db.selectFrom("server").select("id").execute());
     return { status: "ok" as const };
   });
   for (const addRoutes of FEATURES) addRoutes(router);

@@ -27,8 +27,13 @@ export const reason = typedText("a reason", LIMITS.reasonLength);
 /** A number, or its digits as typed: "07" is 7 and "00" is 0. */
 export function wholeNumber(label: string, min: number, max: number) {
   const message = `${label} is a whole number from ${min} to ${max}.`;
-  const digits = z.string().trim().regex(/^\d+$/, message).transform(Number);
-  return z.union([z.number(), digits], message).pipe(z.int(message).min(min, message).max(max, message));
+  return z
+    .union([z.number(), z.string()], message)
+    .transform((value) =>
+      typeof value === "number" ? value : /^\s*\d+\s*$/.test(value) ? Number(value) : NaN,
+    )
+    .pipe(z.int(message).min(min, message).max(max, message))
+    .describe(message);
 }
 
 /** As `wholeNumber`, where a field left blank means none. */

@@ -8,12 +8,12 @@ import type { Action, ActionKind, Mark } from "./actions";
 import { findInSquads } from "./lineup";
 import { PLAY_RULES } from "./play-types";
 import { sidesOf, type GameSummary, type Play, type Sheet } from "./sheet";
-import { START_WINDOW_MS, UNSETTLED_STATES, type GameState } from "./states";
+import { RECORDABLE_STATES, START_WINDOW_MS, UNSETTLED_STATES, type GameState } from "./states";
 
 const ACTION_RULES: Record<ActionKind, { states: readonly GameState[]; adminOnly?: true; outcome: string }> =
   {
-    attendance: { states: ["scheduled", "live"], outcome: "check-in is closed" },
-    start: { states: ["scheduled", "live"], outcome: "it cannot be started" },
+    attendance: { states: RECORDABLE_STATES, outcome: "check-in is closed" },
+    start: { states: RECORDABLE_STATES, outcome: "it cannot be started" },
     play: { states: ["live"], outcome: "plays cannot be recorded" },
     credit: { states: ["live"], outcome: "its plays cannot be changed" },
     undo: { states: ["live"], outcome: "its plays cannot be undone" },

@@ -5,6 +5,10 @@ export type GameState = z.output<typeof gameState>;
 
 export const UNSETTLED_STATES: readonly GameState[] = ["scheduled", "live", "submitted"];
 
+export const RECORDABLE_STATES: readonly GameState[] = ["scheduled", "live"];
+
+export const isRecordable = (state: GameState): boolean => RECORDABLE_STATES.includes(state);
+
 export const isSettled = (state: GameState): boolean => !UNSETTLED_STATES.includes(state);
 
 export const HOUR_MS = 3_600_000;

@@ -9,7 +9,7 @@ export const joinLink = (origin: string, joinCode: string): string => `${origin}
 export const inviteLink = (origin: string, code: string): string => `${origin}/invite?code=${code}`;
 
 /** Finds the code in what was typed, pasted or scanned. Codes hold no 0 or 1, so those mean O and I. */
-export function cleanCode(typed: string): string {
+function cleanCode(typed: string): string {
   const text = typed.normalize("NFKC").trim();
   const fromLink =
     /[?&]code=([\w-]*)/i.exec(text) ?? /^https?:\/\/.+\/(?:join|invite)\/([\w-]+)\/?$/i.exec(text);

@@ -50,6 +50,8 @@ const scheduledDay = z.object({
 });
 export type ScheduledDay = z.output<typeof scheduledDay>;
 
+const warnings = z.array(z.object({ message: z.string(), gameIds: z.array(z.string()) }));
+
 export const scheduleEndpoints = {
   matchDays: {
     method: "GET",
@@ -64,7 +66,7 @@ export const scheduleEndpoints = {
     summary: "Create or replace a match day; a scheduled fixture left out is cancelled",
     body: matchDayPlan,
     reply: scheduledDay.extend({
-      warnings: z.array(z.object({ message: z.string(), gameIds: z.array(z.string()) })),
+      warnings,
     }),
   },
   assignReferee: {
@@ -73,6 +75,6 @@ export const scheduleEndpoints = {
     summary: "Give one game to a referee, or to nobody",
     params: idParams,
     body: z.object({ refereeId: id.nullable() }),
-    reply: z.object({ warnings: z.array(z.object({ message: z.string(), gameIds: z.array(z.string()) })) }),
+    reply: z.object({ warnings }),
   },
 } satisfies EndpointTable;

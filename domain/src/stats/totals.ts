@@ -3,7 +3,7 @@ import { PLAY_RULES } from "../game/play-types";
 import type { Play, Sheet } from "../game/sheet";
 import { STAT_RULES } from "./rating";
 
-export const pointsRecordedFor = (plays: readonly Play[], teamId: string): number =>
+const pointsRecordedFor = (plays: readonly Play[], teamId: string): number =>
   sumOf(plays, (play) => (play.teamId === teamId && !play.undone ? play.points : 0));
 
 function scoreOf(sheet: Sheet, teamId: string): number {

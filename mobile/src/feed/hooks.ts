@@ -9,6 +9,8 @@ import { destinationOf } from "./destination";
 import { createLocalPushService, type PushMessage } from "./push-service";
 
 const TOAST_SPACING_MS = 4000;
+const MOST_TOASTS = 3;
+const MORE: PushMessage = { text: "You have more notifications." };
 
 /** A league's feed, or with no league, the user's notifications. */
 export function useNewsPages(leagueId?: string) {
@@ -25,6 +27,12 @@ export function useNewsPages(leagueId?: string) {
   });
 }
 
+/** Someone who was away gets a few toasts and a pointer to the list, not minutes of them. */
+function withMessage(waiting: PushMessage[], message: PushMessage): PushMessage[] {
+  if (waiting.includes(MORE)) return waiting;
+  return [...waiting, waiting.length < MOST_TOASTS ? message : MORE];
+}
+
 /** Shows each new notification as a toast, one after another. They wait while a game is being recorded. */
 export function useNotificationToasts(): void {
   const { userId } = useActor();
@@ -35,7 +43,7 @@ export function useNotificationToasts(): void {
     const push = createLocalPushService(userId);
     void push.register();
     return push.onMessage((message) => {
-      setWaiting((earlier) => [...earlier, message]);
+      setWaiting((earlier) => withMessage(earlier, message));
       // An invite or a decision comes from a league whose events this user does not get.
       for (const { path } of [endpoints.home, endpoints.team])
         void queryClient.invalidateQueries({ queryKey: [path] });

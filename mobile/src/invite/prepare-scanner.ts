@@ -1,2 +1,2 @@
 /** A phone scans with its own system's reader. */
-export const prepareScanner = (): void => undefined;
+export const prepareScanner = async (): Promise<void> => undefined;

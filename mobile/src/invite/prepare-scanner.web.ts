@@ -1,6 +1,7 @@
-import { prepareZXingModule } from "barcode-detector";
-
 const overrides = { locateFile: (file: string) => `/${file}` };
 
 /** Left alone, the browser's reader would fetch its WebAssembly from a CDN. */
-export const prepareScanner = (): void => void prepareZXingModule({ overrides });
+export async function prepareScanner(): Promise<void> {
+  const { prepareZXingModule } = await import("barcode-detector");
+  prepareZXingModule({ overrides });
+}

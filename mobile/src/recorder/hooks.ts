@@ -1,4 +1,4 @@
-import { endpoints, type GameSummary } from "@flag-league/domain";
+import { isSettled, endpoints, type GameSummary } from "@flag-league/domain";
 import { useQuery } from "@tanstack/react-query";
 import { createContext, use } from "react";
 import { useStore } from "zustand";
@@ -21,16 +21,13 @@ export const useRecording = (gameId: string): Recording | undefined =>
 export const useStorageFailed = (): boolean =>
   useStore(useRecorder().state, ({ storageFailed }) => storageFailed);
 
-/** The ids of the stored games that pass a test. A play changes none of them, so it redraws no list. */
-export const useStoredGameIds = (test: (recording: Recording) => boolean): string[] =>
+export const useUnsentGameIds = (): string[] =>
   useStore(
     useRecorder().state,
     useShallow(({ games }) =>
-      Object.values(games).flatMap((game) => (game && test(game) ? game.sheet.id : [])),
+      Object.values(games).flatMap((game) => (game?.pending.length ? game.sheet.id : [])),
     ),
   );
-
-export const useUnsentGameIds = (): string[] => useStoredGameIds(({ pending }) => pending.length > 0);
 
 /** Stores the sheets of the next assigned games, and drops or reloads the stored ones that are not among them. */
 async function loadAssignments({ queue, storing }: RecorderStore, userId: string): Promise<GameSummary[]> {
@@ -38,7 +35,7 @@ async function loadAssignments({ queue, storing }: RecorderStore, userId: string
   for (const sheet of sheets) storing(sheet.id, () => queue.offerSheet(sheet));
   for (const gameId of queue.gameIds().filter((id) => !sheets.some((sheet) => sheet.id === id))) {
     const state = queue.recording(gameId)?.sheet.state;
-    const mayGoOn = state === "scheduled" || state === "live" || state === "submitted";
+    const mayGoOn = state !== undefined && !isSettled(state);
     storing(gameId, () => (mayGoOn ? queue.hear(gameId) : queue.forget(gameId)));
   }
   return games;

@@ -1,4 +1,5 @@
 import {
+  isRecordable,
   actionEndpoints,
   API_BASE_PATH,
   conflict,
@@ -72,7 +73,7 @@ export function createStandIn({
     const assigned = games.all().filter(({ refereeId }) => refereeId === userId);
     return {
       games: assigned,
-      sheets: assigned.filter(({ state }) => state === "scheduled" || state === "live"),
+      sheets: assigned.filter(({ state }) => isRecordable(state)),
     };
   });
   for (const kind of Object.keys(actionEndpoints) as ActionKind[]) {

@@ -61,6 +61,7 @@ async function change(
   await announceAction(tx, next, action);
   if (countsForAwards || next.state === "final") await recheckAwards(tx, next, [next.matchDayId]);
   publishGame(tx, next);
+  if (next.state !== sheet.state) tx.publish({ kind: "league", leagueId: next.leagueId });
   return next;
 }
 

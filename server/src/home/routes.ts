@@ -1,4 +1,11 @@
-import { endpoints, HOUR_MS, type Actor, type FeedItem, type GameSummary } from "@flag-league/domain";
+import {
+  RECORDABLE_STATES,
+  endpoints,
+  HOUR_MS,
+  type Actor,
+  type FeedItem,
+  type GameSummary,
+} from "@flag-league/domain";
 import { profileOf } from "../account/profile";
 import { anyOf, type Db } from "../database/tables";
 import { newsPage } from "../feed/pages";
@@ -23,7 +30,7 @@ function nextGames(
   const teamIds = anyOf([...roles.coach, ...roles.player]);
   return selectGames(db)
     .where("games.seasonId", "in", anyOf(seasonIds))
-    .where("state", "in", ["live", "scheduled"])
+    .where("state", "in", RECORDABLE_STATES)
     .where((eb) => eb.or([eb("state", "=", "live"), eb("startsAt", ">=", shifted(now, -LATE_START_MS))]))
     .where((eb) =>
       eb.or([

@@ -6,7 +6,6 @@ import type { Store } from "../database/store";
 import type { Throttles } from "./throttles";
 
 declare module "fastify" {
-  // eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- only an interface can be merged
   interface FastifyRequest {
     caller: Caller;
   }

@@ -11,7 +11,7 @@ import {
 } from "@flag-league/domain";
 import { recheckAwards } from "../awards/recheck";
 import type { Tx } from "../database/store";
-import type { Db } from "../database/tables";
+import { anyOf, type Db } from "../database/tables";
 import { announce } from "../feed/news";
 import { actForLeague } from "../game/record-action";
 import { lockGames, selectGames } from "../game/summaries";
@@ -50,13 +50,13 @@ async function saveDay(db: Db, { id, seasonId, number, date }: IdentifiedPlan): 
 
 /** The games that the plan names or that are on its day, locked against their referees. */
 async function lockGamesOf(db: Db, plan: IdentifiedPlan): Promise<Map<string, GameSummary>> {
-  const named = ["", ...plan.fixtures.map(({ id }) => id)];
+  const named = anyOf(plan.fixtures.map(({ id }) => id));
   const locked = await lockGames(db)
     .where((eb) => eb.or([eb("matchDayId", "=", plan.id), eb("id", "in", named)]))
     .returning("id")
     .execute();
   const games = await selectGames(db)
-    .where("games.id", "in", ["", ...locked.map(({ id }) => id)])
+    .where("games.id", "in", anyOf(locked.map(({ id }) => id)))
     .execute();
   if (games.some(({ seasonId }) => seasonId !== plan.seasonId)) throw idTaken();
   return new Map(games.map((game) => [game.id, game]));

@@ -1,4 +1,4 @@
-import { fixtureTitle, REMINDER_LEAD_MS } from "@flag-league/domain";
+import { RECORDABLE_STATES, fixtureTitle, REMINDER_LEAD_MS } from "@flag-league/domain";
 import type { Store } from "../database/store";
 import { newsOfGame, notify, peopleOfGames } from "../feed/news";
 import type { Db } from "../database/tables";
@@ -7,7 +7,7 @@ import { shifted } from "../time";
 
 const dueGames = (db: Db, now: string) =>
   selectGames(db)
-    .where("state", "in", ["scheduled", "live"])
+    .where("state", "in", RECORDABLE_STATES)
     .where("reminded", "=", 0)
     .where("startsAt", ">", now)
     .where("startsAt", "<=", shifted(now, REMINDER_LEAD_MS));

@@ -1,4 +1,4 @@
-import type { Person } from "@flag-league/domain";
+import { RECORDABLE_STATES, type Person } from "@flag-league/domain";
 import { asPerson, PERSON_COLUMNS } from "../account/people";
 import { rolesChanged } from "../account/roles";
 import type { Tx } from "../database/store";
@@ -18,7 +18,7 @@ export async function refereesOf(db: Db, seasonId: string): Promise<(Person & { 
         .select((games) => games.fn.countAll<number>().as("count"))
         .whereRef("refereeId", "=", "users.id")
         .where("games.seasonId", "=", seasonId)
-        .where("state", "in", ["scheduled", "live"])
+        .where("state", "in", RECORDABLE_STATES)
         .as("openGames"),
     )
     .where("seasonId", "=", seasonId)

@@ -1,6 +1,7 @@
 import { attendanceRate, groupBy, sumOf, type NamedTeam } from "@flag-league/domain";
 import { anyOf, type Db } from "../database/tables";
 import { byDisplayName } from "../league/members";
+import type { SeasonRow } from "../season/seasons";
 
 const turnoutOf = (present: number, games: number) => ({
   present,
@@ -8,8 +9,12 @@ const turnoutOf = (present: number, games: number) => ({
   rate: attendanceRate(present, games),
 });
 
-/** Over submitted and final games. A player on a roster who has had no game yet is listed without a rate. */
-export async function attendanceOfSeason(db: Db, seasonId: string, teams: readonly NamedTeam[]) {
+/** Over submitted and final games. Until the close, a player who has had no game yet is listed without a rate. */
+export async function attendanceOfSeason(
+  db: Db,
+  { id: seasonId, status }: SeasonRow,
+  teams: readonly NamedTeam[],
+) {
   const teamIds = anyOf(teams.map(({ id }) => id));
   const played = db
     .selectFrom("games")
@@ -40,7 +45,9 @@ export async function attendanceOfSeason(db: Db, seasonId: string, teams: readon
   const players = entries
     .flatMap((entry) => {
       const { present = 0, games = 0 } = countsOf.get(`${entry.teamId} ${entry.userId}`) ?? {};
-      return games > 0 || entry.status === "active" ? { ...entry, ...turnoutOf(present, games) } : [];
+      return games > 0 || (entry.status === "active" && status !== "closed")
+        ? { ...entry, ...turnoutOf(present, games) }
+        : [];
     })
     .sort(byDisplayName);
 

@@ -27,7 +27,7 @@ async function compareTeams(db: Db, season: SeasonRow, teamIds: [string, string]
   const table = leagueTable(teams, ...results);
   const attendance = await attendanceOfSeason(
     db,
-    season.id,
+    season,
     teams.filter(({ id }) => teamIds.includes(id)),
   );
 
@@ -63,8 +63,8 @@ export function standingsRoutes({ route, store: { db } }: Router): void {
   }));
 
   route(endpoints.attendanceReport, async ({ actor, query: { seasonId } }) => {
-    await seasonForAdmin(db, actor, seasonId);
-    return attendanceOfSeason(db, seasonId, await approvedTeamsOf(db, seasonId));
+    const season = await seasonForAdmin(db, actor, seasonId);
+    return attendanceOfSeason(db, season, await approvedTeamsOf(db, seasonId));
   });
 
   route(endpoints.comparison, async ({ actor, query }) =>

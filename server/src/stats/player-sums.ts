@@ -22,7 +22,7 @@ const STAT_SUMS = STAT_NAMES.map((name) => sql`sum(${sql.ref(name)})`.as(name)) 
 }[StatName][];
 
 /** The lines of players who were present in the scope's final games. */
-export function countedLines(db: Db, { seasonId, matchDayId, teamId, withReopened }: SumScope) {
+function countedLines(db: Db, { seasonId, matchDayId, teamId, withReopened }: SumScope) {
   let games = db.selectFrom("games").select("id");
   games = matchDayId ? games.where("matchDayId", "=", matchDayId) : games.where("seasonId", "=", seasonId);
   games = withReopened ? games.where("countsForAwards", "=", 1) : games.where("state", "=", "final");

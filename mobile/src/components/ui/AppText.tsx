@@ -19,9 +19,11 @@ const VARIANTS = {
 
 export const EVEN_DIGITS = { fontVariant: ["tabular-nums" as const] };
 
-export type AppTextProps = TextProps & { variant?: keyof typeof VARIANTS; ink?: Ink };
+type AppTextProps = TextProps & { variant?: keyof typeof VARIANTS; ink?: Ink };
 
 export function AppText({ variant = "body", ink = "plain", className, style, ...rest }: AppTextProps) {
   const color = useTone().ink[ink];
-  return <Text className={classes(VARIANTS[variant], className)} style={[{ color }, style]} {...rest} />;
+  return (
+    <Text className={classes("min-w-0", VARIANTS[variant], className)} style={[{ color }, style]} {...rest} />
+  );
 }

@@ -1,8 +1,9 @@
 import { useRef } from "react";
-import { Pressable, ScrollView, View, type LayoutChangeEvent } from "react-native";
+import { ScrollView, View, type LayoutChangeEvent } from "react-native";
 import { classes } from "@/lib/classes";
 import { useTone } from "@/theme";
 import { AppText } from "./AppText";
+import { Choosable } from "./Choosable";
 
 export type Option<Value extends string = string> = { value: Value; label: string };
 
@@ -38,7 +39,7 @@ export function UnderlineTabs<Value extends string>({ label, options, value, onC
           {options.map((option) => {
             const chosen = option.value === value;
             return (
-              <Pressable
+              <Choosable
                 key={option.value}
                 role="tab"
                 aria-selected={chosen}
@@ -52,7 +53,7 @@ export function UnderlineTabs<Value extends string>({ label, options, value, onC
                 <AppText variant="label" ink={chosen ? "gold" : "muted"}>
                   {option.label}
                 </AppText>
-              </Pressable>
+              </Choosable>
             );
           })}
         </View>
@@ -76,7 +77,7 @@ export function Chips<Value extends string>({
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Pressable
+          <Choosable
             key={option.value}
             role="radio"
             aria-checked={chosen}
@@ -84,14 +85,19 @@ export function Chips<Value extends string>({
             onLayout={chosen ? reveal : undefined}
             className={classes(
               "min-h-11 items-center justify-center rounded-full",
-              scrolls ? "px-4" : "flex-1 px-1",
+              scrolls ? "max-w-64 px-4" : "flex-1 px-1",
               chosen ? "bg-gold-400 active:bg-gold-300" : `${tone.control} ${tone.pressed}`,
             )}
           >
-            <AppText variant="label" ink={chosen ? "onGold" : "plain"} className="text-center">
+            <AppText
+              variant="label"
+              ink={chosen ? "onGold" : "plain"}
+              numberOfLines={scrolls ? 1 : 2}
+              className="max-w-full text-center"
+            >
               {option.label}
             </AppText>
-          </Pressable>
+          </Choosable>
         );
       })}
     </View>

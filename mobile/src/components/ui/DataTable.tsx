@@ -41,7 +41,7 @@ export function DataTable<Row>({
 }: DataTableProps<Row>) {
   const { card, line } = useTone();
   const cellOf = ({ width = 30, wideOnly }: Column<Row>) => ({
-    className: classes("text-right md:min-w-14", wideOnly && "hidden md:flex md:justify-end"),
+    className: classes("text-right md:min-w-12", wideOnly && "hidden md:flex md:justify-end"),
     style: [EVEN_DIGITS, { width }],
   });
   const nameCell = (row: Row, index: number) => (

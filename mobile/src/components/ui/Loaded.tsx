@@ -1,4 +1,4 @@
-import type { UseQueryResult } from "@tanstack/react-query";
+import { useIsRestoring, type UseQueryResult } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { isDenial } from "@/api/query-cache";
@@ -18,7 +18,8 @@ export function Loaded<Data>({ query, fresh, children }: LoadedProps<Data>) {
   const { ink } = useTone();
   const { data, error } = query;
   const [isWaiting, setWaiting] = useState(fresh);
-  if (isWaiting && !query.isFetching) setWaiting(false);
+  const isRestoring = useIsRestoring();
+  if (isWaiting && !isRestoring && !query.isFetching) setWaiting(false);
   if (error && isDenial(error)) return <EmptyState icon="key" title="Not available" text={error.message} />;
   if (data !== undefined && !isWaiting) return children(data);
   if (error) {

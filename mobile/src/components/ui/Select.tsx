@@ -58,7 +58,8 @@ export function Select({
           items={options as Option[]}
           value={value ?? null}
           setValue={() => undefined}
-          onSelectItem={(item) => onChange(item.value ?? "")}
+          // The picker puts dashes for spaces in the value of what was typed.
+          onSelectItem={(item) => onChange((typeYourOwn ? item.label : item.value) ?? "")}
           placeholder={placeholder}
           listMode="MODAL"
           modalTitle={frame.label}
@@ -69,7 +70,7 @@ export function Select({
           searchPlaceholderTextColor={palette.day.muted}
           searchTextInputProps={{ "aria-label": typeYourOwn }}
           translation={{ NOTHING_TO_SHOW: typeYourOwn ?? "Nothing to choose from yet" }}
-          props={{ role: "button", "aria-label": `${frame.label}: ${chosenLabel}` }}
+          props={{ accessibilityRole: "button", "aria-label": `${frame.label}: ${chosenLabel}` }}
           labelProps={{ numberOfLines: 1 }}
           renderListItem={(row) => <OptionRow {...row} />}
           ArrowDownIconComponent={() => <Icon name="down" size={18} ink="muted" />}

@@ -1,10 +1,11 @@
 // Named one by one: `export *` would run every file here before the first screen.
-export { EVEN_DIGITS, type AppTextProps, AppText } from "./AppText";
+export { EVEN_DIGITS, AppText } from "./AppText";
 export { Badge } from "./Badge";
 export { BottomSheet } from "./BottomSheet";
-export { type ButtonProps, Button } from "./Button";
+export { Button } from "./Button";
 export { Card, ListCard, FormCard } from "./Card";
 export { type Option, optionsOf, UnderlineTabs, Chips } from "./Choices";
+export { Choosable } from "./Choosable";
 export { CodeCard } from "./CodeCard";
 export { askFirst, ConfirmSheetHost } from "./ConfirmSheet";
 export { type Column, DataTable } from "./DataTable";

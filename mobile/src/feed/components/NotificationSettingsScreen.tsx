@@ -1,7 +1,7 @@
 import { endpoints, NOTIFICATION_TYPES, type NotificationType } from "@flag-league/domain";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { queryClient, queryKeyOf, request, useRead, useTask } from "@/api";
-import { ListCard, ListRow, Loaded, Page, Section } from "@/components/ui";
+import { Choosable, ListCard, ListRow, Loaded, Page, Section } from "@/components/ui";
 import { NEWS_TYPES } from "./NewsList";
 
 function TypeSwitch({ type, saved }: { type: NotificationType; saved: boolean }) {
@@ -21,7 +21,7 @@ function TypeSwitch({ type, saved }: { type: NotificationType; saved: boolean })
     </View>
   );
   return (
-    <Pressable
+    <Choosable
       role="switch"
       aria-checked={isOn}
       aria-label={label}
@@ -29,7 +29,7 @@ function TypeSwitch({ type, saved }: { type: NotificationType; saved: boolean })
       className="active:bg-white/10"
     >
       <ListRow icon={icon} title={label} trailing={knob} />
-    </Pressable>
+    </Choosable>
   );
 }
 

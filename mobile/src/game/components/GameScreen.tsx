@@ -1,4 +1,4 @@
-import { isAdminOf, isAllowedInState, mayRecord, type Sheet } from "@flag-league/domain";
+import { isAdminOf, isRecordable, mayRecord, type Sheet } from "@flag-league/domain";
 import { useIsFocused } from "@react-navigation/native";
 import { router } from "expo-router";
 import { View } from "react-native";
@@ -18,7 +18,7 @@ function GameDetail({ sheet }: { sheet: Sheet }) {
   const actor = useActor();
   const game = useLiveScore(sheet);
   const [tab, setTab] = useUrlChoice("tab", TABS);
-  const canRecord = mayRecord(game, actor) && isAllowedInState("attendance", game.state);
+  const canRecord = mayRecord(game, actor) && isRecordable(game.state);
   const canManage = isAdminOf(actor, game.leagueId) && game.seasonStatus !== "closed";
   return (
     <>

@@ -1,5 +1,5 @@
 import { codeInQr } from "@flag-league/domain";
-import { lazy, Suspense, useState } from "react";
+import { lazy, Suspense, useCallback, useState } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 import { Button, FieldFrame, Notice, TextField, type BoundFieldProps } from "@/components/ui";
 
@@ -14,6 +14,7 @@ const FOREIGN_QR = "That QR code is not from Flag League. Point at the one that 
 export function CodeField<Values extends FieldValues>(props: BoundFieldProps<Values>) {
   const { field } = useController({ control: props.form.control, name: props.name });
   const [mode, setMode] = useState<"type" | "scan" | "scanForeign" | "noCamera">("type");
+  const fallBackToTyping = useCallback(() => setMode("noCamera"), []);
 
   function onScan(text: string): void {
     const code = codeInQr(text);
@@ -29,7 +30,7 @@ export function CodeField<Values extends FieldValues>(props: BoundFieldProps<Val
           error={mode === "scanForeign" ? FOREIGN_QR : undefined}
         >
           <Suspense>
-            <QrScanner onScan={onScan} onUnavailable={() => setMode("noCamera")} />
+            <QrScanner onScan={onScan} onUnavailable={fallBackToTyping} />
           </Suspense>
         </FieldFrame>
         <Button label="Type the code instead" variant="quiet" onPress={() => setMode("type")} />

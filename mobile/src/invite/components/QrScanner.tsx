@@ -1,5 +1,5 @@
 import { Camera, CameraView } from "expo-camera";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { prepareScanner } from "../prepare-scanner";
 
@@ -9,14 +9,11 @@ const QR_ONLY = { barcodeTypes: ["qr" as const] };
 
 export default function QrScanner({ onScan, onUnavailable }: QrScannerProps) {
   const [isAllowed, setAllowed] = useState(false);
-  const giveUp = useEffectEvent(onUnavailable);
   useEffect(() => {
-    prepareScanner();
-    Camera.requestCameraPermissionsAsync().then(
-      ({ granted }) => (granted ? setAllowed(true) : giveUp()),
-      () => giveUp(),
-    );
-  }, []);
+    prepareScanner()
+      .then(() => Camera.requestCameraPermissionsAsync())
+      .then(({ granted }) => (granted ? setAllowed(true) : onUnavailable()), onUnavailable);
+  }, [onUnavailable]);
   return (
     <View role="img" aria-label="Camera view" className="h-64 overflow-hidden rounded-field bg-night-ground">
       {isAllowed && (

@@ -5,7 +5,7 @@ import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client
 import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 import { currentSession, persistOptions, queryClient, readAhead, rereadSession } from "@/api";
 import { ConfirmSheetHost, KeyboardProvider, ToastHost } from "@/components/ui";
@@ -14,8 +14,8 @@ import { keepAppOnDevice } from "@/lib/offline-web";
 import { palette } from "@/theme";
 import { useAppFonts } from "@/theme/use-app-fonts";
 
-// In a browser this hides the tabs that are not in front, from the keyboard too.
-enableScreens();
+// This hides the tabs that are not in front, from the keyboard too. On a phone it is on already.
+if (Platform.OS === "web") enableScreens();
 
 if (currentSession()) readAhead(endpoints.home);
 

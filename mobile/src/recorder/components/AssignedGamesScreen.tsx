@@ -1,4 +1,4 @@
-import type { GameSummary } from "@flag-league/domain";
+import { isRecordable, type GameSummary } from "@flag-league/domain";
 import { useIsFocused } from "@react-navigation/native";
 import { isToday } from "date-fns/isToday";
 import { router } from "expo-router";
@@ -9,8 +9,6 @@ import { FixtureRow } from "@/game";
 import { useAssignedGames, useRecorder, useStorageFailed } from "../hooks";
 import { STORAGE_FULL } from "./SyncBanner";
 import { UnsentGames } from "./UnsentGames";
-
-const isToRecord = ({ state }: GameSummary) => state === "scheduled" || state === "live";
 
 function groupsOf(games: GameSummary[]): [string, GameSummary[]][] {
   const byKickoff = [...games].sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt));
@@ -42,10 +40,10 @@ function AssignedGames() {
     <FixtureRow
       key={game.id}
       game={game}
-      note={stored[game.id] && isToRecord(game) ? "Ready offline" : undefined}
+      note={stored[game.id] && isRecordable(game.state) ? "Ready offline" : undefined}
       onPress={() =>
         router.push(
-          isToRecord(game) || stored[game.id]?.pending.length
+          isRecordable(game.state) || stored[game.id]?.pending.length
             ? `/games/${game.id}/record`
             : `/games/${game.id}`,
         )

@@ -1,15 +1,27 @@
-import { checkInListOf, shortSidesOf, sidesOf, type Attendee, type Side } from "@flag-league/domain";
-import { Pressable, ScrollView, View } from "react-native";
-import { AppText, askFirst, Button, Icon } from "@/components/ui";
+import {
+  checkInListOf,
+  refuseAction,
+  shortSidesOf,
+  sidesOf,
+  type Attendee,
+  type Side,
+} from "@flag-league/domain";
+import { useState } from "react";
+import { ScrollView, View } from "react-native";
+import { useActor, useIsOnline } from "@/api";
+import { AppText, askFirst, Button, Choosable, Icon, Notice } from "@/components/ui";
 import { SIDE_COLOURS } from "@/game";
 import { showDayAndTime } from "@/lib/dates";
 import { PAD, type RecorderView, type ViewProps } from "../views";
+
+const START_UNCHECKED =
+  "With no signal, this phone cannot tell whether that has changed. You can record anyway: if the server refuses, your sheet waits until an admin starts the game.";
 
 function PlayerToggle({ side, player, onPress }: { side: Side; player: Attendee; onPress(): void }) {
   const { fill, onFill } = SIDE_COLOURS[side.side];
   const ink = player.present ? onFill : "plain";
   return (
-    <Pressable
+    <Choosable
       role="checkbox"
       aria-checked={player.present}
       aria-label={`#${player.jersey} ${player.displayName}, ${side.name}`}
@@ -27,7 +39,7 @@ function PlayerToggle({ side, player, onPress }: { side: Side; player: Attendee;
       ) : (
         <View className="m-px h-4 w-4 rounded-full border border-night-muted" />
       )}
-    </Pressable>
+    </Choosable>
   );
 }
 
@@ -67,11 +79,15 @@ function TeamColumn({ side, recording: { sheet }, act }: ViewProps & { side: Sid
 export function CheckIn({ then, ...props }: ViewProps & { then: RecorderView }) {
   const { recording, act, show, guard } = props;
   const { sheet } = recording;
+  const [actor, isOnline] = [useActor(), useIsOnline()];
+  const [refused, setRefused] = useState<string>();
   const start = () => act({ kind: "start" }) && show(PAD);
   function warnThenStart(): void {
-    const warnings = shortSidesOf(sheet);
+    const refusal = refuseAction(sheet, { kind: "start", clientId: "", at: new Date().toISOString() }, actor);
+    if (refusal && isOnline) return setRefused(refusal.message);
+    const warnings = [...shortSidesOf(sheet), ...(refusal ? [refusal.message, START_UNCHECKED] : [])];
     if (warnings.length === 0) start();
-    else askFirst({ title: "Short of players", text: warnings.join(" "), yes: "Start anyway", onYes: start });
+    else askFirst({ title: "Before you start", text: warnings.join(" "), yes: "Start anyway", onYes: start });
   }
 
   return (
@@ -89,6 +105,7 @@ export function CheckIn({ then, ...props }: ViewProps & { then: RecorderView }) 
           <TeamColumn key={side.side} side={side} {...props} />
         ))}
       </ScrollView>
+      {refused && <Notice kind="problem" text={refused} />}
       {sheet.state === "scheduled" ? (
         <Button label="Start game" onPress={guard(warnThenStart)} />
       ) : (

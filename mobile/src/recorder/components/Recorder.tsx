@@ -1,3 +1,4 @@
+import { isRecordable } from "@flag-league/domain";
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { useEffect, useState } from "react";
@@ -55,7 +56,7 @@ function ViewBody({ view, ...props }: ViewProps & { view: RecorderView }) {
 
 /** A review comes up by itself, but never in the middle of a play, and not again once it has been put off. */
 function viewToShow({ sheet, review }: Recording, chosen: RecorderView, reviewPutOff: boolean): RecorderView {
-  const isOver = sheet.state !== "scheduled" && sheet.state !== "live";
+  const isOver = !isRecordable(sheet.state);
   if (review && (chosen.name === "review" || isOver || (chosen.name === "pad" && !reviewPutOff)))
     return { name: "review" };
   if (sheet.state === "scheduled") return { name: "checkIn", then: PAD };

@@ -1,4 +1,4 @@
-import { mayRecord, refuseActor } from "@flag-league/domain";
+import { isRecordable, mayRecord, refuseActor } from "@flag-league/domain";
 import { useEffect } from "react";
 import { useActor } from "@/api";
 import { EmptyState, Loaded, Page } from "@/components/ui";
@@ -30,10 +30,10 @@ export function RecorderScreen({ gameId }: { gameId: string }) {
   if (hasUnsent && (recording.heldReason || (refusal && !recording.review)))
     return <HeldSheet recording={recording} />;
   if (isStored && (hasUnsent || !refusal)) {
-    const isOpen = ["scheduled", "live"].includes(recording.sheet.state) || recording.review;
+    const isOpen = isRecordable(recording.sheet.state) || recording.review;
     return isOpen ? <Recorder recording={recording} /> : <SettledSheet recording={recording} />;
   }
-  if (loaded && !refusal && !["scheduled", "live"].includes(loaded.state)) {
+  if (loaded && !refusal && !isRecordable(loaded.state)) {
     return <SettledSheet recording={{ sheet: loaded, pending: [], pendingPlays: 0 }} />;
   }
 

@@ -20,8 +20,6 @@ type QueueSetup = {
 
 export type ReviewChoices = Record<string, "keep" | "discard">;
 
-export class NotStored extends Error {}
-
 export type PlayQueue = ReturnType<typeof createPlayQueue>;
 
 /** One tab's handle on a user's queues. Online and offline are the same path: store first, then `sync`. */
@@ -39,7 +37,7 @@ export function createPlayQueue({ store, api, userId, stamp, onChange }: QueueSe
 
   /** Left alone while actions are pending, or a touchdown that an admin also entered would count twice. */
   function offerSheet(sheet: Sheet): void {
-    if (!isIdle(sheet.id)) return hear(sheet.id, sheet.version);
+    if (!isIdle(sheet.id)) return hear(sheet.id);
     if (sheet.version < (storage.sheet(sheet.id)?.version ?? 0)) return;
     storage.putSheet(sheet);
     onChange(sheet.id);
@@ -98,17 +96,18 @@ export function createPlayQueue({ store, api, userId, stamp, onChange }: QueueSe
     hear,
     gameIds: storage.gameIds,
 
-    /** Throws the rules' refusal, or `NotStored`. The screen counts an action only once it is stored. */
+    /** Throws why not, in a sentence fit to show. The screen counts an action only once it is stored. */
     record(gameId: string, intent: Intent<RefereeActionKind>, actor: Actor): void {
       const sheet = recording(gameId)?.sheet;
-      if (!sheet) throw new NotStored("This game is no longer stored on this device.");
+      if (!sheet) throw new Error("This game is no longer stored on this device.");
       const action = { ...intent, ...stamp() };
-      const refusal = refuseAction(sheet, action, actor);
+      // The stored kickoff may be out of date, or an admin may have started the game: the server judges a Start.
+      const refusal = action.kind === "start" ? undefined : refuseAction(sheet, action, actor);
       if (refusal) throw refusal;
       try {
         storage.append(gameId, action);
       } catch {
-        throw new NotStored(
+        throw new Error(
           "Not recorded: this device's storage is full. Free some space, then tap it again. Earlier plays are safe.",
         );
       }

@@ -1,4 +1,11 @@
-import { countOf, endpoints, fixtureTitle, type GameSummary, type Person } from "@flag-league/domain";
+import {
+  isRecordable,
+  countOf,
+  endpoints,
+  fixtureTitle,
+  type GameSummary,
+  type Person,
+} from "@flag-league/domain";
 import { useState } from "react";
 import { useWrite } from "@/api";
 import {
@@ -45,9 +52,7 @@ function Assignment({ game, officials }: { game: GameSummary; officials: Person[
 
 export function RefereesScreen({ season, league, subtitle, isClosed }: AdminSeason) {
   const referees = useReferees(season.id);
-  const openGames = useSeasonGames(season.id).filter(
-    ({ state }) => state === "scheduled" || state === "live",
-  );
+  const openGames = useSeasonGames(season.id).filter(({ state }) => isRecordable(state));
   const remove = useWrite(endpoints.removeReferee, { done: "Referee removed" });
   const officials = [...(referees.data?.referees ?? []), ...league.admins];
   const askToRemove = ({ userId, displayName }: Person) =>

@@ -6,8 +6,8 @@ import type { StandInGames } from "../stand-in-games";
 type Tap = {
   userId: string;
   action: Action;
-  /** The newest version of the server's log that the user has seen this action beside. */
-  seenVersion: number;
+  /** The versions of the server's log that the user has seen this action beside. */
+  seenVersions: number[];
   discarded?: "inReview" | "whileHeld";
 };
 
@@ -27,26 +27,22 @@ export function createLedger(games: StandInGames, gameId: string) {
   const playsAt = (version: number) => history.get(version)?.plays ?? [];
   const tapsOf = (userId: string) => [...taps.values()].filter((tap) => tap.userId === userId);
 
+  /** Whether the log before `version` is the one at `seenVersion` with only the user's own taps added. */
+  function isAsSeen(userId: string, seenVersion: number, version: number): boolean {
+    const ownSince = games.accepted
+      .filter((own) => own.userId === userId && own.version > seenVersion && own.version < version)
+      .map(({ action }) => action);
+    const expected = previewActions(history.get(seenVersion) as Sheet, ownSince, userId);
+    return playChanges(expected.plays, playsAt(version - 1)).length === 0;
+  }
+
   function checkNothingMergedUnseen(): void {
     for (const { userId, action, version } of games.accepted.slice(checkedActions)) {
       const tap = taps.get(action.clientId);
-      const seen = tap && history.get(tap.seenVersion);
-      if (!seen) continue;
+      if (!tap) continue;
       insist(tap.discarded !== "inReview", "a play discarded in a review reached the server");
-      const ownSince = games.accepted.filter(
-        (own) =>
-          own.userId === userId &&
-          taps.has(own.action.clientId) &&
-          own.version > seen.version &&
-          own.version < version,
-      );
-      const expected = previewActions(
-        seen,
-        ownSince.map((own) => own.action),
-        userId,
-      );
       insist(
-        playChanges(expected.plays, playsAt(version - 1)).length === 0,
+        tap.seenVersions.some((seen) => isAsSeen(userId, seen, version)),
         "an action was merged with changes that its user never saw",
       );
     }

@@ -54,7 +54,7 @@ const tap: Move = (world, tab) => {
       world.ledger.taps.set(action.clientId, {
         userId: tab.actor.userId,
         action,
-        seenVersion: shown.version,
+        seenVersions: [shown.version],
       });
   });
   if (world.random() < 0.7) sync(world, tab);
@@ -91,8 +91,7 @@ export function review(world: World, tab: Tab, discardChance = 0.4): (() => void
     const pendingNow = world.storageOf(tab.actor).pending(GAME);
     const unseen = reviewItemsOf(pendingNow).filter(({ clientId }) => !choices[clientId]);
     for (const action of pendingNow.filter((candidate) => !unseen.includes(candidate))) {
-      const tapped = world.ledger.taps.get(action.clientId);
-      if (tapped) tapped.seenVersion = Math.max(tapped.seenVersion, open.conflict.latest.version);
+      world.ledger.taps.get(action.clientId)?.seenVersions.push(open.conflict.latest.version);
     }
     discarding(
       world,

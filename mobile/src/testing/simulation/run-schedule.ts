@@ -49,7 +49,7 @@ async function heal(world: World): Promise<void> {
 }
 
 /** Throws a `Violation` if the queue breaks a promise. Returns how many actions were tapped. */
-export async function runSchedule(seed: number): Promise<number> {
+async function runSchedule(seed: number): Promise<number> {
   const world = createWorld(seed);
   const later: (() => void)[] = [];
   for (let step = 0; step < MOVES_PER_SCHEDULE; step += 1) {

@@ -1,0 +1,60 @@
+// Stand-ins for the native modules. The app's own phone code runs above them.
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
+jest.mock("expo-crypto", () => ({
+  getRandomValues: (bytes) => require("node:crypto").randomFillSync(bytes),
+}));
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ languageTag: "en-GB" }],
+  getCalendars: () => [{ timeZone: null }],
+}));
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
+jest.mock("expo-camera", () => ({
+  CameraView: "CameraView",
+  Camera: { requestCameraPermissionsAsync: jest.fn() },
+}));
+jest.mock("@/lib/server-origin", () => ({ SERVER_ORIGIN: "https://league.example", APP_VERSION: "test" }));
+
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  impactAsync: jest.fn(async () => undefined),
+  notificationAsync: jest.fn(async () => undefined),
+}));
+
+jest.mock("expo-sqlite/kv-store", () => {
+  const store = require("./memory-store").memoryStore();
+  return {
+    __esModule: true,
+    default: {
+      getAllKeysSync: store.keys,
+      getItemSync: store.get,
+      setItemSync: jest.fn(store.set),
+      removeItemSync: store.remove,
+    },
+  };
+});
+
+jest.mock("expo-secure-store", () => {
+  const store = require("./memory-store").memoryStore();
+  return { getItem: store.get, setItem: store.set };
+});
+
+jest.mock(
+  "react-native-sse",
+  () =>
+    class SilentStream {
+      addEventListener() {}
+      removeAllEventListeners() {}
+      close() {}
+    },
+);
