@@ -108,9 +108,12 @@ test("too few players is a warning, and too early is a refusal", async ({ open, 
     `/games/${(await newGame({ kickoff: Date.now() + 3 * 3_600_000 })).id}/record`,
   );
   await press(page, "Start game");
+  await see(page, "A game can be started from 2 hours before kickoff.");
+  await page.goto(`/games/${(await newGame()).id}/record`);
+  await press(page, "Start game");
   await see(page, /Hawks has 0 checked in; the minimum is 2\./);
   await press(page, "Start anyway");
-  await see(page, "A game can be started from 2 hours before kickoff.");
+  await expect(button(page, "Touchdown")).toBeVisible();
 });
 
 test("a full device says so, counts nothing, and loses nothing", async ({ open, server, link }) => {
@@ -143,27 +146,17 @@ test("a full device says so, counts nothing, and loses nothing", async ({ open, 
   await expect.poll(() => game.sheet(), { timeout: 30_000 }).toMatchObject({ homeScore: 6, awayScore: 6 });
 });
 
-test("recording works over plain HTTP, with no service worker or randomUUID", async ({
-  open,
-  server,
-  playwright,
-}, { project }) => {
+test("recording works over plain HTTP, with no service worker or randomUUID", async ({ open, server }) => {
   const { referee, newGame } = await smallLeague(server);
   const game = await newGame();
-  const { launchOptions } = project.use;
-  const browser = await playwright.chromium.launch({
-    ...launchOptions,
-    args: [...launchOptions.args, "--no-proxy-server", "--host-resolver-rules=MAP league.test 127.0.0.1"],
-  });
   const page = await open(referee, `/games/${game.id}/record`, {
-    browser,
+    flags: ["--no-proxy-server", "--host-resolver-rules=MAP league.test 127.0.0.1"],
     origin: server.origin.replace("127.0.0.1", "league.test"),
   });
   expect(await page.evaluate(() => window.isSecureContext)).toBe(false);
   await checkInAndStart(page);
   await recordPlay(page, "Touchdown", "Max Hawk");
   await expect.poll(() => game.sheet()).toMatchObject({ homeScore: 6 });
-  await browser.close();
 });
 
 test("an admin forfeits, reopens, confirms and cancels on the game page, and a viewer follows", async ({

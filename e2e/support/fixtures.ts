@@ -1,7 +1,7 @@
 import { expect, test as base } from "@playwright/test";
 import { scratchDatabase } from "../../server/src/testing/scratch-database";
 import { openBadLink } from "../../system/support/bad-link";
-import { storageSignedIn } from "../../system/support/browser";
+import { CHROMIUM, storageSignedIn } from "../../system/support/browser";
 import { spawnServer } from "../../system/support/server-process";
 
 export { expect };
@@ -31,10 +31,13 @@ export const test = base.extend({
   },
 
   /** Opens the app in a browser of its own. No page may throw, or ask anything of another host. */
-  open: async ({ browser: usual, server }, provide) => {
-    const [contexts, problems] = [[], []];
-    await provide(async (user, path = "/", { origin = server.origin, browser = usual, ...options } = {}) => {
+  open: async ({ browser: usual, playwright, server }, provide) => {
+    const [opened, problems] = [[], []];
+    await provide(async (user, path = "/", { origin = server.origin, flags, ...options } = {}) => {
       await user?.refresh();
+      const browser = flags
+        ? await playwright.chromium.launch({ ...CHROMIUM, args: [...CHROMIUM.args, ...flags] })
+        : usual;
       const storageState = user ? storageSignedIn(origin, user.session) : undefined;
       const context = await browser.newContext({
         baseURL: origin,
@@ -42,7 +45,7 @@ export const test = base.extend({
         storageState,
         ...options,
       });
-      contexts.push(context);
+      opened.push(flags ? browser : context);
       context.on(
         "request",
         (request) =>
@@ -59,7 +62,7 @@ export const test = base.extend({
       await page.goto(path);
       return page;
     });
-    for (const context of contexts) await context.close();
+    for (const each of opened) await each.close();
     expect(problems).toEqual([]);
   },
 });

@@ -1,0 +1,226 @@
+import { endpoints } from "@flag-league/domain";
+import { buildTeam } from "../server/src/demo/api-league";
+import { PASSWORD } from "../server/src/demo/api-user";
+import { openStore } from "../server/src/database/store";
+import { smallPicture } from "../server/src/testing/photo";
+import { newUser, notificationsOf, smallLeague } from "../server/src/testing/small-league";
+import { runCommand } from "../system/support/server-process";
+import { expect, test } from "./support/fixtures";
+import { button, field, fill, pickTab, press, see, select, shownCode, text } from "./support/screen";
+
+/** The message stands in the same block as the field, which keeps what was typed. */
+async function expectBeside(page, label, typed, message) {
+  await expect(field(page, label).locator("..").getByRole("alert")).toHaveText(message);
+  await expect(field(page, label)).toHaveValue(typed);
+}
+
+test("a wrong field is named beside it, and leaving with changes asks first", async ({ open, server }) => {
+  const page = await open(await newUser(server));
+  await press(page, /^Create a league/);
+  await fill(page, { "League name": "Valley <b>League</b>", "Roster limit": "many" });
+  await press(page, "Create league");
+  await expectBeside(page, "Roster limit", "many", "The roster limit is a whole number from 1 to 100.");
+  await press(page, "Back");
+  await press(page, "Keep editing");
+  await fill(page, { "Roster limit": " 12 " });
+  await press(page, "Create league");
+  await expect(page.getByRole("heading", { name: "Valley <b>League</b>" })).toBeVisible();
+});
+
+test("Retry after a lost reply makes no second copy", async ({ open, server, link }) => {
+  const user = await newUser(server);
+  const page = await open(user, "/teams/new", { origin: link.origin });
+  await fill(page, { "Team name": "Hawks" });
+  link.set("losingReplies");
+  await press(page, "Create team");
+  await see(page, /^The server is slow or cannot be reached/);
+  link.set("up");
+  await press(page, "Retry");
+  await see(page, "No players yet");
+  expect((await user.call(endpoints.home)).teams).toHaveLength(1);
+});
+
+test("an old code, a taken jersey, a full roster and an expired invite each get their own message", async ({
+  open,
+  server,
+}) => {
+  const { admin, hawks, seasonId, joinCode } = await smallLeague(server, { teams: 1, rosterMax: 3 });
+  const adminPage = await open(admin, `/seasons/${seasonId}`);
+  await press(adminPage, "Regenerate code");
+  await press(adminPage, "Replace code");
+  await expect.poll(() => shownCode(adminPage, "Join code")).not.toBe(joinCode);
+  const foxes = await buildTeam(server.origin, { name: "Foxes", players: [] });
+  const joining = await open(foxes.coach, `/join?code=${joinCode}`);
+  await press(joining, "Ask to join");
+  await expectBeside(joining, "Code", joinCode, /^No league has that code/);
+
+  const page = await open(hawks.coach, `/teams/${hawks.id}`);
+  await press(page, "Edit Max Hawk");
+  await fill(page, { Jersey: "00" });
+  await press(page, "Save jersey");
+  await expectBeside(page, "Jersey", "00", "#0 is taken by Zed Hawk.");
+  await press(page, "Close");
+  await press(page, "Invite a player");
+  await fill(page, { "Player’s email": "one.more@example.com" });
+  await press(page, "Make invite");
+  await see(page, "The roster of Hawks is full: it holds 3 players.");
+
+  const late = await newUser(server);
+  const { id, code } = await foxes.coach.call(endpoints.sendInvite, {
+    body: { kind: "player", scopeId: foxes.id, targetEmail: late.email },
+  });
+  const store = await openStore({ dataDir: server.env.DATA_DIR });
+  await store.write(({ db }) =>
+    db.updateTable("invites").set({ expiresAt: "2020-01-01T00:00:00.000Z" }).where("id", "=", id).execute(),
+  );
+  await store.close();
+  const invited = await open(late, "/join");
+  await fill(invited, { Code: code });
+  await press(invited, "Continue");
+  await press(invited, "Accept invite");
+  await expectBeside(invited, "Invite code", code, "This invite has expired. Ask for a new one.");
+});
+
+test("a photo is shown once saved, and a file that is no image is refused", async ({ open, server }) => {
+  const page = await open(await newUser(server), "/profile");
+  async function choose(name, mimeType, buffer) {
+    const [chooser] = await Promise.all([page.waitForEvent("filechooser"), press(page, "Choose photo")]);
+    await chooser.setFiles({ name, mimeType, buffer });
+  }
+  for (const [name, type] of [
+    ["notes.txt", "text/plain"],
+    ["fake.png", "image/png"],
+  ]) {
+    await choose(name, type, Buffer.from("not a picture"));
+    await see(page, /^That file is not an image/);
+  }
+  await choose("me.png", "image/png", await smallPicture());
+  await expect
+    .poll(() =>
+      page
+        .locator("img")
+        .last()
+        .evaluate((image) => image.naturalWidth),
+    )
+    .toBe(512);
+  await fill(page, { Name: "Sam Renamed", "Birth year": "1999" });
+  await press(page, "Save profile");
+  await see(page, "Sam Renamed");
+});
+
+test("a password is changed, reset by the operator's link, and then the account is deleted", async ({
+  open,
+  server,
+}) => {
+  const user = await newUser(server);
+  const page = await open(user, "/password");
+  await fill(page, { "Current password": "a wrong guess", "New password": "a second password" });
+  await press(page, "Save password");
+  await expectBeside(page, "Current password", "a wrong guess", "That is not your password.");
+  await fill(page, { "Current password": PASSWORD });
+  await press(page, "Save password");
+  await see(page, "Password changed");
+
+  const { output } = runCommand(
+    { ...server.env, PUBLIC_URL: server.origin },
+    "reset-password",
+    user.email.toUpperCase(),
+  );
+  const other = await open(undefined, /http\S+/.exec(output)[0]);
+  await fill(other, { "New password": "a third password" });
+  await press(other, "Save password");
+  await see(page, "Welcome back");
+  await pickTab(other, "Account");
+  await press(other, "Delete account");
+  await fill(other, { Password: "a third password" });
+  await press(other, "Delete my account");
+  await see(other, "Your account has been deleted");
+  await see(other, "Welcome back");
+});
+
+test("a notification type can be switched off, and a toast shows once", async ({ open, server }) => {
+  const { hawks, finalGame } = await smallLeague(server);
+  const [max] = hawks.players;
+  const page = await open(max, "/notification-settings");
+  await page.getByRole("switch", { name: "Schedule changes" }).click();
+  await expect
+    .poll(() => max.call(endpoints.profile))
+    .toMatchObject({ notifyPrefs: { scheduleChange: false }, pushToken: expect.stringMatching(/^local-/) });
+  await finalGame([]);
+  await expect(page.getByRole("alert")).toContainText("Final: Hawks 0–0 Owls");
+  expect(await notificationsOf(max, "scheduleChange")).toEqual([]);
+  await page.goto("/notifications");
+  await expect(button(page, /^Final: Hawks 0–0 Owls/)).toBeVisible();
+  await expect(page.getByRole("alert")).toHaveCount(0);
+});
+
+test("a kickoff is typed and shown in the device's zone, on the day that Berlin's clocks go back", async ({
+  open,
+  server,
+}) => {
+  const { admin, leagueId, seasonId } = await smallLeague(server);
+  const page = await open(admin, `/seasons/${seasonId}/match-day`, {
+    timezoneId: "Europe/Berlin",
+    locale: "en-GB",
+  });
+  await press(page, "Add a fixture");
+  await fill(page, { Date: "2037-10-25", Kickoff: "10:00" });
+  await select(page, "Home team", "Hawks");
+  await press(page, "Save match day");
+  await see(page, "Choose the away team.");
+  await select(page, "Away team", "Owls");
+  await press(page, /^Field:/);
+  await fill(page, { "Type a field’s name": "North pitch" });
+  await press(page, "Use “North pitch”");
+  await press(page, "Save match day");
+  await expect(button(page, /^Hawks v Owls/)).toHaveAccessibleName(/Sun 25 Oct, 10:00, North pitch/);
+  const [day] = (await admin.call(endpoints.matchDays, { query: { seasonId } })).matchDays;
+  expect(day.games[0].startsAt).toBe("2037-10-25T09:00:00.000Z");
+
+  // There the kickoff is on the 24th, but the match day's date does not shift, and saving there moves nothing.
+  const away = await open(admin, `/leagues/${leagueId}?tab=schedule`, {
+    timezoneId: "Pacific/Honolulu",
+    locale: "en-GB",
+  });
+  await see(away, /Match day 1 · Sun, 25 Oct 2037/);
+  await away.goto(`/seasons/${seasonId}/match-day?day=${day.id}`);
+  await press(away, "Save match day");
+  await see(away, "Match day 1 saved");
+  expect((await admin.call(endpoints.matchDays, { query: { seasonId } })).matchDays).toEqual([day]);
+});
+
+test("a coach removes and promotes, an admin adds an admin and removes a referee, and lost roles lose their tabs", async ({
+  open,
+  server,
+}) => {
+  const { admin, referee, hawks, leagueId, seasonId, newGame } = await smallLeague(server);
+  await newGame({ refereeId: null });
+  const [removed, refereeing] = [
+    await open(hawks.players[0], `/leagues/${leagueId}`),
+    await open(referee, "/referee"),
+  ];
+  await see(removed, "Hawks");
+  const coach = await open(hawks.coach, `/teams/${hawks.id}`);
+  for (const name of [
+    "Edit Max Hawk",
+    "Remove from team",
+    "Remove player",
+    "Edit Mia Hawk",
+    "Make a coach",
+    "Make coach",
+  ])
+    await press(coach, name);
+  await see(coach, "Coached by Hawks coach, Mia Hawk");
+  await see(removed, "Only this league's members can see that.");
+  await expect(text(removed, "Hawks")).toHaveCount(0);
+
+  const page = await open(admin, `/seasons/${seasonId}/referees`);
+  await select(page, "Hawks v Owls", "Remy Referee");
+  await see(refereeing, "Ready offline");
+  for (const name of ["Remove Remy Referee", "Remove referee"]) await press(page, name);
+  await expect(button(page, "Hawks v Owls: No referee yet")).toBeVisible();
+  await expect(refereeing.getByRole("tab")).toHaveText(["Home", "Account"]);
+  await page.goto(`/leagues/${leagueId}/settings`);
+  for (const name of ["Add an admin", "Oda Owl", "Make admin"]) await press(page, name);
+  await see(page, "Admin added");
+});
