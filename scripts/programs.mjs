@@ -1,4 +1,4 @@
-import { existsSync, readdirSync } from "node:fs";
+import { existsSync, readdirSync, realpathSync } from "node:fs";
 import { delimiter, dirname, join } from "node:path";
 
 const DEBIAN_POSTGRES = "/usr/lib/postgresql";
@@ -20,5 +20,5 @@ export function findPostgres() {
     ["initdb"],
     versions.map((version) => join(DEBIAN_POSTGRES, version, "bin")),
   );
-  return initdb && dirname(initdb);
+  return initdb && dirname(realpathSync(initdb));
 }
