@@ -1,0 +1,60 @@
+import expo from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+
+const TESTS = ["**/*.test.*", "**/testing/**"];
+
+/** Imports point one way: the app and the server import the domain, and the domain imports neither. */
+const forbidImports = (files, group, message) => ({
+  files,
+  ignores: TESTS,
+  rules: { "no-restricted-imports": ["error", { patterns: [{ group, message }] }] },
+});
+
+export default defineConfig([
+  globalIgnores(["**/dist/", "**/.expo/", "mobile/android/", "mobile/ios/", "test-results/"]),
+  expo,
+  {
+    linterOptions: { reportUnusedDisableDirectives: "error" },
+    settings: {
+      "import/resolver": {
+        typescript: { project: ["tsconfig.json", "mobile/tsconfig.json"], noWarnOnMultipleProjects: true },
+      },
+    },
+    rules: {
+      // The compiler checks these, and knows each package's types better.
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/no-unresolved": "off",
+    },
+  },
+  { files: ["**/*.{js,mjs}"], languageOptions: { globals: globals.node } },
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { argsIgnorePattern: "^_", varsIgnorePattern: "^_$", ignoreRestSiblings: true },
+      ],
+    },
+  },
+  { files: TESTS, rules: { "@typescript-eslint/no-require-imports": "off" } },
+  { files: ["server/**", "system/**", "e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+  forbidImports(
+    ["domain/**"],
+    ["**/server/**", "**/mobile/**", "@flag-league/*", "@/*", "node:*", "react*", "expo*"],
+    "The domain is pure: no I/O, no React, and nothing of the app or the server.",
+  ),
+  forbidImports(
+    ["server/**"],
+    ["**/mobile/**", "@flag-league/mobile", "@/*"],
+    "Share it through the domain.",
+  ),
+  forbidImports(
+    ["mobile/src/**", "mobile/app/**"],
+    ["**/server/**", "@flag-league/server", "node:*"],
+    "Share it through the domain.",
+  ),
+]);
