@@ -62,6 +62,7 @@ export function Select({
           onSelectItem={(item) => onChange((typeYourOwn ? item.label : item.value) ?? "")}
           placeholder={placeholder}
           listMode="MODAL"
+          dropDownDirection="BOTTOM"
           modalTitle={frame.label}
           modalProps={{ animationType: "fade", "aria-label": frame.label }}
           searchable={typeYourOwn !== undefined}
