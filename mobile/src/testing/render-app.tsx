@@ -88,7 +88,8 @@ export async function renderApp(server, user, initialUrl) {
 
 export async function press(...names) {
   for (const name of names) {
-    fireEvent.press(await screen.findByRole("button", { name }));
+    // The last is the one in front, where a menu repeats a name.
+    fireEvent.press((await screen.findAllByRole("button", { name })).at(-1));
     await passTime(50);
   }
 }
