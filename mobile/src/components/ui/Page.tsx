@@ -25,8 +25,16 @@ export function Backdrop({ children }: { children: ReactNode }) {
   );
 }
 
+type PageBodyProps = {
+  /** For a short form. */
+  narrow?: boolean;
+  /** For a page whose own banner says when it is offline. */
+  hasSyncBanner?: boolean;
+  children: ReactNode;
+};
+
 /** A screen's scrolling column, which pulls to refresh and says when it is offline. */
-export function PageBody({ children, narrow }: { children: ReactNode; narrow?: boolean }) {
+export function PageBody({ children, narrow, hasSyncBanner }: PageBodyProps) {
   const [refreshing, setRefreshing] = useState(false);
   const { bottom } = useSafeAreaInsets();
   const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
@@ -45,14 +53,16 @@ export function PageBody({ children, narrow }: { children: ReactNode; narrow?: b
         className={classes("w-full gap-6 self-center px-5 pt-4", narrow ? "max-w-form" : "max-w-column")}
         style={{ paddingBottom: 32 + (isAboveTabs ? 0 : bottom) }}
       >
-        {!useIsOnline() && <Notice kind="offline" text="Offline. What you see may be out of date." />}
+        {!useIsOnline() && !hasSyncBanner && (
+          <Notice kind="offline" text="Offline. What you see may be out of date." />
+        )}
         {children}
       </View>
     </PageScroll>
   );
 }
 
-type PageProps = {
+type PageProps = PageBodyProps & {
   title: string;
   subtitle?: string;
   /** A round button at the right. */
@@ -61,12 +71,9 @@ type PageProps = {
   pinned?: ReactNode;
   /** The screen's main button, which stays in reach. */
   footer?: ReactNode;
-  /** For a short form. */
-  narrow?: boolean;
-  children: ReactNode;
 };
 
-export function Page({ title, subtitle, action, pinned, footer, narrow, children }: PageProps) {
+export function Page({ title, subtitle, action, pinned, footer, ...body }: PageProps) {
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const { bottom } = useSafeAreaInsets();
   const align = !isTab && "text-center";
@@ -97,7 +104,7 @@ export function Page({ title, subtitle, action, pinned, footer, narrow, children
         </View>
         {pinned}
       </View>
-      <PageBody narrow={narrow}>{children}</PageBody>
+      <PageBody {...body} />
       {footer ? (
         <View className="border-t border-white/10 bg-night-bar" style={{ paddingBottom: bottom }}>
           <View className={classes(COLUMN, "py-3")}>{footer}</View>

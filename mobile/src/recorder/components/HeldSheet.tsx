@@ -24,7 +24,12 @@ export function HeldSheet({ recording }: { recording: Recording }) {
     });
 
   return (
-    <Page title="Not sent" subtitle={fixtureTitle(sheet)} pinned={<SyncBanner recording={recording} />}>
+    <Page
+      title="Not sent"
+      subtitle={fixtureTitle(sheet)}
+      pinned={<SyncBanner recording={recording} />}
+      hasSyncBanner
+    >
       <Notice kind="problem" text={heldReason ?? NO_ACCESS} />
       <Section
         title="What you can do"

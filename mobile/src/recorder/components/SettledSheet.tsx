@@ -10,7 +10,12 @@ export function SettledSheet({ recording }: { recording: Recording }) {
   const { sheet, pending } = recording;
   const isUnsent = pending.length > 0;
   return (
-    <Page title="Game sheet" subtitle={fixtureTitle(sheet)} pinned={<SyncBanner recording={recording} />}>
+    <Page
+      title="Game sheet"
+      subtitle={fixtureTitle(sheet)}
+      pinned={<SyncBanner recording={recording} />}
+      hasSyncBanner
+    >
       {isUnsent && (
         <Notice
           kind="warning"
