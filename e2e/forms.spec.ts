@@ -189,6 +189,32 @@ test("a kickoff is typed and shown in the device's zone, on the day that Berlin'
   expect((await admin.call(endpoints.matchDays, { query: { seasonId } })).matchDays).toEqual([day]);
 });
 
+test("two editors of one match day are asked before either replaces the other's change", async ({
+  open,
+  server,
+}) => {
+  const { admin, seasonId, newGame } = await smallLeague(server);
+  await newGame();
+  const storedDay = async () => (await admin.call(endpoints.matchDays, { query: { seasonId } })).matchDays[0];
+  const editor = `/seasons/${seasonId}/match-day?day=${(await storedDay()).id}`;
+  const [first, loader, keeper] = [
+    await open(admin, editor),
+    await open(admin, editor),
+    await open(admin, editor),
+  ];
+  for (const [index, page] of [first, loader, keeper].entries())
+    await fill(page, { Number: String(index + 7) });
+  await press(first, "Save match day");
+  await see(first, "Match day 7 saved");
+
+  await press(loader, "Load afresh");
+  await expect(field(loader, "Number")).toHaveValue("7");
+  await press(keeper, "Keep mine");
+  await press(keeper, "Save match day");
+  await see(keeper, "Match day 9 saved");
+  expect((await storedDay()).number).toBe(9);
+});
+
 test("a coach removes and promotes, an admin adds an admin and removes a referee, and lost roles lose their tabs", async ({
   open,
   server,

@@ -38,6 +38,7 @@ const matchDayPlan = z.object({
     .array(fixture)
     .max(LIMITS.fixturesPerMatchDay, `A match day holds at most ${LIMITS.fixturesPerMatchDay} fixtures.`)
     .refine((games) => !hasRepeats(games.flatMap((game) => game.id ?? [])), "A fixture is listed twice."),
+  revision: id.optional().describe("As last read. The save is refused if the day has changed since"),
 });
 export type MatchDayPlan = z.output<typeof matchDayPlan>;
 
@@ -46,6 +47,7 @@ const scheduledDay = z.object({
   seasonId: z.string(),
   number: z.number(),
   date: z.string(),
+  revision: z.string(),
   games: z.array(gameSummary),
 });
 export type ScheduledDay = z.output<typeof scheduledDay>;

@@ -28,6 +28,7 @@ const draft = z.object({
   number: z.union([z.number(), z.string()]),
   date: endpoints.saveMatchDay.body.shape.date,
   fixtures: z.array(fixtureDraft),
+  revision: z.string().optional(),
 });
 export type MatchDayDraft = z.output<typeof draft>;
 
@@ -86,7 +87,7 @@ export function draftOfDay(days: readonly ScheduledDay[], id: string, seasonId: 
     const fixtures = day.games
       .filter(({ state }) => state !== "cancelled")
       .map((game) => draftOfGame(game, day.date));
-    return { id, seasonId, number: day.number, date: day.date, fixtures };
+    return { id, seasonId, number: day.number, date: day.date, fixtures, revision: day.revision };
   }
   const last = days.at(-1);
   const date = plainDateOf(last ? addDays(noonOf(last.date), 7) : new Date());

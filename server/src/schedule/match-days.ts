@@ -19,6 +19,7 @@ import { idTaken } from "../http/access";
 import { newId } from "../ids";
 import { approvedTeamsOf, type SeasonRow } from "../season/seasons";
 import { moveFixture, refereeCheckFor } from "./fixtures";
+import { revisionOf, storedRevisionOf } from "./revision";
 
 export const gamesOfSeason = (db: Db, seasonId: string): Promise<GameSummary[]> =>
   selectGames(db).where("games.seasonId", "=", seasonId).execute();
@@ -27,16 +28,29 @@ export const matchDayRows = (db: Db, seasonId: string) =>
   db.selectFrom("matchDays").selectAll().where("seasonId", "=", seasonId).orderBy("number").execute();
 
 export async function scheduleOf(db: Db, seasonId: string): Promise<ScheduledDay[]> {
-  const games = groupBy(await gamesOfSeason(db, seasonId), (game) => game.matchDayId);
-  return (await matchDayRows(db, seasonId)).map((day) => ({ ...day, games: games.get(day.id) ?? [] }));
+  const gamesByDay = groupBy(await gamesOfSeason(db, seasonId), (game) => game.matchDayId);
+  return (await matchDayRows(db, seasonId)).map((day) => {
+    const games = gamesByDay.get(day.id) ?? [];
+    return { ...day, revision: storedRevisionOf(day, games), games };
+  });
 }
 
 type IdentifiedPlan = Omit<MatchDayPlan, "fixtures"> & { id: string; fixtures: (Fixture & { id: string })[] };
 
 /** Returns whether the day moved to another date. */
-async function saveDay(db: Db, { id, seasonId, number, date }: IdentifiedPlan): Promise<boolean> {
+async function saveDay(db: Db, plan: IdentifiedPlan, existing: Map<string, GameSummary>): Promise<boolean> {
+  const { id, seasonId, number, date } = plan;
   const before = await db.selectFrom("matchDays").selectAll().where("id", "=", id).executeTakeFirst();
   if (before && before.seasonId !== seasonId) throw idTaken();
+  if (before && plan.revision) {
+    const stored = storedRevisionOf(
+      before,
+      [...existing.values()].filter((game) => game.matchDayId === id),
+    );
+    // A retry whose first reply was lost finds the day as it would leave it.
+    if (stored !== plan.revision && stored !== revisionOf(plan, plan.fixtures))
+      throw conflict("match_day_changed", "Not saved: this match day was changed while you had it open.");
+  }
   if ((await matchDayRows(db, seasonId)).some((day) => day.number === number && day.id !== id)) {
     throw conflict("number_taken", `This season already has a match day ${number}.`, { field: "number" });
   }
@@ -102,8 +116,8 @@ export async function saveMatchDay(tx: Tx, season: SeasonRow, sent: MatchDayPlan
   const { db } = tx;
   const fixtures = sent.fixtures.map((fixture) => ({ ...fixture, id: fixture.id ?? newId() }));
   const plan = { ...sent, id: sent.id ?? newId(), fixtures };
-  const dateChanged = await saveDay(db, plan);
   const existing = await lockGamesOf(db, plan);
+  const dateChanged = await saveDay(db, plan, existing);
   await checkFixtures(db, season, plan, existing);
   await cancelLeftOut(tx, plan, existing);
 

@@ -5,6 +5,7 @@ import type { Router } from "../http/router";
 import { seasonForMember, seasonToChange } from "../season/seasons";
 import { gameSummaryOf, moveFixture, refereeCheckFor, warningsFor } from "./fixtures";
 import { gamesOfSeason, saveMatchDay, scheduleOf } from "./match-days";
+import { storedRevisionOf } from "./revision";
 
 export function scheduleRoutes({ route, store }: Router): void {
   route(endpoints.matchDays, async ({ actor, query }) => {
@@ -17,9 +18,11 @@ export function scheduleRoutes({ route, store }: Router): void {
       const season = await seasonToChange(tx.db, actor, body.seasonId);
       const { fixtures, ...day } = await saveMatchDay(tx, season, body);
       const games = await gamesOfSeason(tx.db, season.id);
+      const saved = fixtures.flatMap(({ id }) => games.find((game) => game.id === id) ?? []);
       return {
         ...day,
-        games: fixtures.flatMap(({ id }) => games.find((game) => game.id === id) ?? []),
+        revision: storedRevisionOf(day, saved),
+        games: saved,
         warnings: warningsFor(season, games, (game) => game.matchDayId === day.id),
       };
     }),

@@ -19,7 +19,7 @@ const fixture = (name, home, away, minutes = 0, more = {}) => ({
   field: "North",
   ...more,
 });
-const save = (fixtures, number = 1) =>
+const save = (fixtures, number = 1, revision = undefined) =>
   admin.attempt(endpoints.saveMatchDay, {
     body: {
       id: `${league.seasonId}-day${number}`,
@@ -27,6 +27,7 @@ const save = (fixtures, number = 1) =>
       number,
       date: "2027-03-21",
       fixtures,
+      revision,
     },
   });
 const schedule = async () =>
@@ -46,6 +47,15 @@ test("saving keeps ids and order, raises the version only of what changed, and c
     "Hawks v Owls is now on South.",
     "Match day 1 has 2 new games.",
   ]);
+});
+
+test("a save made from an old reading of the day undoes nobody's change, and a retry is no such save", async () => {
+  const [first, second] = [fixture("a", hawks, owls), fixture("b", owls, bears, 200)];
+  const { revision } = (await save([first])).body;
+  await (await ApiGameDriver.open(admin, first.id)).begin();
+  for (const _ of [1, 2]) expect(await verdict(save([first, second], 1, revision))).toBe("200");
+  expect(await verdict(save([{ ...first, field: "South" }], 1, revision))).toBe("409 match_day_changed");
+  expect(await schedule()).toEqual([["live v2", "scheduled v0"]]);
 });
 
 test("a started game keeps its teams and cannot be left out, but can move", async () => {

@@ -7,6 +7,7 @@ import {
   type Person,
   type ScheduledDay,
 } from "@flag-league/domain";
+import { useIsFocused } from "@react-navigation/native";
 import { router } from "expo-router";
 import { useFieldArray, useWatch } from "react-hook-form";
 import { View } from "react-native";
@@ -30,6 +31,7 @@ import { useParam } from "@/lib/url-state";
 import { useMatchDays } from "../hooks";
 import { bookingOf, draftOfDay, draftOfGame, matchDayForm, nextFixtureDraft } from "../match-day-draft";
 import { refereeOptions } from "../referee-options";
+import { ChangedMeanwhile } from "./ChangedMeanwhile";
 import { FixtureFields } from "./FixtureFields";
 
 const FIRST_FIELDS = ["Field 1", "Field 2", "Field 3"];
@@ -37,14 +39,20 @@ const FIRST_FIELDS = ["Field 1", "Field 2", "Field 3"];
 type EditorProps = AdminSeason & { dayId: string; days: ScheduledDay[]; officials: Person[] };
 
 function Editor({ season, league, dayId, days, officials }: EditorProps) {
-  const form = useApiForm(matchDayForm, draftOfDay(days, dayId, season.id), async (body) => {
+  const stored = draftOfDay(days, dayId, season.id);
+  const form = useApiForm(matchDayForm, stored, async (body) => {
     const { number } = await write(endpoints.saveMatchDay, { body });
     toast("good", `Match day ${number} saved`);
     leave(() => router.dismissTo(`/seasons/${season.id}/match-days?day=${dayId}`));
   });
   const leave = useLeaveGuard(form);
   const list = useFieldArray({ control: form.control, name: "fixtures", keyName: "key" });
-  const [date, fixtures] = useWatch({ control: form.control, name: ["date", "fixtures"] });
+  const [date, fixtures, revision] = useWatch({
+    control: form.control,
+    name: ["date", "fixtures", "revision"],
+  });
+  // Our own save changes it too, just before this screen closes.
+  const isEditing = useIsFocused() && !form.formState.isSubmitting;
 
   const games = days.flatMap((day) => day.games).filter(({ state }) => state !== "cancelled");
   const unlisted = games.filter(({ id }) => !fixtures.some((fixture) => fixture.id === id));
@@ -80,7 +88,7 @@ function Editor({ season, league, dayId, days, officials }: EditorProps) {
         </View>
       </FormCard>
       {list.fields.map(({ key, id }, index) => {
-        const game = games.find((stored) => stored.id === id);
+        const game = games.find((candidate) => candidate.id === id);
         const warnings = [
           ...new Set(clashes.filter(({ gameIds }) => gameIds.includes(id)).map(({ message }) => message)),
         ];
@@ -126,7 +134,14 @@ function Editor({ season, league, dayId, days, officials }: EditorProps) {
           text={`Saving cancels ${countOf(leftOut, "game")} that this list leaves out.`}
         />
       )}
-      <SubmitButton form={form} label="Save match day" />
+      {isEditing && revision && revision !== stored.revision ? (
+        <ChangedMeanwhile
+          onLoad={() => form.reset(stored)}
+          onKeep={() => form.setValue("revision", stored.revision)}
+        />
+      ) : (
+        <SubmitButton form={form} label="Save match day" />
+      )}
     </>
   );
 }
