@@ -1,6 +1,6 @@
 import { endpoints } from "@flag-league/domain";
 import { DarkTheme, ThemeProvider } from "@react-navigation/native";
-import { focusManager } from "@tanstack/react-query";
+import { focusManager, useIsRestoring } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
@@ -24,6 +24,11 @@ const THEME = {
   colors: { ...DarkTheme.colors, background: palette.night.ground, primary: palette.gold[400] },
 };
 
+/** Waits for the saved pages, so that the first screen is drawn once and not again when they arrive. */
+function Screens() {
+  return useIsRestoring() ? null : <Stack screenOptions={{ headerShown: false }} />;
+}
+
 export function AppRoot() {
   useEffect(() => {
     keepAppOnDevice();
@@ -43,7 +48,7 @@ export function AppRoot() {
       <KeyboardProvider>
         <ThemeProvider value={THEME}>
           <StatusBar style="light" />
-          <Stack screenOptions={{ headerShown: false }} />
+          <Screens />
           <ConfirmSheetHost />
           <ToastHost />
         </ThemeProvider>
