@@ -38,6 +38,20 @@ export function heldReasonOf(
   return hold?.clientId === first?.clientId ? hold?.reason : undefined;
 }
 
+const lastPreviews = new WeakMap<Sheet, { applied: QueuedAction[]; sheet: Sheet }>();
+
+/** Carries on from the last preview while the queue only grows, so a long game offline costs a tap no more. */
+function previewOf(stored: Sheet, pending: QueuedAction[], userId: string): Sheet {
+  const last = lastPreviews.get(stored);
+  const from = last?.applied.every((action, place) => action === pending[place])
+    ? last
+    : { applied: [], sheet: stored };
+  const added = pending.slice(from.applied.length);
+  const sheet = added.length > 0 ? previewActions(from.sheet, added, userId) : from.sheet;
+  lastPreviews.set(stored, { applied: pending, sheet });
+  return sheet;
+}
+
 export function recordingOf(
   storage: QueueStorage,
   userId: string,
@@ -47,7 +61,7 @@ export function recordingOf(
   const stored = storage.sheet(gameId);
   if (!stored) return undefined;
   const pending = storage.pending(gameId);
-  const sheet = pending.length > 0 ? previewActions(stored, pending, userId) : stored;
+  const sheet = previewOf(stored, pending, userId);
   const isOpen = conflict && isStillHead(storage, conflict.head);
   return {
     sheet,
