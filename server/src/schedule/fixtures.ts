@@ -18,14 +18,8 @@ import type { SeasonRow } from "../season/seasons";
 
 type Placement = Omit<Fixture, "id"> & { matchDayId: string };
 
-const PLACEMENT_COLUMNS = [
-  "matchDayId",
-  "homeTeamId",
-  "awayTeamId",
-  "startsAt",
-  "field",
-  "refereeId",
-] as const;
+export const FIXTURE_COLUMNS = ["homeTeamId", "awayTeamId", "startsAt", "field", "refereeId"] as const;
+const PLACEMENT_COLUMNS = ["matchDayId", ...FIXTURE_COLUMNS] as const;
 
 export const gameSummaryOf = (db: Db, id: string): Promise<GameSummary> =>
   selectGames(db).where("games.id", "=", id).executeTakeFirstOrThrow();
