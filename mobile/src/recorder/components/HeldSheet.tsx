@@ -24,12 +24,7 @@ export function HeldSheet({ recording }: { recording: Recording }) {
     });
 
   return (
-    <Page
-      title="Not sent"
-      subtitle={fixtureTitle(sheet)}
-      pinned={<SyncBanner recording={recording} />}
-      hasSyncBanner
-    >
+    <Page title="Not sent" subtitle={fixtureTitle(sheet)} pinned={<SyncBanner recording={recording} />}>
       <Notice kind="problem" text={heldReason ?? NO_ACCESS} />
       <Section
         title="What you can do"
