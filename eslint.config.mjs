@@ -1,6 +1,8 @@
+import { readdirSync } from "node:fs";
 import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
+import { FOLDER_ORDER, WIRING } from "./folder-order.mjs";
 
 const TESTS = ["**/*.test.*", "**/testing/**"];
 
@@ -9,6 +11,22 @@ const forbidImports = (files, group, message) => ({
   files,
   ignores: TESTS,
   rules: { "no-restricted-imports": ["error", { patterns: [{ group, message }] }] },
+});
+
+const folderZones = Object.entries(FOLDER_ORDER).flatMap(([root, names]) => {
+  const order = names.split(/\s+/);
+  const stray = readdirSync(new URL(root, import.meta.url), { withFileTypes: true }).find(
+    (entry) => entry.isDirectory() && !order.includes(entry.name),
+  );
+  if (stray) throw new Error(`Give ${root}/${stray.name} its place in folder-order.mjs.`);
+  const { files = [], usedBy = [] } = WIRING[root] ?? {};
+  return order.slice(0, -1).map((folder, place) => ({
+    target: `${root}/${folder}`,
+    from: [...order.slice(place + 1), ...(usedBy.includes(folder) ? [] : files)].map(
+      (name) => `${root}/${name}`,
+    ),
+    message: "A folder imports only those before it in folder-order.mjs.",
+  }));
 });
 
 export default defineConfig([
@@ -42,6 +60,13 @@ export default defineConfig([
   },
   { files: TESTS, rules: { "@typescript-eslint/no-require-imports": "off" } },
   { files: ["server/**", "system/**", "e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+  {
+    files: ["{domain,server,mobile}/src/**"],
+    ignores: TESTS,
+    rules: {
+      "import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones: folderZones }],
+    },
+  },
   forbidImports(
     ["domain/**"],
     ["**/server/**", "**/mobile/**", "@flag-league/*", "@/*", "node:*", "react*", "expo*"],

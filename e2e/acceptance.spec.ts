@@ -1,5 +1,5 @@
 import { endpoints } from "@flag-league/domain";
-import { buildTeam } from "../server/src/demo/api-league";
+import { buildTeam } from "../server/src/api-client/api-league";
 import { by, MINUTE, newUser, smallLeague } from "../server/src/testing/small-league";
 import { expect, test } from "./support/fixtures";
 import {

@@ -1,4 +1,4 @@
-import { buildTeam } from "../server/src/demo/api-league";
+import { buildTeam } from "../server/src/api-client/api-league";
 import { smallLeague } from "../server/src/testing/small-league";
 import { cameraFilming, qrPicture } from "./support/fake-camera";
 import { expect, test } from "./support/fixtures";

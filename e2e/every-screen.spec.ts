@@ -1,7 +1,7 @@
 import AxeBuilder from "@axe-core/playwright";
 import { endpoints } from "@flag-league/domain";
-import { ApiGameDriver } from "../server/src/demo/api-game";
-import { buildLeague } from "../server/src/demo/api-league";
+import { ApiGameDriver } from "../server/src/api-client/api-game";
+import { buildLeague } from "../server/src/api-client/api-league";
 import { uploadPhoto } from "../server/src/testing/photo";
 import { by, smallLeague } from "../server/src/testing/small-league";
 import { expect, test } from "./support/fixtures";

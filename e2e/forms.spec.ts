@@ -1,7 +1,7 @@
 import { endpoints } from "@flag-league/domain";
-import { buildTeam } from "../server/src/demo/api-league";
-import { PASSWORD } from "../server/src/demo/api-user";
-import { openStore } from "../server/src/database/store";
+import { buildTeam } from "../server/src/api-client/api-league";
+import { PASSWORD } from "../server/src/api-client/api-user";
+import { openStore } from "../server/src/platform/database/store";
 import { smallPicture } from "../server/src/testing/photo";
 import { newUser, notificationsOf, smallLeague } from "../server/src/testing/small-league";
 import { runCommand } from "../system/support/server-process";

@@ -1,5 +1,5 @@
 import { endpoints, PLAY_RULES, PLAY_TYPES } from "@flag-league/domain";
-import { PASSWORD } from "../server/src/demo/api-user";
+import { PASSWORD } from "../server/src/api-client/api-user";
 import { by, smallLeague } from "../server/src/testing/small-league";
 import { expect, test } from "./support/fixtures";
 import {

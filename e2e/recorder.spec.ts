@@ -1,6 +1,6 @@
 import { endpoints } from "@flag-league/domain";
-import { ApiGameDriver } from "../server/src/demo/api-game";
-import { buildLeague } from "../server/src/demo/api-league";
+import { ApiGameDriver } from "../server/src/api-client/api-game";
+import { buildLeague } from "../server/src/api-client/api-league";
 import { by, smallLeague } from "../server/src/testing/small-league";
 import { expect, test } from "./support/fixtures";
 import { button, checkInAndStart, expectScore, press, recordPlay, see, tap, text } from "./support/screen";

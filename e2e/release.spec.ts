@@ -1,6 +1,6 @@
 import { appendFileSync, cpSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { readSettings } from "../server/src/settings";
+import { readSettings } from "../server/src/platform/settings";
 import { startServer } from "../server/src/start-server";
 import { scratchDatabase } from "../server/src/testing/scratch-database";
 import { smallLeague } from "../server/src/testing/small-league";

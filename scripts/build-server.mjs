@@ -5,7 +5,7 @@ const { dependencies } = JSON.parse(readFileSync("package.json", "utf8"));
 
 rmSync("dist/server", { recursive: true, force: true });
 await build({
-  entryPoints: ["server/src/cli.ts"],
+  entryPoints: ["server/src/cli/cli.ts"],
   outdir: "dist/server",
   bundle: true,
   splitting: true,

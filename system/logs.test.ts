@@ -1,6 +1,6 @@
 import { endpoints } from "@flag-league/domain";
 import { expect, test } from "vitest";
-import { PASSWORD } from "../server/src/demo/api-user";
+import { PASSWORD } from "../server/src/api-client/api-user";
 import { smallLeague } from "../server/src/testing/small-league";
 import { builtServer } from "./support/built-server";
 import { runCommand } from "./support/server-process";

@@ -5,8 +5,8 @@ import fastifySwagger from "@fastify/swagger";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import { version } from "../../package.json";
 import { buildApp } from "./app";
-import { openStore } from "./database/store";
-import { readSettings } from "./settings";
+import { openStore } from "./platform/database/store";
+import { readSettings } from "./platform/settings";
 
 /** The OpenAPI document of the routes that the server really registers. */
 export async function apiReference(): Promise<object> {

@@ -1,27 +1,32 @@
 import { endpoints, LIMITS, notFound } from "@flag-league/domain";
 import Fastify, { LogController, type FastifyInstance } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
-import { createAccessTokens } from "./account/access-tokens";
-import { photoRoutes } from "./account/photos";
-import { accountRoutes } from "./account/routes";
-import { awardRoutes } from "./awards/routes";
-import type { Store } from "./database/store";
-import { feedRoutes } from "./feed/routes";
-import { gameRoutes } from "./game/routes";
-import { homeRoutes } from "./home/routes";
-import { answerError } from "./http/errors";
-import { createRouter } from "./http/router";
-import { createThrottles } from "./http/throttles";
-import { serveWebApp } from "./http/web-app";
-import { inviteRoutes } from "./invite/routes";
-import { leagueRoutes } from "./league/routes";
-import { liveRoutes } from "./live/routes";
-import { rosterRoutes } from "./roster/routes";
-import { scheduleRoutes } from "./schedule/routes";
-import { seasonRoutes } from "./season/routes";
-import type { Settings } from "./settings";
-import { standingsRoutes } from "./standings/routes";
-import { statsRoutes } from "./stats/routes";
+import { createAccessTokens } from "./platform/http/access-tokens";
+import { photoRoutes } from "./features/photo/routes";
+import { accountRoutes } from "./features/account/routes";
+import { awardRoutes } from "./features/awards/routes";
+import type { Store } from "./platform/database/store";
+import { feedRoutes } from "./features/feed/routes";
+import { recordingRoutes } from "./features/recording/routes";
+import { homeRoutes } from "./features/home/routes";
+import { answerError } from "./platform/http/errors";
+import { createRouter } from "./platform/http/router";
+import { createThrottles } from "./platform/http/throttles";
+import { serveWebApp } from "./platform/http/web-app";
+import { inviteRoutes } from "./features/invite/routes";
+import { leagueRoutes } from "./features/league/routes";
+import { liveRoutes } from "./platform/live/routes";
+import { rosterRoutes } from "./features/roster/routes";
+import { scheduleRoutes } from "./features/schedule/routes";
+import { seasonRoutes } from "./features/season/routes";
+import type { Settings } from "./platform/settings";
+import { standingsRoutes } from "./features/standings/routes";
+import { erasureRoutes } from "./features/erasure/routes";
+import { playerRoutes } from "./features/player/routes";
+import { refereeRoutes } from "./features/referee/routes";
+import { registrationRoutes } from "./features/registration/routes";
+import { statsRoutes } from "./features/stats/routes";
+import { teamRoutes } from "./features/team/routes";
 
 const FEATURES = [
   accountRoutes,
@@ -31,8 +36,13 @@ const FEATURES = [
   rosterRoutes,
   inviteRoutes,
   scheduleRoutes,
-  gameRoutes,
+  recordingRoutes,
+  erasureRoutes,
+  playerRoutes,
+  refereeRoutes,
+  registrationRoutes,
   statsRoutes,
+  teamRoutes,
   awardRoutes,
   standingsRoutes,
   feedRoutes,

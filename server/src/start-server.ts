@@ -1,6 +1,6 @@
 import { buildApp, type AppOptions } from "./app";
-import { openStore } from "./database/store";
-import type { Settings } from "./settings";
+import { openStore } from "./platform/database/store";
+import type { Settings } from "./platform/settings";
 import { startTimers } from "./timers";
 
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;

@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger } from "fastify";
-import type { Store } from "./database/store";
-import { finaliseOverdueGames } from "./game/auto-final";
-import { sendDueReminders } from "./schedule/reminders";
+import type { Store } from "./platform/database/store";
+import { finaliseOverdueGames } from "./features/recording/auto-final";
+import { sendDueReminders } from "./features/schedule/reminders";
 
 const TICK_MS = 5000;
 

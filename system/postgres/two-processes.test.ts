@@ -1,7 +1,7 @@
 import { endpoints, HOUR_MS } from "@flag-league/domain";
 import { expect, onTestFinished, test } from "vitest";
-import { openStore } from "../../server/src/database/store";
-import { ApiUser } from "../../server/src/demo/api-user";
+import { openStore } from "../../server/src/platform/database/store";
+import { ApiUser } from "../../server/src/api-client/api-user";
 import { listenAs } from "../../server/src/testing/event-stream";
 import { asPostgresAdmin } from "../../server/src/testing/scratch-database";
 import { by, notificationsOf, smallLeague, verdict } from "../../server/src/testing/small-league";

@@ -64,7 +64,7 @@ test.each([
   ["discarding only what was shown", "play-queue", /isUnchanged && /, ""],
   ["not applying an acknowledgement twice", "send-next", /if \(sheet\.version < receipt\.version\)/, ""],
   [
-    "storing the sheet before deleting the action",
+    "changeQueue the sheet before deleting the action",
     "send-next",
     /(if \(sheet\.version < receipt.*)\n(.*removeAction.*)/,
     "$2\n$1",

@@ -6,7 +6,7 @@ import { createServer } from "node:net";
 import { join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
 import { findNginx } from "../../scripts/programs.mjs";
-import { PASSWORD } from "../../server/src/demo/api-user";
+import { PASSWORD } from "../../server/src/api-client/api-user";
 import { by, smallLeague } from "../../server/src/testing/small-league";
 import { builtServer } from "../support/built-server";
 

@@ -1,6 +1,6 @@
 import { actionEndpoints, endpoints, Refusal } from "@flag-league/domain";
 import { RequestError, unreachable } from "@/api/request-error";
-import { createPlayQueue } from "@/recorder/queue/play-queue";
+import { createPlayQueue } from "@/queue/play-queue";
 import { memoryStore } from "@/testing/memory-store";
 
 const asRequestError = (error) =>

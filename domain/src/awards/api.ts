@@ -4,7 +4,7 @@ import type { EndpointTable } from "../api/endpoint";
 import { clientMadeId, created, done, id, idParams, reason } from "../api/fields";
 import { gameSummary } from "../game/sheet";
 import { category } from "../league/api";
-import { ratedStats } from "../stats/rating";
+import { ratedStats } from "../game/rating";
 import { tieBreak } from "./ranking";
 
 export const award = person.extend({

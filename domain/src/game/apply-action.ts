@@ -1,6 +1,6 @@
 import type { Actor } from "../account/roles";
 import { conflict, type Refusal } from "../refusal";
-import { withTotals } from "../stats/totals";
+import { withTotals } from "./totals";
 import type { Action } from "./actions";
 import { refuseAction, refuseActor } from "./check-action";
 import { lineupOf, withPlayerNamed } from "./lineup";

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import type { StatName } from "../stats/rating";
+import type { StatName } from "./rating";
 
 export const PLAY_TYPES = ["td", "xp1", "xp2", "safety", "int", "flagPull", "sack", "completion"] as const;
 export const playType = z.enum(PLAY_TYPES, `Unknown play type. Use one of: ${PLAY_TYPES.join(", ")}.`);

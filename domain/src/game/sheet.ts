@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { seasonStage } from "../season/lifecycle";
-import { ratedStats } from "../stats/rating";
+import { ratedStats } from "./rating";
 import { playType } from "./play-types";
 import { gameState } from "./states";
 

@@ -72,7 +72,7 @@ export const leagueSummary = league
 export type LeagueSummary = z.output<typeof leagueSummary>;
 
 export const leagueEndpoints = {
-  foundLeague: {
+  createLeague: {
     method: "POST",
     path: "/leagues",
     summary: "Create a league and its first season",

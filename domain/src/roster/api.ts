@@ -34,7 +34,7 @@ export const teamSummary = team.pick({ id: true, name: true }).extend({
 export type TeamSummary = z.output<typeof teamSummary>;
 
 export const rosterEndpoints = {
-  foundTeam: {
+  createTeam: {
     method: "POST",
     path: "/teams",
     summary: "Create a team, coached by the caller",

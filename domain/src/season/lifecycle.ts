@@ -1,5 +1,4 @@
 import * as z from "zod";
-import { isSettled, type GameState } from "../game/states";
 import { conflict, type Refusal } from "../refusal";
 import { countOf } from "../words";
 
@@ -14,7 +13,7 @@ export const seasonClosed = (): Refusal => conflict("season_closed", "This seaso
 type SeasonFacts = {
   status: SeasonStage;
   approvedTeams: number;
-  games: { id: string; state: GameState }[];
+  unsettledGames: { id: string }[];
 };
 
 export function refuseStageChange(season: SeasonFacts, target: SeasonStage): Refusal | undefined {
@@ -25,7 +24,7 @@ export function refuseStageChange(season: SeasonFacts, target: SeasonStage): Ref
   if (target === "active" && season.approvedTeams < 2) {
     return conflict("too_few_teams", "At least 2 approved teams are needed to start the season.");
   }
-  const unsettled = season.games.filter((game) => !isSettled(game.state));
+  const unsettled = season.unsettledGames;
   if (target === "closed" && unsettled.length > 0) {
     const message = `${countOf(unsettled.length, "game")} must be final, forfeit or cancelled before the season closes.`;
     return conflict("games_unsettled", message, { games: unsettled.map(({ id }) => ({ id })) });

@@ -2,7 +2,7 @@ import * as z from "zod";
 import type { EndpointTable } from "../api/endpoint";
 import { id, idParams } from "../api/fields";
 import { gameSummary } from "../game/sheet";
-import { ratedStats } from "../stats/rating";
+import { ratedStats } from "../game/rating";
 import { projectedRow } from "./projection";
 import { tableRow } from "./table";
 

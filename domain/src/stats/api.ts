@@ -4,7 +4,7 @@ import type { EndpointTable } from "../api/endpoint";
 import { id, idParams } from "../api/fields";
 import { award } from "../awards/api";
 import { gameState } from "../game/states";
-import { ratedStats } from "./rating";
+import { ratedStats } from "../game/rating";
 
 const seasonTotals = ratedStats.extend({ gamesPresent: z.number() });
 

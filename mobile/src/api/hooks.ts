@@ -1,9 +1,10 @@
 import type { Endpoint, InputOf, ReplyOf } from "@flag-league/domain";
 import { useIsFocused } from "@react-navigation/native";
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { toast, toastFailure } from "@/lib/toast";
+import { toast } from "@/lib/toast";
 import { queryClient, reloadEverything } from "./query-cache";
 import { request } from "./request";
+import { toastFailure } from "./toast-failure";
 
 export const queryKeyOf = (endpoint: Endpoint, input: object = {}) => [endpoint.path, input] as const;
 

@@ -9,8 +9,8 @@ import {
   type UseFormReturn,
 } from "react-hook-form";
 import type * as z from "zod";
-import { toastFailure } from "@/lib/toast";
 import { RequestError } from "./request-error";
+import { toastFailure } from "./toast-failure";
 
 export type ApiForm<Values extends FieldValues, Clean> = UseFormReturn<Values, unknown, Clean> & {
   submit(): void;

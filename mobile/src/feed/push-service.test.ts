@@ -26,8 +26,8 @@ const arrive = (text) =>
   });
 
 async function listenFor(milliseconds, service = createLocalPushService(NEWCOMER.userId)) {
-  const heard = [];
-  const stop = service.onMessage(({ text }) => heard.push(text));
+  const serverVersions = [];
+  const stop = service.onMessage(({ text }) => serverVersions.push(text));
   await jest.advanceTimersByTimeAsync(milliseconds);
   stop();
   return heard;

@@ -1,5 +1,5 @@
 import type { Intent, PlayType, RefereeActionKind } from "@flag-league/domain";
-import type { Recording } from "./queue/recording";
+import type { Recording } from "@/queue/recording";
 import type { Guard } from "./use-double-tap-guard";
 
 /** Choosing the player of a new play, or the first or second player of a recorded one. */

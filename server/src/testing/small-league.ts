@@ -1,7 +1,7 @@
 import { endpoints } from "@flag-league/domain";
-import { ApiGameDriver } from "../demo/api-game";
-import { buildLeague } from "../demo/api-league";
-import { ApiUser } from "../demo/api-user";
+import { ApiGameDriver } from "../api-client/api-game";
+import { buildLeague } from "../api-client/api-league";
+import { ApiUser } from "../api-client/api-user";
 
 export const MINUTE = 60_000;
 

@@ -1,6 +1,6 @@
 import { setTimeout } from "node:timers/promises";
 import { afterAll, beforeAll } from "vitest";
-import { readSettings } from "../settings";
+import { readSettings } from "../platform/settings";
 import { startServer } from "../start-server";
 import { runDueWork } from "../timers";
 import { scratchDatabase } from "./scratch-database";

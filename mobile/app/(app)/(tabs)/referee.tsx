@@ -1,1 +1,1 @@
-export { AssignedGamesScreen as default } from "@/recorder";
+export { AssignedGamesScreen as default } from "@/sync";

@@ -4,7 +4,7 @@ import { useActor } from "@/api";
 import { AppText, askFirst, Avatar, ListCard, ListRow, Loaded, Page, Section } from "@/components/ui";
 import { StartActions } from "@/home";
 import { APP_VERSION } from "@/lib/server-origin";
-import { useRecorder } from "@/recorder";
+import { useRecorder } from "@/queue";
 import { signOut } from "../api";
 import { useProfile } from "../hooks";
 

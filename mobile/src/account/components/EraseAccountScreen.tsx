@@ -2,7 +2,8 @@ import { endpoints, FORMER_PLAYER } from "@flag-league/domain";
 import { dropSession, request, useApiForm } from "@/api";
 import { AppText, FormCard, Page, SubmitButton, TextField } from "@/components/ui";
 import { toast } from "@/lib/toast";
-import { UnsentGames, useRecorder } from "@/recorder";
+import { useRecorder } from "@/queue";
+import { UnsentGames } from "@/sync";
 
 export function EraseAccountScreen() {
   const { queue } = useRecorder();

@@ -16,7 +16,7 @@ import {
 } from "@/components/ui";
 import { NewsList } from "@/feed";
 import { FixtureList } from "@/game";
-import { UnsentGames } from "@/recorder";
+import { UnsentGames } from "@/sync";
 import { ToneContext } from "@/theme";
 import { useHome } from "../hooks";
 import { LeagueList, TeamList } from "./Memberships";

@@ -31,7 +31,7 @@ export function LeagueForm({ league, action, save }: LeagueFormProps) {
     category: "mixed" as const,
   };
   const form = useApiForm(
-    endpoints.foundLeague.body,
+    endpoints.createLeague.body,
     { name, category, rosterMax, minPlayers, gameMinutes, pointsRules },
     async (settings) => {
       leave(await save(settings));

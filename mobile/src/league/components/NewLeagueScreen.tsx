@@ -8,7 +8,7 @@ import { LeagueForm } from "./LeagueForm";
 export function NewLeagueScreen() {
   const id = useCreationId();
   async function save(settings: LeagueSettings) {
-    const { season } = await write(endpoints.foundLeague, { body: { ...settings, id } });
+    const { season } = await write(endpoints.createLeague, { body: { ...settings, id } });
     return () => router.replace(`/seasons/${season.id}`);
   }
   return (

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useActor } from "@/api";
 import { Icon, Stripes } from "@/components/ui";
-import { useAssignedGames } from "@/recorder";
+import { useAssignedGames } from "@/queue";
 import { COLUMN_WIDTH, FONT_FAMILIES, palette } from "@/theme";
 
 type TabName = "home" | "admin" | "coach" | "player" | "referee" | "account";

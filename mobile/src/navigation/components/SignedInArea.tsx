@@ -4,7 +4,7 @@ import { withNextPath } from "@/account";
 import { useSession } from "@/api";
 import { useNotificationToasts } from "@/feed";
 import { useLiveConnection } from "@/live";
-import { RecorderProvider } from "@/recorder";
+import { RecorderProvider } from "@/queue";
 
 function BackgroundWork() {
   useLiveConnection();

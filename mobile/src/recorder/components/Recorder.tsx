@@ -6,19 +6,19 @@ import { AppState, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useActor } from "@/api";
 import { Backdrop, Notice } from "@/components/ui";
-import { useRecorder } from "../hooks";
-import type { Recording } from "../queue/recording";
+import { useRecorder } from "@/queue/hooks";
+import type { Recording } from "@/queue/recording";
 import { useDoubleTapGuard } from "../use-double-tap-guard";
 import { PAD, type RecorderView, type ViewProps } from "../views";
 import { CheckIn } from "./CheckIn";
-import { ConflictReview } from "./ConflictReview";
+import { ConflictReview } from "@/sync/components/ConflictReview";
 import { JerseyPicker } from "./JerseyPicker";
 import { LastPlay } from "./LastPlay";
 import { PlayLog } from "./PlayLog";
 import { PlayPad } from "./PlayPad";
 import { ScoreRow } from "./ScoreRow";
 import { SubmitReview } from "./SubmitReview";
-import { SyncBanner } from "./SyncBanner";
+import { SyncBanner } from "@/sync/components/SyncBanner";
 
 // Plain HTTP has no wake lock, and many devices no haptics. Recording goes on without them.
 const ignore = () => undefined;
@@ -50,7 +50,7 @@ function ViewBody({ view, ...props }: ViewProps & { view: RecorderView }) {
     case "submit":
       return <SubmitReview {...props} />;
     case "review":
-      return <ConflictReview {...props} />;
+      return <ConflictReview {...props} onLater={() => props.show(PAD)} />;
   }
 }
 

@@ -3,15 +3,15 @@ import { useEffect } from "react";
 import { useActor } from "@/api";
 import { EmptyState, Loaded, Page } from "@/components/ui";
 import { useGame } from "@/game";
-import { useRecorder, useRecording, useStorageFailed } from "../hooks";
-import { HeldSheet } from "./HeldSheet";
+import { useRecorder, useRecording, useStorageFailed } from "@/queue/hooks";
+import { HeldSheet } from "@/sync/components/HeldSheet";
 import { Recorder } from "./Recorder";
 import { SettledSheet } from "./SettledSheet";
-import { STORAGE_FULL } from "./SyncBanner";
+import { STORAGE_FULL } from "@/sync/components/SyncBanner";
 
 export function RecorderScreen({ gameId }: { gameId: string }) {
   const actor = useActor();
-  const { queue, storing } = useRecorder();
+  const { queue, changeQueue } = useRecorder();
   const recording = useRecording(gameId);
   const storageFailed = useStorageFailed();
   const game = useGame(gameId);
@@ -19,8 +19,8 @@ export function RecorderScreen({ gameId }: { gameId: string }) {
   const isStored = recording !== undefined;
 
   useEffect(() => {
-    if (loaded && mayRecord(loaded, actor)) storing(gameId, () => queue.offerSheet(loaded));
-  }, [loaded, actor, gameId, queue, storing]);
+    if (loaded && mayRecord(loaded, actor)) changeQueue(gameId, () => queue.offerSheet(loaded));
+  }, [loaded, actor, gameId, queue, changeQueue]);
 
   const hasUnsent = isStored && recording.pending.length > 0;
   const newest = loaded && loaded.version >= (recording?.sheet.version ?? 0) ? loaded : recording?.sheet;

@@ -2,8 +2,8 @@ import { fixtureTitle } from "@flag-league/domain";
 import { router } from "expo-router";
 import { Button, Notice, Page } from "@/components/ui";
 import { BoxScore, ScoreCard, STATE_LABELS } from "@/game";
-import type { Recording } from "../queue/recording";
-import { SyncBanner } from "./SyncBanner";
+import type { Recording } from "@/queue/recording";
+import { SyncBanner } from "@/sync/components/SyncBanner";
 
 /** The recorder once there is nothing more to record. */
 export function SettledSheet({ recording }: { recording: Recording }) {

@@ -8,8 +8,8 @@ import { useParam } from "@/lib/url-state";
 export function NewTeamScreen() {
   const id = useCreationId();
   const joinCode = useParam("code");
-  const form = useApiForm(endpoints.foundTeam.body, { name: "" }, async ({ name }) => {
-    await write(endpoints.foundTeam, { body: { id, name } });
+  const form = useApiForm(endpoints.createTeam.body, { name: "" }, async ({ name }) => {
+    await write(endpoints.createTeam, { body: { id, name } });
     router.replace(joinCode ? { pathname: "/join", params: { code: joinCode, team: id } } : `/teams/${id}`);
   });
   return (

@@ -1,6 +1,6 @@
 import { PLAY_RULES, playChanges, previewActions, sumOf, type Action, type Sheet } from "@flag-league/domain";
-import type { QueueStorage } from "@/recorder/queue/queue-storage";
-import type { Recording } from "@/recorder/queue/recording";
+import type { QueueStorage } from "@/queue/queue-storage";
+import type { Recording } from "@/queue/recording";
 import type { StandInGames } from "../stand-in-games";
 
 type Tap = {

@@ -8,8 +8,8 @@ import {
   type Sheet,
 } from "@flag-league/domain";
 import { REFEREE } from "@flag-league/domain/src/testing/made-up-game";
-import type { ReviewChoices } from "@/recorder/queue/play-queue";
-import { reviewItemsOf } from "@/recorder/queue/recording";
+import type { ReviewChoices } from "@/queue/play-queue";
+import { reviewItemsOf } from "@/queue/recording";
 import type { Tab } from "./tab";
 import { GAME, type World } from "./world";
 
@@ -138,7 +138,7 @@ const WEIGHTED_MOVES: [number, Move][] = [
   [4, officeMove],
   [4, reloadInBackground],
   [3, (world, tab) => tab.killAfterWrites(pick(world.random, [-1, 0, 1, 1, 2]))],
-  [3, (world, tab) => tab.queue.hear(GAME, world.games.stored(GAME).version)],
+  [3, (world, tab) => tab.queue.noteServerVersion(GAME, world.games.stored(GAME).version)],
 ];
 
 export const MOVES = WEIGHTED_MOVES.flatMap(([weight, move]) => Array<Move>(weight).fill(move));

@@ -1,6 +1,6 @@
 import { pick } from "@flag-league/domain";
 import { REFEREE } from "@flag-league/domain/src/testing/made-up-game";
-import type { Recording } from "@/recorder/queue/recording";
+import type { Recording } from "@/queue/recording";
 import { MOVES, review, sync } from "./moves";
 import { createWorld, GAME, type World } from "./world";
 
@@ -39,7 +39,7 @@ async function heal(world: World): Promise<void> {
   }
 
   for (const tab of world.tabs) {
-    tab.queue.hear(GAME);
+    tab.queue.noteServerVersion(GAME);
     sync(world, tab);
   }
   for (let round = 0; round < MOST_HEALING_ROUNDS && !world.network.isQuiet(); round += 1) {

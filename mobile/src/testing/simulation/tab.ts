@@ -1,7 +1,7 @@
 import type { Actor } from "@flag-league/domain";
 import type { KeyValueStore } from "@/lib/key-value-store";
-import { createPlayQueue, type PlayQueue } from "@/recorder/queue/play-queue";
-import type { RecorderApi } from "@/recorder/queue/send-next";
+import { createPlayQueue, type PlayQueue } from "@/queue/play-queue";
+import type { RecorderApi } from "@/queue/send-next";
 
 type TabSetup = {
   actor: Actor;

@@ -1,6 +1,6 @@
 import { Refusal, seededRandom, type Actor, type Intent } from "@flag-league/domain";
 import { ADMIN, KICKOFF, madeUpGame, REFEREE } from "@flag-league/domain/src/testing/made-up-game";
-import { createQueueStorage } from "@/recorder/queue/queue-storage";
+import { createQueueStorage } from "@/queue/queue-storage";
 import { memoryStore } from "../memory-store";
 import { createStandInGames } from "../stand-in-games";
 import { createLedger } from "./ledger";

@@ -1,0 +1,4 @@
+export * from "./api";
+export * from "./attendance-rate";
+export * from "./projection";
+export * from "./table";

@@ -1,0 +1,2 @@
+export { RecorderProvider } from "./components/RecorderProvider";
+export { useAssignedGames, useRecorder } from "./hooks";

@@ -1,0 +1,2 @@
+export { AssignedGamesScreen } from "./components/AssignedGamesScreen";
+export { UnsentGames } from "./components/UnsentGames";

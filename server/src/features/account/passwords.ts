@@ -1,0 +1,132 @@
+import { badInput, conflict, HOUR_MS, notFound } from "@flag-league/domain";
+import { hash, verify } from "@node-rs/argon2";
+import type { Store, Tx } from "../../platform/database/store";
+import type { Services } from "../../platform/http/router";
+import { WrongGuess } from "../../platform/http/throttles";
+import { hashOfSecret, newId, newSecret } from "../../platform/ids";
+import { shifted } from "../../platform/time";
+import { beginSession, endSessionsOf } from "./sessions";
+
+export const RESET_LINK_HOURS = 24;
+
+type Credentials = { email: string; password: string };
+
+/** Each of these returns the refresh token of the sign-in that it begins. */
+export async function signUp(store: Store, { email, password }: Credentials): Promise<string> {
+  const passwordHash = await hash(password);
+  return store.write(async (tx) => {
+    const user = await tx.db
+      .insertInto("users")
+      .values({
+        id: newId(),
+        email,
+        passwordHash,
+        displayName: "New member",
+        gender: "other",
+        createdAt: tx.now,
+      })
+      .onConflict((clash) => clash.column("email").doNothing())
+      .returning("id")
+      .executeTakeFirst();
+    if (!user)
+      throw conflict("email_taken", "That address already has an account. Sign in instead.", {
+        field: "email",
+      });
+    return beginSession(tx, user.id);
+  });
+}
+
+export function signIn(
+  { store, throttles }: Services,
+  { email, password }: Credentials,
+  address: string,
+): Promise<string> {
+  const wrong = () =>
+    new WrongGuess(401, "wrong_credentials", "That email and password do not match.", { field: "password" });
+  return throttles.guess(email, address, async () => {
+    const account = (db: Tx["db"]) =>
+      db.selectFrom("users").select(["id", "passwordHash"]).where("email", "=", email);
+    const user = await account(store.db).executeTakeFirst();
+    // An unknown address takes as long as a wrong password.
+    const matches = user?.passwordHash ? await verify(user.passwordHash, password) : !(await hash(password));
+    if (!user || !matches) throw wrong();
+    return store.write(async (tx) => {
+      const unchanged = (await account(tx.db).executeTakeFirst())?.passwordHash === user.passwordHash;
+      if (!unchanged) throw wrong();
+      return beginSession(tx, user.id);
+    });
+  });
+}
+
+/** For a signed-in user about to do something lasting. A wrong password is no 401, which would sign them out. */
+export function confirmPassword(
+  { store, throttles }: Services,
+  attempt: { userId: string; password: string; address: string; field: string },
+): Promise<void> {
+  return throttles.guess(attempt.userId, attempt.address, async () => {
+    const user = await store.db
+      .selectFrom("users")
+      .select("passwordHash")
+      .where("id", "=", attempt.userId)
+      .executeTakeFirst();
+    if (user?.passwordHash && (await verify(user.passwordHash, attempt.password))) return;
+    throw new WrongGuess(400, "wrong_password", "That is not your password.", { field: attempt.field });
+  });
+}
+
+async function storePassword(
+  tx: Tx,
+  userId: string,
+  passwordHash: string,
+  keptSessionId?: string,
+): Promise<void> {
+  await tx.db.updateTable("users").set({ passwordHash }).where("id", "=", userId).execute();
+  await tx.db.deleteFrom("passwordResets").where("userId", "=", userId).execute();
+  await endSessionsOf(tx, userId, keptSessionId);
+}
+
+export async function changePassword(
+  store: Store,
+  userId: string,
+  password: string,
+  keptSessionId: string,
+): Promise<void> {
+  const passwordHash = await hash(password);
+  await store.write((tx) => storePassword(tx, userId, passwordHash, keptSessionId));
+}
+
+export async function issueResetToken({ db, now }: Tx, email: string): Promise<string> {
+  const user = await db.selectFrom("users").select("id").where("email", "=", email).executeTakeFirst();
+  if (!user) throw notFound("account");
+  const token = newSecret();
+  const reset = { tokenHash: hashOfSecret(token), expiresAt: shifted(now, RESET_LINK_HOURS * HOUR_MS) };
+  await db
+    .insertInto("passwordResets")
+    .values({ userId: user.id, ...reset })
+    .onConflict((clash) => clash.column("userId").doUpdateSet(reset))
+    .execute();
+  return token;
+}
+
+export async function resetPassword(store: Store, token: string, password: string): Promise<string> {
+  async function ownerOfToken(db: Tx["db"]): Promise<string> {
+    const reset = await db
+      .selectFrom("passwordResets")
+      .select("userId")
+      .where("tokenHash", "=", hashOfSecret(token))
+      .where("expiresAt", ">", store.now())
+      .executeTakeFirst();
+    if (!reset)
+      throw badInput("reset_link_used", "This link has been used or has expired. Ask for a new one.");
+    return reset.userId;
+  }
+
+  // Asked twice, so that a made-up token costs no hashing.
+  await ownerOfToken(store.db);
+  const passwordHash = await hash(password);
+  return store.write(async (tx) => {
+    const userId = await ownerOfToken(tx.db);
+    await storePassword(tx, userId, passwordHash);
+    return beginSession(tx, userId);
+  });
+}

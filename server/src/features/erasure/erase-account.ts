@@ -1,0 +1,70 @@
+import { conflict, FORMER_PLAYER, type Roles } from "@flag-league/domain";
+import type { Tx } from "../../platform/database/store";
+import type { Db } from "../../platform/database/tables";
+import { leagueRow, renewJoinCode } from "../league/leagues";
+import { membersOf } from "../league/members";
+import { coachesOf, rosterOf, teamRow } from "../roster/teams";
+import { unassignUnstartedGames } from "../referee/referees";
+import { changeProfile, profileOf } from "../account/profile";
+import { rolesOf } from "../account/roles";
+import { endSessionsOf } from "../account/sessions";
+
+async function requireSuccessors(db: Db, userId: string, roles: Roles): Promise<void> {
+  for (const leagueId of roles.admin) {
+    const others = (await membersOf(db, leagueId)).filter((member) => member.userId !== userId);
+    if (others.length > 0 && !others.some((member) => member.isAdmin)) {
+      const { name } = await leagueRow(db, leagueId);
+      throw conflict("last_admin", `You are the only admin of ${name}. Make another member an admin first.`);
+    }
+  }
+  for (const teamId of roles.coach) {
+    const hasOthers = (await rosterOf(db, teamId)).some((player) => player.userId !== userId);
+    if (hasOthers && (await coachesOf(db, teamId)).length === 1) {
+      const { name } = await teamRow(db, teamId);
+      throw conflict("last_coach", `You are the only coach of ${name}. Make a player a coach first.`);
+    }
+  }
+}
+
+/** The user's row stays, nameless, so that their stats and awards do. */
+export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
+  const { db, now } = tx;
+  const roles = await rolesOf(db, userId);
+  await requireSuccessors(db, userId, roles);
+
+  const { email } = await profileOf(db, userId);
+  await db
+    .deleteFrom("invites")
+    .where((eb) => eb.or([eb("targetEmail", "=", email), eb("invitedBy", "=", userId)]))
+    .execute();
+  for (const table of [
+    "leagueAdmins",
+    "teamCoaches",
+    "referees",
+    "photos",
+    "passwordResets",
+    "notifications",
+  ] as const) {
+    await db.deleteFrom(table).where("userId", "=", userId).execute();
+  }
+  await db.updateTable("rosterEntries").set({ status: "removed" }).where("userId", "=", userId).execute();
+  await unassignUnstartedGames(tx, userId);
+  await changeProfile(db, userId, {
+    displayName: FORMER_PLAYER,
+    email: null,
+    passwordHash: null,
+    birthYear: null,
+    defaultJersey: null,
+    photoId: null,
+    pushToken: null,
+    notifyPrefs: "{}",
+    deletedAt: now,
+  });
+  await endSessionsOf(tx, userId);
+
+  for (const leagueId of roles.admin) {
+    // Nobody is left to answer a team that asks to join.
+    if ((await membersOf(db, leagueId)).length === 0) await renewJoinCode(db, leagueId);
+  }
+  for (const leagueId of roles.member) tx.publish({ kind: "league", leagueId });
+}

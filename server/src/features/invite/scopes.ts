@@ -1,0 +1,22 @@
+import type { Actor, InviteKind } from "@flag-league/domain";
+import type { Db } from "../../platform/database/tables";
+import { requireCoach } from "../../platform/http/access";
+import { teamRow } from "../roster/teams";
+import { seasonForAdmin, seasonRow } from "../season/seasons";
+
+/** A player is invited to a team; a team or a referee, to a season. */
+export type InviteScope = { kind: InviteKind; scopeId: string };
+
+export async function requireInviter(db: Db, actor: Actor, { kind, scopeId }: InviteScope): Promise<void> {
+  if (kind === "player") requireCoach(actor, scopeId);
+  else await seasonForAdmin(db, actor, scopeId);
+}
+
+export async function describeScope(
+  db: Db,
+  { kind, scopeId }: InviteScope,
+): Promise<{ scopeName: string; closed: boolean }> {
+  if (kind === "player") return { scopeName: (await teamRow(db, scopeId)).name, closed: false };
+  const { leagueName, status } = await seasonRow(db, scopeId);
+  return { scopeName: leagueName, closed: status === "closed" };
+}

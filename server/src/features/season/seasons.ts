@@ -1,0 +1,140 @@
+import {
+  compareNames,
+  conflict,
+  refuseStageChange,
+  seasonClosed,
+  UNSETTLED_STATES,
+  type Actor,
+  type NamedTeam,
+  type PointsRules,
+  type Season,
+  type SeasonStage,
+} from "@flag-league/domain";
+import type { Tx } from "../../platform/database/store";
+import type { Db } from "../../platform/database/tables";
+import { found, idTaken, requireAdmin, requireMember } from "../../platform/http/access";
+import { newId } from "../../platform/ids";
+import { pointsColumnsOf, withPointsRules } from "./points-rules";
+import { dateOf } from "../../platform/time";
+
+const selectSeasons = (db: Db) =>
+  db
+    .selectFrom("seasons")
+    .innerJoin("leagues", "leagues.id", "seasons.leagueId")
+    .selectAll("seasons")
+    .select(["leagues.name as leagueName", "leagues.category as leagueCategory", "gameMinutes", "rosterMax"]);
+
+export async function seasonRow(db: Db, id: string) {
+  return withPointsRules(
+    found(await selectSeasons(db).where("seasons.id", "=", id).executeTakeFirst(), "season"),
+  );
+}
+
+export type SeasonRow = Awaited<ReturnType<typeof seasonRow>>;
+
+export async function seasonsOf(db: Db, leagueId: string): Promise<SeasonRow[]> {
+  const rows = await selectSeasons(db).where("leagueId", "=", leagueId).orderBy("number", "desc").execute();
+  return rows.map(withPointsRules);
+}
+
+export async function seasonForMember(db: Db, actor: Actor, id: string): Promise<SeasonRow> {
+  const season = await seasonRow(db, id);
+  requireMember(actor, season.leagueId);
+  return season;
+}
+
+export async function seasonForAdmin(db: Db, actor: Actor, id: string): Promise<SeasonRow> {
+  const season = await seasonRow(db, id);
+  requireAdmin(actor, season.leagueId);
+  return season;
+}
+
+export function requireUnclosed({ status }: Pick<Season, "status">): void {
+  if (status === "closed") throw seasonClosed();
+}
+
+export async function seasonToChange(db: Db, actor: Actor, id: string): Promise<SeasonRow> {
+  const season = await seasonForAdmin(db, actor, id);
+  requireUnclosed(season);
+  return season;
+}
+
+export async function approvedTeamsOf(db: Db, seasonId: string): Promise<NamedTeam[]> {
+  const teams = await db
+    .selectFrom("registrations")
+    .innerJoin("teams", "teams.id", "registrations.teamId")
+    .select(["teams.id", "teams.name"])
+    .where("seasonId", "=", seasonId)
+    .where("status", "=", "approved")
+    .execute();
+  return teams.sort((a, b) => compareNames(a.name, b.name));
+}
+
+export async function addSeason(
+  tx: Tx,
+  league: { id: string; pointsRules: PointsRules },
+  { id = newId(), name }: { id?: string; name?: string },
+): Promise<Season> {
+  const { db, now } = tx;
+  const earlier = await seasonsOf(db, league.id);
+  const repeat = earlier.find((season) => season.id === id);
+  if (repeat) return repeat;
+  if (await db.selectFrom("seasons").select("id").where("id", "=", id).executeTakeFirst()) throw idTaken();
+  const [last] = earlier;
+  if (last && last.status !== "closed")
+    throw conflict("season_open", `Close ${last.name} before adding the next season.`);
+
+  const number = earlier.length + 1;
+  await db
+    .insertInto("seasons")
+    .values({
+      id,
+      leagueId: league.id,
+      number,
+      name: name ?? `Season ${number}`,
+      status: "draft",
+      startDate: dateOf(now),
+      ...pointsColumnsOf(league.pointsRules),
+    })
+    .execute();
+  const referees = await db
+    .selectFrom("referees")
+    .selectAll()
+    .where("seasonId", "=", last?.id ?? "")
+    .where("active", "=", 1)
+    .execute();
+  for (const referee of referees)
+    await db
+      .insertInto("referees")
+      .values({ ...referee, seasonId: id })
+      .execute();
+  tx.publish({ kind: "league", leagueId: league.id });
+  return seasonRow(db, id);
+}
+
+export async function moveSeason(tx: Tx, season: SeasonRow, status: SeasonStage): Promise<Season> {
+  const { db, now } = tx;
+  if (season.status === status) return season;
+  const approvedTeams = (await approvedTeamsOf(db, season.id)).length;
+  const unsettledGames = await db
+    .selectFrom("games")
+    .select("id")
+    .where("state", "in", UNSETTLED_STATES)
+    .where("seasonId", "=", season.id)
+    .orderBy("startsAt")
+    .execute();
+  const refusal = refuseStageChange({ status: season.status, approvedTeams, unsettledGames }, status);
+  if (refusal) throw refusal;
+
+  await db
+    .updateTable("seasons")
+    .set({
+      status,
+      ...(status === "active" && { startDate: dateOf(now) }),
+      ...(status === "closed" && { endDate: dateOf(now), closedAt: now }),
+    })
+    .where("id", "=", season.id)
+    .execute();
+  tx.publish({ kind: "league", leagueId: season.leagueId });
+  return seasonRow(db, season.id);
+}

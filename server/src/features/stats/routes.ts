@@ -1,0 +1,17 @@
+import { endpoints } from "@flag-league/domain";
+import type { Router } from "../../platform/http/router";
+import { selectGames } from "../game/summaries";
+import { seasonForMember } from "../season/seasons";
+import { playerSums } from "./player-sums";
+
+export function statsRoutes({ route, store }: Router): void {
+  route(endpoints.teamSeason, async ({ actor, params: { id: teamId, seasonId } }) => {
+    await seasonForMember(store.db, actor, seasonId);
+    const games = await selectGames(store.db)
+      .where("games.seasonId", "=", seasonId)
+      .where((eb) => eb.or([eb("homeTeamId", "=", teamId), eb("awayTeamId", "=", teamId)]))
+      .execute();
+    const players = await playerSums(store.db, { seasonId, teamId });
+    return { games, players: players.sort((a, b) => b.rating - a.rating) };
+  });
+}
