@@ -9,6 +9,7 @@ export * from "./home";
 export * from "./invite";
 export * from "./league";
 export * from "./limits";
+export * from "./live";
 export * from "./refusal";
 export * from "./roster";
 export * from "./schedule";

@@ -1,6 +1,13 @@
 import { API_BASE_PATH, endpoints, pathOf } from "@flag-league/domain";
 import { beforeAll, expect, test } from "vitest";
 import { buildTeam } from "./api-client/api-league";
+import { ACCOUNTS } from "./testing/access/accounts";
+import { AWARDS } from "./testing/access/awards";
+import { GAMES } from "./testing/access/games";
+import { LEAGUES } from "./testing/access/leagues";
+import { SCHEDULE } from "./testing/access/schedule";
+import { TEAMS } from "./testing/access/teams";
+import { callers, MEMBERS, world } from "./testing/access/cast";
 import { uploadPhoto } from "./testing/photo";
 import { by, newUser, smallLeague } from "./testing/small-league";
 import { useTestServer } from "./testing/test-server";
@@ -9,15 +16,6 @@ const registered = [];
 const noteRoute = ({ method, url }) =>
   method !== "HEAD" && registered.push(`${method} ${url.replace(API_BASE_PATH, "")}`);
 const server = useTestServer({ prepare: (app) => app.addHook("onRoute", noteRoute) });
-
-const ADMIN = ["admin"];
-const COACH = ["coach"];
-const RECORDERS = ["admin", "referee"];
-const MEMBERS = ["admin", "referee", "otherReferee", "coach", "player", "otherCoach"];
-const SIGNED_IN = [...MEMBERS, "pendingCoach", "otherAdmin", "removed"];
-const ANYONE = [...SIGNED_IN, "signedOut"];
-
-let callers, world;
 
 beforeAll(async () => {
   const league = await smallLeague(server, { teams: 1 });
@@ -39,7 +37,7 @@ beforeAll(async () => {
   const [player, removed] = hawks.players;
   const game = await league.finalGame([by("td", hawks, 0)], { away: owls });
   await hawks.coach.call(endpoints.dropPlayer, { params: { id: hawks.id, userId: removed.id } });
-  world = {
+  Object.assign(world, {
     ...league,
     owls,
     game,
@@ -53,9 +51,9 @@ beforeAll(async () => {
     award: await admin.call(endpoints.giveAward, {
       body: { seasonId, category: "men", userId: player.id, rating: 6 },
     }),
-  };
+  });
   const otherAdmin = (await smallLeague(server, { teams: 0 })).admin;
-  callers = {
+  Object.assign(callers, {
     admin,
     referee: league.referee,
     otherReferee,
@@ -66,143 +64,13 @@ beforeAll(async () => {
     otherAdmin,
     removed,
     signedOut: undefined,
-  };
+  });
 });
-
-const league = (more) => () => ({ params: { id: world.leagueId }, ...more });
-const season = (more) => () => ({ params: { id: world.seasonId, userId: "nobody" }, ...more });
-const team = (more) => () => ({
-  params: { id: world.hawks.id, userId: "nobody", seasonId: world.seasonId },
-  ...more,
-});
-const inSeason = () => ({
-  query: {
-    seasonId: world.seasonId,
-    category: "men",
-    userId: world.player.id,
-    firstTeamId: world.hawks.id,
-    secondTeamId: world.owls.id,
-  },
-});
-const action = (fields) => () => ({
-  params: { id: world.game.id },
-  body: { clientId: "walk", version: 0, at: "2027-01-01T00:00:00Z", ...fields },
-});
-const body = (fields) => () => ({ body: fields });
-const nothing = () => ({});
-const SETTINGS = { name: "Valley League", category: "mixed" };
 
 /** Who may make each call. The inputs are valid, and change nothing that a later entry depends on. */
-const ACCESS = [
-  [endpoints.health, ANYONE, nothing],
-  [endpoints.signUp, ANYONE, body({ email: "walk@example.com", password: "a long password" })],
-  [endpoints.signIn, ANYONE, body({ email: "walk@example.com", password: "a long password" })],
-  [endpoints.refresh, ANYONE, () => ({ body: world.owls.coach.session })],
-  [endpoints.signOut, ANYONE, body({ refreshToken: "unknown" })],
-  [endpoints.resetPassword, ANYONE, body({ token: "unknown", password: "a long password" })],
-  [endpoints.changePassword, SIGNED_IN, body({ currentPassword: "wrong", newPassword: "a long password" })],
-  [endpoints.eraseAccount, SIGNED_IN, body({ password: "wrong" })],
-  [endpoints.profile, SIGNED_IN, nothing],
-  [endpoints.saveProfile, SIGNED_IN, body({ displayName: "Walker", gender: "men", birthYear: 1987 })],
-  [endpoints.saveNotifySettings, SIGNED_IN, body({ pushToken: "private-push-token" })],
-  [{ method: "GET", path: "/photos/:id" }, MEMBERS, () => ({ params: { id: world.photoId } })],
-  [endpoints.savePhoto, SIGNED_IN, nothing],
-  [endpoints.removePhoto, SIGNED_IN, nothing],
-  [{ method: "GET", path: "/live" }, SIGNED_IN, nothing],
-  [endpoints.home, SIGNED_IN, nothing],
-  [endpoints.notifications, SIGNED_IN, nothing],
-  [endpoints.leagues, SIGNED_IN, nothing],
-  [endpoints.createLeague, SIGNED_IN, () => ({ body: { ...SETTINGS, id: world.leagueId } })],
-  [endpoints.league, MEMBERS, league()],
-  [endpoints.saveLeague, ADMIN, league({ body: SETTINGS })],
-  [endpoints.leagueMembers, ADMIN, league()],
-  [endpoints.addAdmin, ADMIN, league({ body: { userId: "nobody" } })],
-  [endpoints.addSeason, ADMIN, league({ body: {} })],
-  [endpoints.feed, MEMBERS, () => ({ query: { leagueId: world.leagueId } })],
-  [endpoints.season, MEMBERS, season()],
-  [endpoints.moveSeason, ADMIN, season({ body: { status: "active" } })],
-  [endpoints.referees, ADMIN, season()],
-  [endpoints.removeReferee, ADMIN, season()],
-  [endpoints.standings, MEMBERS, season()],
-  [endpoints.registrations, ADMIN, inSeason],
-  [endpoints.registerTeam, COACH, () => ({ body: { joinCode: world.joinCode, teamId: world.hawks.id } })],
-  [
-    endpoints.decideRegistration,
-    ADMIN,
-    () => ({ params: { id: world.registrationId }, body: { status: "approved" } }),
-  ],
-  [
-    endpoints.decideRegistration,
-    COACH,
-    () => ({ params: { id: world.registrationId }, body: { status: "withdrawn" } }),
-  ],
-  [endpoints.createTeam, SIGNED_IN, () => ({ body: { id: world.hawks.id, name: "Hawks" } })],
-  [endpoints.team, MEMBERS, team()],
-  [endpoints.teamSeason, MEMBERS, team()],
-  [endpoints.renameTeam, COACH, team({ body: { name: "Hawks" } })],
-  [endpoints.joinOwnRoster, COACH, team()],
-  [endpoints.setJersey, COACH, team({ body: { jersey: 1 } })],
-  [endpoints.dropPlayer, COACH, team()],
-  [endpoints.addCoach, COACH, team({ body: { userId: "nobody" } })],
-  [
-    endpoints.sendInvite,
-    COACH,
-    () => ({ body: { kind: "player", scopeId: world.hawks.id, targetEmail: "invited@example.com" } }),
-  ],
-  [
-    endpoints.sendInvite,
-    ADMIN,
-    () => ({ body: { kind: "referee", scopeId: world.seasonId, targetEmail: "invited@example.com" } }),
-  ],
-  [
-    endpoints.sendInvite,
-    ADMIN,
-    () => ({ body: { kind: "team", scopeId: world.seasonId, targetEmail: "invited@example.com" } }),
-  ],
-  [endpoints.sentInvites, COACH, () => ({ query: { kind: "player", scopeId: world.hawks.id } })],
-  [endpoints.redeemInvite, [], () => ({ body: world.invite })],
-  [endpoints.withdrawInvite, COACH, () => ({ params: world.invite })],
-  [endpoints.matchDays, MEMBERS, inSeason],
-  [
-    endpoints.saveMatchDay,
-    ADMIN,
-    () => ({ body: { seasonId: world.seasonId, number: 1, date: "2027-01-01", fixtures: [] } }),
-  ],
-  [
-    endpoints.assignReferee,
-    ADMIN,
-    () => ({ params: { id: world.game.id }, body: { refereeId: world.referee.id } }),
-  ],
-  [endpoints.assignedGames, SIGNED_IN, nothing],
-  [endpoints.game, MEMBERS, () => ({ params: { id: world.game.id } })],
-  [endpoints.attendance, RECORDERS, action({ marks: [] })],
-  [endpoints.start, RECORDERS, action()],
-  [endpoints.play, RECORDERS, action({ type: "td", teamId: "any" })],
-  [endpoints.credit, RECORDERS, action({ playClientId: "any", playerIds: [] })],
-  [endpoints.undo, RECORDERS, action({ playClientId: "any" })],
-  [endpoints.submit, RECORDERS, action()],
-  [endpoints.confirm, ADMIN, action()],
-  [endpoints.forfeit, ADMIN, action({ winnerTeamId: "any" })],
-  [endpoints.cancel, ADMIN, action()],
-  [endpoints.reopen, ADMIN, action({ reason: "Any" })],
-  [endpoints.player, MEMBERS, () => ({ params: { id: world.player.id } })],
-  [endpoints.playerStats, MEMBERS, () => ({ params: { id: world.player.id }, ...inSeason() })],
-  [
-    endpoints.playerStats,
-    [...MEMBERS, "removed"],
-    () => ({ params: { id: callers.removed.id }, ...inSeason() }),
-  ],
-  [endpoints.candidates, ADMIN, inSeason],
-  [endpoints.awardCost, ADMIN, inSeason],
-  [endpoints.awardSlots, ADMIN, inSeason],
-  [endpoints.awards, MEMBERS, inSeason],
-  [endpoints.giveAward, ADMIN, () => ({ body: { ...inSeason().query, rating: 0 } })],
-  [endpoints.revokeAward, ADMIN, () => ({ params: world.award, body: { reason: "Any" } })],
-  [endpoints.projections, ADMIN, inSeason],
-  [endpoints.attendanceReport, ADMIN, inSeason],
-  [endpoints.comparison, ADMIN, inSeason],
-  [endpoints.renewJoinCode, ADMIN, league()],
-].map(([endpoint, allowed, input]) => [`${endpoint.method} ${endpoint.path}`, allowed, endpoint, input]);
+const ACCESS = [...ACCOUNTS, ...TEAMS, ...SCHEDULE, ...GAMES, ...AWARDS, ...LEAGUES].map(
+  ([endpoint, allowed, input]) => [`${endpoint.method} ${endpoint.path}`, allowed, endpoint, input],
+);
 
 async function callAs(user, endpoint, input) {
   const headers = {

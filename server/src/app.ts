@@ -8,6 +8,7 @@ import { awardRoutes } from "./features/awards/routes";
 import type { Store } from "./platform/database/store";
 import { feedRoutes } from "./features/feed/routes";
 import { recordingRoutes } from "./features/recording/routes";
+import { identityRoutes } from "./features/identity/routes";
 import { homeRoutes } from "./features/home/routes";
 import { answerError } from "./platform/http/errors";
 import { createRouter } from "./platform/http/router";
@@ -31,6 +32,7 @@ import { teamRoutes } from "./features/team/routes";
 const FEATURES = [
   accountRoutes,
   homeRoutes,
+  identityRoutes,
   leagueRoutes,
   seasonRoutes,
   rosterRoutes,
@@ -93,7 +95,7 @@ export async function buildApp(
   const router = createRouter(app, { store, tokens, throttles: createThrottles(settings.rateLimitScale) });
   router.route(endpoints.health, async () => {
     // A transaction, since a read alone would not notice that the file has gone.
-    await store.writeUnlocked(({ db }) => db.selectFrom("server").select("id").execute());
+    await store.write(({ db }) => db.selectFrom("server").select("id").execute());
     return { status: "ok" as const };
   });
   for (const addRoutes of FEATURES) addRoutes(router);

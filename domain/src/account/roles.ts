@@ -8,6 +8,8 @@ export const rolesSchema = z.object({
   referee: ids,
   /** Every league that the user may read, in any role. */
   member: ids,
+  /** By league, the number of the last season that the user referees in or has a team in. */
+  lastSeason: z.record(z.string(), z.number()),
   /** Team ids. */
   coach: ids,
   player: ids,
@@ -16,6 +18,6 @@ export type Roles = z.output<typeof rolesSchema>;
 
 export type Actor = { userId: string; roles: Roles };
 
-export const NO_ROLES: Roles = { admin: [], referee: [], member: [], coach: [], player: [] };
+export const NO_ROLES: Roles = { admin: [], referee: [], member: [], lastSeason: {}, coach: [], player: [] };
 
 export const isAdminOf = (actor: Actor, leagueId: string): boolean => actor.roles.admin.includes(leagueId);

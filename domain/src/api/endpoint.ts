@@ -1,4 +1,5 @@
 import type * as z from "zod";
+import type { Topic } from "./topics";
 
 export const API_BASE_PATH = "/api/v1";
 
@@ -9,6 +10,8 @@ export type Endpoint = {
   summary: string;
   /** Answered without an access token. */
   open?: true;
+  /** What a read shows, or a write changes. */
+  topics?: readonly Topic[];
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

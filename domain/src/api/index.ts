@@ -1,2 +1,3 @@
 export * from "./endpoint";
 export * from "./input-refusal";
+export * from "./topics";

@@ -41,12 +41,8 @@ export const gameEndpoints = {
   ...actionEndpoints,
 } satisfies EndpointTable;
 
-export const LIVE_PATH = "/live";
-export const HEARTBEAT_MS = 20_000;
-
-/** The events of the live stream, by name. */
-export type LiveEvents = {
-  game: { gameId: string } & Pick<GameSummary, "version" | "state" | "homeScore" | "awayScore">;
-  /** Something other than a game's log changed in a league: its schedule, teams, results or awards. */
-  league: { leagueId: string };
-};
+/** What viewers are told of each change of a game. */
+export type GameEvent = { gameId: string } & Pick<
+  GameSummary,
+  "version" | "state" | "homeScore" | "awayScore"
+>;

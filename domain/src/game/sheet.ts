@@ -41,6 +41,7 @@ export const gameSummary = z.object({
   leagueId: z.string(),
   leagueName: z.string(),
   seasonId: z.string(),
+  seasonNumber: z.number(),
   matchDayId: z.string(),
   matchDayNumber: z.number(),
   state: gameState,

@@ -38,6 +38,7 @@ export function madeUpGame(changes: Partial<Sheet> = {}): Sheet {
     leagueId: "league",
     leagueName: "Valley League",
     seasonId: "season",
+    seasonNumber: 1,
     seasonStatus: "active",
     matchDayId: "day-1",
     matchDayNumber: 1,

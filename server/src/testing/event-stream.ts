@@ -5,7 +5,15 @@ export async function listenAs(user, origin = user.origin) {
   const abort = new AbortController();
   const headers = { authorization: `Bearer ${await user.refresh()}` };
   const reply = await fetch(origin + API_BASE_PATH + LIVE_PATH, { headers, signal: abort.signal });
-  const stream = { status: reply.status, games: [], leagues: [], ended: false, close: () => abort.abort() };
+  const stream = {
+    status: reply.status,
+    games: [],
+    leagues: [],
+    teams: [],
+    users: [],
+    ended: false,
+    close: () => abort.abort(),
+  };
 
   async function collect() {
     let text = "";

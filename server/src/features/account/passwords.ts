@@ -1,5 +1,5 @@
 import { badInput, conflict, HOUR_MS, notFound } from "@flag-league/domain";
-import { hash, verify } from "@node-rs/argon2";
+import { hash, verify } from "../../platform/hashing";
 import type { Store, Tx } from "../../platform/database/store";
 import type { Services } from "../../platform/http/router";
 import { WrongGuess } from "../../platform/http/throttles";
@@ -51,6 +51,7 @@ export function signIn(
     const matches = user?.passwordHash ? await verify(user.passwordHash, password) : !(await hash(password));
     if (!user || !matches) throw wrong();
     return store.write(async (tx) => {
+      await tx.lock("user", user.id);
       const unchanged = (await account(tx.db).executeTakeFirst())?.passwordHash === user.passwordHash;
       if (!unchanged) throw wrong();
       return beginSession(tx, user.id);
@@ -80,6 +81,7 @@ async function storePassword(
   passwordHash: string,
   keptSessionId?: string,
 ): Promise<void> {
+  await tx.lock("user", userId);
   await tx.db.updateTable("users").set({ passwordHash }).where("id", "=", userId).execute();
   await tx.db.deleteFrom("passwordResets").where("userId", "=", userId).execute();
   await endSessionsOf(tx, userId, keptSessionId);
@@ -122,10 +124,11 @@ export async function resetPassword(store: Store, token: string, password: strin
   }
 
   // Asked twice, so that a made-up token costs no hashing.
-  await ownerOfToken(store.db);
+  const userId = await ownerOfToken(store.db);
   const passwordHash = await hash(password);
   return store.write(async (tx) => {
-    const userId = await ownerOfToken(tx.db);
+    await tx.lock("user", userId);
+    await ownerOfToken(tx.db);
     await storePassword(tx, userId, passwordHash);
     return beginSession(tx, userId);
   });

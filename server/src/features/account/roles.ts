@@ -11,8 +11,7 @@ export async function rolesOf(db: Db, userId: string): Promise<Roles> {
   const refereed = await db
     .selectFrom("referees")
     .innerJoin("seasons", "seasons.id", "referees.seasonId")
-    .select("leagueId")
-    .distinct()
+    .select(["leagueId", "number"])
     .where("userId", "=", userId)
     .where("active", "=", 1)
     .execute();
@@ -29,7 +28,7 @@ export async function rolesOf(db: Db, userId: string): Promise<Roles> {
   const joined = await db
     .selectFrom("registrations")
     .innerJoin("seasons", "seasons.id", "registrations.seasonId")
-    .select("leagueId")
+    .select(["leagueId", "number"])
     .where("teamId", "in", anyOf(teamIds([...coached, ...playedFor])))
     .where("registrations.status", "=", "approved")
     .execute();
@@ -37,6 +36,11 @@ export async function rolesOf(db: Db, userId: string): Promise<Roles> {
     admin: leagueIds(administered),
     referee: leagueIds(refereed),
     member: leagueIds([...administered, ...refereed, ...joined]),
+    lastSeason: Object.fromEntries(
+      [...refereed, ...joined]
+        .sort((a, b) => a.number - b.number)
+        .map(({ leagueId, number }) => [leagueId, number]),
+    ),
     coach: teamIds(coached),
     player: teamIds(playedFor),
   };
@@ -44,6 +48,7 @@ export async function rolesOf(db: Db, userId: string): Promise<Roles> {
 
 /** Outdates these users' access tokens and ends their event streams, so their next refresh reads their roles anew. */
 export async function rolesChanged(tx: Tx, userIds: readonly string[]): Promise<void> {
+  await tx.lock("user", userIds);
   await tx.db
     .updateTable("users")
     .set((eb) => ({ rolesVersion: eb("rolesVersion", "+", 1) }))

@@ -43,7 +43,8 @@ export function accountRoutes(router: Router): void {
   );
 
   route(endpoints.saveNotifySettings, ({ actor, body }) =>
-    store.write(async ({ db }) => {
+    store.write(async ({ db, lock }) => {
+      await lock("user", actor.userId);
       const { notifyPrefs } = await profileOf(db, actor.userId);
       const merged = JSON.stringify({ ...notifyPrefs, ...body.notifyPrefs });
       return changeProfile(db, actor.userId, { notifyPrefs: merged, pushToken: body.pushToken });

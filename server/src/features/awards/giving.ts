@@ -11,7 +11,13 @@ import type { Tx } from "../../platform/database/store";
 import { notify, postToFeed } from "../feed/news";
 import { found, idTaken } from "../../platform/http/access";
 import { newId } from "../../platform/ids";
-import { requireUnclosed, seasonForAdmin, seasonToChange, type SeasonRow } from "../season/seasons";
+import {
+  lockSeason,
+  requireUnclosed,
+  seasonForAdmin,
+  seasonToChange,
+  type SeasonRow,
+} from "../season/seasons";
 import { awardsOf } from "./history";
 import { factsOf } from "./lists";
 
@@ -40,7 +46,7 @@ async function announceAward(
 /** The rule is checked here to say why, and by two unique indexes so that no path can break it. Returns the id. */
 export async function giveAward(tx: Tx, actor: Actor, { id = newId(), ...wanted }: Wanted): Promise<string> {
   const { db, now } = tx;
-  const season = await seasonForAdmin(db, actor, wanted.seasonId);
+  const season = await lockSeason(tx, await seasonForAdmin(db, actor, wanted.seasonId));
   const sameId = await db.selectFrom("awards").selectAll().where("id", "=", id).executeTakeFirst();
   if (sameId) {
     const isRepeat = (["seasonId", "matchDayId", "category", "userId"] as const).every(
@@ -78,7 +84,7 @@ export async function revokeAward(tx: Tx, actor: Actor, id: string, reason: stri
     await db.selectFrom("awards").select("seasonId").where("id", "=", id).executeTakeFirst(),
     "award",
   );
-  const season = await seasonToChange(db, actor, seasonId);
+  const season = await seasonToChange(tx, actor, seasonId);
   const award = found(
     (await awardsOf(db, seasonId)).find((given) => given.id === id),
     "award",

@@ -1,6 +1,7 @@
 import { groupBy, recheckAward, type ChosenFrom } from "@flag-league/domain";
 import type { Tx } from "../../platform/database/store";
 import { flag } from "../../platform/database/tables";
+import { seasonChanged, type SeasonRef } from "../../platform/live/publish";
 import { playerSums } from "../stats/player-sums";
 
 /**
@@ -9,16 +10,12 @@ import { playerSums } from "../stats/player-sums";
  */
 export async function recheckAwards(
   tx: Tx,
-  { seasonId, leagueId }: { seasonId: string; leagueId: string },
+  season: SeasonRef,
   matchDayIds: readonly string[],
 ): Promise<void> {
-  const { db } = tx;
+  const [{ db }, { seasonId, leagueId }] = [tx, season];
   // Locked, so that two games corrected at once are both counted by whichever finishes last.
-  await db
-    .updateTable("seasons")
-    .set((eb) => ({ name: eb.ref("name") }))
-    .where("id", "=", seasonId)
-    .execute();
+  await tx.lock("league", leagueId);
   const awards = await db
     .selectFrom("awards")
     .selectAll()
@@ -37,7 +34,7 @@ export async function recheckAwards(
       const [ratingNow, leaderChanged] = [checked.ratingNow, flag(checked.leaderChanged)];
       if (ratingNow === award.ratingNow && leaderChanged === award.leaderChanged) continue;
       await db.updateTable("awards").set({ ratingNow, leaderChanged }).where("id", "=", award.id).execute();
-      tx.publish({ kind: "league", leagueId });
+      seasonChanged(tx, season, "awards");
     }
   }
 }

@@ -1,6 +1,7 @@
 import { conflict, FORMER_PLAYER, type Roles } from "@flag-league/domain";
 import type { Tx } from "../../platform/database/store";
 import type { Db } from "../../platform/database/tables";
+import { leagueChanged } from "../../platform/live/publish";
 import { leagueRow, renewJoinCode } from "../league/leagues";
 import { membersOf } from "../league/members";
 import { coachesOf, rosterOf, teamRow } from "../roster/teams";
@@ -29,7 +30,10 @@ async function requireSuccessors(db: Db, userId: string, roles: Roles): Promise<
 /** The user's row stays, nameless, so that their stats and awards do. */
 export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
   const { db, now } = tx;
+  await tx.lock("user", userId);
   const roles = await rolesOf(db, userId);
+  await tx.lock("league", roles.member);
+  await tx.lock("team", [...roles.coach, ...roles.player]);
   await requireSuccessors(db, userId, roles);
 
   const { email } = await profileOf(db, userId);
@@ -64,7 +68,7 @@ export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
 
   for (const leagueId of roles.admin) {
     // Nobody is left to answer a team that asks to join.
-    if ((await membersOf(db, leagueId)).length === 0) await renewJoinCode(db, leagueId);
+    if ((await membersOf(db, leagueId)).length === 0) await renewJoinCode(tx, leagueId);
   }
-  for (const leagueId of roles.member) tx.publish({ kind: "league", leagueId });
+  for (const leagueId of roles.member) leagueChanged(tx, leagueId, "roster");
 }

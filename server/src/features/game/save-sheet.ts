@@ -7,7 +7,6 @@ import {
   type Play,
   type Sheet,
 } from "@flag-league/domain";
-import { prepared } from "../../platform/database/prepared";
 import type { Tx } from "../../platform/database/store";
 import { flag, type Db, type Tables } from "../../platform/database/tables";
 
@@ -37,28 +36,28 @@ const PLAY_COLUMNS = [
 const only = <Row, Column extends keyof Row>(row: Row, columns: readonly Column[]) =>
   Object.fromEntries(columns.map((column) => [column, row[column]])) as Pick<Row, Column>;
 
-const putPlayer = prepared((db, row: PlayerRow) =>
+const putPlayer = (db: Db, row: PlayerRow) =>
   db
     .insertInto("gamePlayers")
     .values(only(row, ["gameId", "userId", ...PLAYER_COLUMNS]))
-    .onConflict((clash) => clash.columns(["gameId", "userId"]).doUpdateSet(only(row, PLAYER_COLUMNS))),
-);
+    .onConflict((clash) => clash.columns(["gameId", "userId"]).doUpdateSet(only(row, PLAYER_COLUMNS)))
+    .execute();
 
-const putPlay = prepared((db, row: Tables["plays"]) =>
+const putPlay = (db: Db, row: Tables["plays"]) =>
   db
     .insertInto("plays")
     .values(only(row, ["gameId", "seq", ...PLAY_COLUMNS]))
     .onConflict((clash) =>
       clash.columns(["gameId", "seq"]).doUpdateSet(only(row, ["firstPlayerId", "secondPlayerId", "undone"])),
-    ),
-);
+    )
+    .execute();
 
-const putScore = prepared((db, game: Sheet) =>
+const putScore = (db: Db, game: Sheet) =>
   db
     .updateTable("games")
     .set(only(game, ["version", "homeScore", "awayScore"]))
-    .where("id", "=", game.id),
-);
+    .where("id", "=", game.id)
+    .execute();
 
 function savePlay(db: Db, gameId: string, play: Play): Promise<unknown> {
   const { seq, clientId, type, teamId, points, createdBy, createdAt } = play;

@@ -1,6 +1,8 @@
 import type { GameSummary } from "@flag-league/domain";
 import type { Tx } from "../../platform/database/store";
 import type { Db } from "../../platform/database/tables";
+import { found } from "../../platform/http/access";
+import { gameChanged } from "../../platform/live/publish";
 
 /** Game summaries, by kickoff. */
 export const selectGames = (db: Db) =>
@@ -17,6 +19,7 @@ export const selectGames = (db: Db) =>
       "seasons.leagueId",
       "leagues.name as leagueName",
       "games.seasonId",
+      "seasons.number as seasonNumber",
       "matchDayId",
       "matchDays.number as matchDayNumber",
       "state",
@@ -37,15 +40,10 @@ export const selectGames = (db: Db) =>
     .orderBy("field")
     .orderBy("games.id");
 
-export function publishGame(
-  tx: Tx,
-  { id, leagueId, version, state, homeScore, awayScore }: GameSummary,
-): void {
-  tx.publish({ kind: "game", leagueId, event: { gameId: id, version, state, homeScore, awayScore } });
+export function publishGame(tx: Tx, game: GameSummary): void {
+  const { id, version, state, homeScore, awayScore } = game;
+  gameChanged(tx, game, { gameId: id, version, state, homeScore, awayScore });
 }
 
-/** Takes the games' rows until the transaction ends. SQLite has no FOR UPDATE, but both lock on a write. */
-export const lockGames = (db: Db) => db.updateTable("games").set((eb) => ({ version: eb.ref("version") }));
-
-export const gameSummaryOf = (db: Db, id: string): Promise<GameSummary> =>
-  selectGames(db).where("games.id", "=", id).executeTakeFirstOrThrow();
+export const gameSummaryOf = async (db: Db, id: string): Promise<GameSummary> =>
+  found(await selectGames(db).where("games.id", "=", id).executeTakeFirst(), "game");

@@ -8,7 +8,7 @@ import { addToRoster } from "../roster/roster-changes";
 import { rosterOf } from "../roster/teams";
 import { addReferee, refereesOf } from "../referee/referees";
 import { requireUnclosed, seasonRow } from "../season/seasons";
-import { describeScope, type InviteScope } from "./scopes";
+import { describeScope, lockScope, type InviteScope } from "./scopes";
 
 /** How long a used team invite still tells the join code, which may be replaced to shut its holder out. */
 const REPEAT_WINDOW_MS = 5 * 60_000;
@@ -61,7 +61,10 @@ export async function redeemInvite(
   code: string,
 ): Promise<ReplyOf<Endpoints["redeemInvite"]>> {
   const { db, now } = tx;
-  const invite = await db.selectFrom("invites").selectAll().where("code", "=", code).executeTakeFirst();
+  const withCode = db.selectFrom("invites").selectAll().where("code", "=", code);
+  const scope = await withCode.executeTakeFirst();
+  if (scope) await lockScope(tx, scope);
+  const invite = await withCode.executeTakeFirst();
   if (!invite)
     throw new WrongGuess(
       404,

@@ -1,4 +1,5 @@
 import type { Actor, InviteKind } from "@flag-league/domain";
+import type { Tx } from "../../platform/database/store";
 import type { Db } from "../../platform/database/tables";
 import { requireCoach } from "../../platform/http/access";
 import { teamRow } from "../roster/teams";
@@ -20,3 +21,6 @@ export async function describeScope(
   const { leagueName, status } = await seasonRow(db, scopeId);
   return { scopeName: leagueName, closed: status === "closed" };
 }
+
+export const lockScope = async ({ db, lock }: Tx, { kind, scopeId }: InviteScope): Promise<void> =>
+  kind === "player" ? lock("team", scopeId) : lock("league", (await seasonRow(db, scopeId)).leagueId);

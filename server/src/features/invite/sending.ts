@@ -17,7 +17,7 @@ import { newCode, newId } from "../../platform/ids";
 import { requireRoom } from "../roster/roster-changes";
 import { DAY_MS, shifted } from "../../platform/time";
 import { holdsInvitedRole } from "./receiving";
-import { describeScope, requireInviter, type InviteScope } from "./scopes";
+import { describeScope, lockScope, requireInviter, type InviteScope } from "./scopes";
 
 const withStatus = (invite: Selectable<Tables["invites"]>, now: string): SentInvite => ({
   ...invite,
@@ -51,6 +51,7 @@ export async function sendInvite(
 ): Promise<SentInvite> {
   const { db, now } = tx;
   await requireInviter(db, actor, scope);
+  await lockScope(tx, scope);
   const sameId = await db.selectFrom("invites").selectAll().where("id", "=", id).executeTakeFirst();
   if (sameId?.invitedBy === actor.userId) return withStatus(sameId, now);
   if (sameId) throw idTaken();
@@ -103,5 +104,5 @@ export async function withdrawInvite({ db }: Tx, actor: Actor, id: string): Prom
   if (invite.invitedBy !== actor.userId)
     throw forbidden("Only the person who made an invite can withdraw it.");
   if (invite.acceptedBy) throw conflict("invite_used", "This invite has already been accepted.");
-  await db.deleteFrom("invites").where("id", "=", id).execute();
+  await db.deleteFrom("invites").where("id", "=", id).where("acceptedBy", "is", null).execute();
 }

@@ -13,7 +13,8 @@ import type { Tx } from "../../platform/database/store";
 import { anyOf, type Db } from "../../platform/database/tables";
 import { found, idTaken } from "../../platform/http/access";
 import { newCode, newId } from "../../platform/ids";
-import { largestRosterIn } from "../roster/roster-limit";
+import { leagueChanged } from "../../platform/live/publish";
+import { largestRosterIn, teamsBoundBy } from "../roster/roster-limit";
 import { addSeason, seasonsOf } from "../season/seasons";
 import { adminsOf } from "./members";
 import { pointsColumnsOf, withPointsRules } from "../season/points-rules";
@@ -65,7 +66,8 @@ async function unusedJoinCode(db: Db): Promise<string> {
   return holder ? unusedJoinCode(db) : joinCode;
 }
 
-export async function renewJoinCode(db: Db, id: string): Promise<string> {
+export async function renewJoinCode({ db, lock }: Tx, id: string): Promise<string> {
+  await lock("league", id);
   const joinCode = await unusedJoinCode(db);
   await db.updateTable("leagues").set({ joinCode }).where("id", "=", id).execute();
   return joinCode;
@@ -84,6 +86,7 @@ const columnsOf = ({ name, category, rosterMax, minPlayers, gameMinutes, pointsR
 export async function createLeague(tx: Tx, actor: Actor, settings: LeagueSettings): Promise<string> {
   const { db, now } = tx;
   const id = settings.id ?? newId();
+  await tx.lock("league", id);
   const admins = await adminsOf(db, id);
   if (admins.some(({ userId }) => userId === actor.userId)) return id;
   if (await db.selectFrom("leagues").select("id").where("id", "=", id).executeTakeFirst()) throw idTaken();
@@ -104,6 +107,8 @@ export async function createLeague(tx: Tx, actor: Actor, settings: LeagueSetting
 
 export async function saveLeague(tx: Tx, id: string, settings: LeagueSettings): Promise<void> {
   const { db } = tx;
+  await tx.lock("league", id);
+  await tx.lock("team", await teamsBoundBy(db, id));
   const largest = await largestRosterIn(db, id);
   if (largest && largest.players > settings.rosterMax) {
     const message = `${largest.name} already has ${largest.players} players, so the limit cannot be lower.`;
@@ -116,5 +121,5 @@ export async function saveLeague(tx: Tx, id: string, settings: LeagueSettings): 
     .where("leagueId", "=", id)
     .where("status", "in", ["draft", "registration"])
     .execute();
-  tx.publish({ kind: "league", leagueId: id });
+  leagueChanged(tx, id, "league");
 }

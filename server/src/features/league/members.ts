@@ -42,6 +42,7 @@ export async function membersOf(db: Db, leagueId: string): Promise<(Person & { i
 }
 
 export async function addAdmin(tx: Tx, leagueId: string, userId: string): Promise<void> {
+  await tx.lock("league", leagueId);
   const member = (await membersOf(tx.db, leagueId)).find((candidate) => candidate.userId === userId);
   if (!member)
     throw conflict("not_a_member", "Only a member of the league can become its admin.", { field: "userId" });

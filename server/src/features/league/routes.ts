@@ -32,12 +32,15 @@ export function leagueRoutes({ route, store }: Router): void {
 
   route(endpoints.addSeason, ({ actor, params, body }) => {
     requireAdmin(actor, params.id);
-    return store.write(async (tx) => addSeason(tx, await leagueRow(tx.db, params.id), body));
+    return store.write(async (tx) => {
+      await tx.lock("league", params.id);
+      return addSeason(tx, await leagueRow(tx.db, params.id), body);
+    });
   });
 
   route(endpoints.renewJoinCode, async ({ actor, params }) => {
     requireAdmin(actor, params.id);
-    return { joinCode: await store.write(({ db }) => renewJoinCode(db, params.id)) };
+    return { joinCode: await store.write((tx) => renewJoinCode(tx, params.id)) };
   });
 
   route(endpoints.leagueMembers, async ({ actor, params }) => {

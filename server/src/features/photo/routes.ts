@@ -57,7 +57,8 @@ export async function photoRoutes(
   await app.register(fastifyMultipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 0 } });
 
   const replacePhoto = (userId: string, image?: Buffer) =>
-    store.write(async ({ db }) => {
+    store.write(async ({ db, lock }) => {
+      await lock("user", userId);
       const photoId = image ? newId() : null;
       await db.deleteFrom("photos").where("userId", "=", userId).execute();
       if (image && photoId) await db.insertInto("photos").values({ id: photoId, userId, image }).execute();

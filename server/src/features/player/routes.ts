@@ -2,7 +2,7 @@ import { addUpStats, endpoints, groupBy, type Actor, type PlayerGameLine } from 
 import { asPerson, PERSON_COLUMNS, requireAcquaintance } from "../account/people";
 import { standingAwardsOf } from "../awards/history";
 import type { Db } from "../../platform/database/tables";
-import { found, requireMember } from "../../platform/http/access";
+import { found, mayReadSeason, requireSeasonReader } from "../../platform/http/access";
 import type { Router } from "../../platform/http/router";
 import { seasonRow } from "../season/seasons";
 
@@ -32,6 +32,7 @@ async function seasonsOfPlayer(db: Db, reader: Actor, userId: string) {
     .select([
       "seasons.id",
       "seasons.name",
+      "seasons.number as seasonNumber",
       "leagueId",
       "leagues.name as leagueName",
       "teams.name as teamName",
@@ -39,9 +40,7 @@ async function seasonsOfPlayer(db: Db, reader: Actor, userId: string) {
     .orderBy("startDate", "desc")
     .orderBy("seasons.number", "desc")
     .execute();
-  const readable = rows.filter(
-    ({ leagueId }) => reader.userId === userId || reader.roles.member.includes(leagueId),
-  );
+  const readable = rows.filter((season) => reader.userId === userId || mayReadSeason(reader, season));
   return [...groupBy(readable, ({ id }) => id).values()].map((spellsInSeason) => ({
     ...found(spellsInSeason[0], "season"),
     teamNames: spellsInSeason.map(({ teamName }) => teamName),
@@ -103,7 +102,7 @@ export function playerRoutes({ route, store: { db } }: Router): void {
 
   route(endpoints.playerStats, async ({ actor, params: { id }, query: { seasonId } }) => {
     const season = await seasonRow(db, seasonId);
-    if (actor.userId !== id) requireMember(actor, season.leagueId);
+    if (actor.userId !== id) requireSeasonReader(actor, season);
     const games = await gameLinesOf(db, id, seasonId);
     const finals = games.filter(({ provisional }) => !provisional);
     const awards = (await standingAwardsOf(db, seasonId)).filter(({ userId }) => userId === id);

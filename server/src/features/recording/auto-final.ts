@@ -8,13 +8,16 @@ export async function finaliseOverdueGames(store: Store): Promise<void> {
   const overdue = (db: Db) =>
     db
       .selectFrom("games")
-      .select("id")
+      .innerJoin("seasons", "seasons.id", "games.seasonId")
+      .select(["games.id", "leagueId"])
       .where("state", "=", "submitted")
       .where("submittedAt", "<=", shifted(store.now(), -AUTO_FINAL_MS));
 
-  for (const { id } of await overdue(store.db).execute()) {
+  for (const { id, leagueId } of await overdue(store.db).execute()) {
     await store.write(async (tx) => {
-      const stillOverdue = await overdue(tx.db).where("id", "=", id).executeTakeFirst();
+      await tx.lock("league", leagueId);
+      await tx.lock("game", id);
+      const stillOverdue = await overdue(tx.db).where("games.id", "=", id).executeTakeFirst();
       if (stillOverdue) await actForLeague(tx, id, { kind: "confirm" });
     });
   }

@@ -1,6 +1,7 @@
 import {
   applyAction,
   conflict,
+  isAdminAction,
   NO_ROLES,
   Refusal,
   refuseActor,
@@ -10,37 +11,29 @@ import {
   type Sheet,
 } from "@flag-league/domain";
 import { recheckAwards } from "../awards/recheck";
-import { prepared } from "../../platform/database/prepared";
 import type { Tx } from "../../platform/database/store";
-import type { Tables } from "../../platform/database/tables";
 import { found } from "../../platform/http/access";
 import { newId } from "../../platform/ids";
+import { seasonChanged } from "../../platform/live/publish";
 import { announceAction } from "./announce-action";
 import { loadSheet } from "../game/load-sheet";
 import type { RecentSheets } from "./recent-sheets";
 import { saveSheet } from "../game/save-sheet";
-import { lockGames, publishGame } from "../game/summaries";
+import { gameSummaryOf, publishGame } from "../game/summaries";
 
 export type SentAction = Action & { version: number };
 
-const lockGame = prepared((db, { gameId }: { gameId: string }) =>
-  lockGames(db).where("id", "=", gameId).returning(["version", "countsForAwards"]),
-);
-
-const findAction = prepared((db, { gameId, clientId }: { gameId: string; clientId: string }) =>
-  db
-    .selectFrom("gameActions")
-    .select(["userId", "version"])
-    .where("gameId", "=", gameId)
-    .where("clientId", "=", clientId),
-);
-
-const insertAction = prepared((db, { gameId, clientId, userId, version }: Tables["gameActions"]) =>
-  db.insertInto("gameActions").values({ gameId, clientId, userId, version }),
-);
-
-async function openGame({ db }: Tx, gameId: string, keptAt?: (version: number) => Sheet | undefined) {
-  const { version, countsForAwards } = found((await lockGame(db, { gameId }))[0], "game");
+async function openGame(tx: Tx, gameId: string, keptAt?: (version: number) => Sheet | undefined) {
+  const { db } = tx;
+  await tx.lock("game", gameId);
+  const { version, countsForAwards } = found(
+    await db
+      .selectFrom("games")
+      .select(["version", "countsForAwards"])
+      .where("id", "=", gameId)
+      .executeTakeFirst(),
+    "game",
+  );
   return {
     countsForAwards: countsForAwards === 1,
     sheet: keptAt?.(version) ?? (await loadSheet(db, gameId)),
@@ -61,7 +54,7 @@ async function change(
   await announceAction(tx, next, action);
   if (countsForAwards || next.state === "final") await recheckAwards(tx, next, [next.matchDayId]);
   publishGame(tx, next);
-  if (next.state !== sheet.state) tx.publish({ kind: "league", leagueId: next.leagueId });
+  if (next.state !== sheet.state) seasonChanged(tx, next, "results", { matchDayId: next.matchDayId });
   return next;
 }
 
@@ -75,8 +68,15 @@ export async function recordAction(
   recent: RecentSheets,
 ): Promise<{ sheet: Sheet; version: number }> {
   const { clientId } = action;
+  // An admin's action can race a season's close or an award; a referee's touches its own game alone.
+  if (isAdminAction(action.kind)) await tx.lock("league", (await gameSummaryOf(tx.db, gameId)).leagueId);
   const game = await openGame(tx, gameId, (version) => recent.get(gameId, version, action));
-  const [earlier] = await findAction(tx.db, { gameId, clientId });
+  const earlier = await tx.db
+    .selectFrom("gameActions")
+    .select(["userId", "version"])
+    .where("gameId", "=", gameId)
+    .where("clientId", "=", clientId)
+    .executeTakeFirst();
   if (earlier?.userId === actor.userId) return { sheet: game.sheet, version: earlier.version };
   if (earlier) {
     throw (
@@ -86,7 +86,10 @@ export async function recordAction(
   }
 
   const sheet = await change(tx, game, action, actor);
-  await insertAction(tx.db, { gameId, clientId, userId: actor.userId, version: sheet.version });
+  await tx.db
+    .insertInto("gameActions")
+    .values({ gameId, clientId, userId: actor.userId, version: sheet.version })
+    .execute();
   return { sheet, version: sheet.version };
 }
 

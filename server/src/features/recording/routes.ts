@@ -1,13 +1,6 @@
-import {
-  actionEndpoints,
-  endpoints,
-  isAdminAction,
-  mayRecord,
-  type ActionKind,
-  type Actor,
-} from "@flag-league/domain";
+import { actionEndpoints, endpoints, mayRecord, type ActionKind, type Actor } from "@flag-league/domain";
 import type { Db } from "../../platform/database/tables";
-import { requireMember } from "../../platform/http/access";
+import { requireSeasonReader } from "../../platform/http/access";
 import type { Router } from "../../platform/http/router";
 import { DAY_MS, shifted } from "../../platform/time";
 import { loadSheet } from "../game/load-sheet";
@@ -38,7 +31,7 @@ async function assignmentsOf(db: Db, actor: Actor, now: string) {
 export function recordingRoutes({ route, store }: Router): void {
   route(endpoints.game, async ({ actor, params }) => {
     const sheet = await store.snapshot((db) => loadSheet(db, params.id));
-    requireMember(actor, sheet.leagueId);
+    requireSeasonReader(actor, sheet);
     return sheet;
   });
 
@@ -48,11 +41,9 @@ export function recordingRoutes({ route, store }: Router): void {
 
   const recent = createRecentSheets(store);
   for (const kind of Object.keys(actionEndpoints) as ActionKind[]) {
-    // An admin's action can race a season's close or an award; a referee's touches its own game alone.
-    const write = isAdminAction(kind) ? store.write : store.writeUnlocked;
     route(actionEndpoints[kind], async ({ actor, params, body }) => {
       const action = { kind, ...body } as SentAction;
-      const { sheet, version } = await write((tx) =>
+      const { sheet, version } = await store.write((tx) =>
         recordAction(tx, { gameId: params.id, action, actor }, recent),
       );
       recent.keep(sheet);

@@ -3,6 +3,7 @@ import { asPerson, byDisplayName, PERSON_COLUMNS } from "../account/people";
 import { rolesChanged } from "../account/roles";
 import type { Tx } from "../../platform/database/store";
 import type { Db } from "../../platform/database/tables";
+import { seasonChanged } from "../../platform/live/publish";
 import { gameSummaryOf, publishGame } from "../game/summaries";
 import type { SeasonRow } from "../season/seasons";
 
@@ -33,20 +34,28 @@ export async function addReferee(tx: Tx, season: SeasonRow, userId: string): Pro
     .onConflict((clash) => clash.columns(["seasonId", "userId"]).doUpdateSet({ active: 1 }))
     .execute();
   await rolesChanged(tx, [userId]);
-  tx.publish({ kind: "league", leagueId: season.leagueId });
+  seasonChanged(tx, season, "referees");
 }
 
 export async function unassignUnstartedGames(tx: Tx, refereeId: string, seasonId?: string): Promise<void> {
-  const unassigned = await tx.db
-    .updateTable("games")
-    .set((eb) => ({ refereeId: null, version: eb("version", "+", 1) }))
+  const unstarted = tx.db
+    .selectFrom("games")
+    .select("id")
     .where("refereeId", "=", refereeId)
     .where("startedAt", "is", null)
     .where(
       "seasonId",
       "in",
       seasonId ? [seasonId] : tx.db.selectFrom("seasons").select("id").where("status", "<>", "closed"),
-    )
+    );
+  await tx.lock(
+    "game",
+    (await unstarted.execute()).map(({ id }) => id),
+  );
+  const unassigned = await tx.db
+    .updateTable("games")
+    .set((eb) => ({ refereeId: null, version: eb("version", "+", 1) }))
+    .where("id", "in", unstarted)
     .returning("id")
     .execute();
   for (const { id } of unassigned) publishGame(tx, await gameSummaryOf(tx.db, id));
@@ -65,5 +74,5 @@ export async function removeReferee(tx: Tx, season: SeasonRow, userId: string): 
   if (removed.length === 0) return;
   await unassignUnstartedGames(tx, userId, season.id);
   await rolesChanged(tx, [userId]);
-  tx.publish({ kind: "league", leagueId: season.leagueId });
+  seasonChanged(tx, season, "referees");
 }

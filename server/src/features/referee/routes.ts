@@ -10,8 +10,6 @@ export function refereeRoutes({ route, store }: Router): void {
   });
 
   route(endpoints.removeReferee, ({ actor, params }) =>
-    store.write(async (tx) =>
-      removeReferee(tx, await seasonToChange(tx.db, actor, params.id), params.userId),
-    ),
+    store.write(async (tx) => removeReferee(tx, await seasonToChange(tx, actor, params.id), params.userId)),
   );
 }

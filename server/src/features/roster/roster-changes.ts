@@ -3,22 +3,24 @@ import { profileOf } from "../account/profile";
 import { rolesChanged } from "../account/roles";
 import type { Tx } from "../../platform/database/store";
 import type { Db } from "../../platform/database/tables";
+import { seasonChanged, teamChanged } from "../../platform/live/publish";
 import { rosterLimitOf } from "./roster-limit";
 import { rosterOf, teamRow } from "./teams";
 
 const notOnRoster = () => new Refusal(404, "not_on_roster", "That player is not on this team's roster.");
 
-/** Tells the team's leagues, whose referees hold its roster for use offline. */
-async function teamChanged(tx: Tx, teamId: string): Promise<void> {
+/** Tells the team, and its leagues, whose referees hold its roster for use offline. */
+export async function rosterChanged(tx: Tx, teamId: string): Promise<void> {
   const seasons = await tx.db
     .selectFrom("registrations")
     .innerJoin("seasons", "seasons.id", "registrations.seasonId")
-    .select("leagueId")
+    .select(["leagueId", "seasonId", "seasons.number as seasonNumber"])
     .where("teamId", "=", teamId)
     .where("registrations.status", "=", "approved")
     .where("seasons.status", "<>", "closed")
     .execute();
-  for (const { leagueId } of seasons) tx.publish({ kind: "league", leagueId });
+  for (const season of seasons) seasonChanged(tx, season, "roster", { teamId });
+  teamChanged(tx, teamId, "roster");
 }
 
 export async function requireRoom(db: Db, teamId: string): Promise<void> {
@@ -48,7 +50,7 @@ export async function addToRoster(tx: Tx, teamId: string, userId: string): Promi
     .onConflict((clash) => clash.columns(["teamId", "userId"]).doUpdateSet(entry))
     .execute();
   await rolesChanged(tx, [userId]);
-  await teamChanged(tx, teamId);
+  await rosterChanged(tx, teamId);
 }
 
 export async function setJersey(tx: Tx, teamId: string, userId: string, jersey: number): Promise<void> {
@@ -63,7 +65,7 @@ export async function setJersey(tx: Tx, teamId: string, userId: string, jersey: 
     .where("teamId", "=", teamId)
     .where("userId", "=", userId)
     .execute();
-  await teamChanged(tx, teamId);
+  await rosterChanged(tx, teamId);
 }
 
 export async function dropPlayer(tx: Tx, teamId: string, userId: string): Promise<void> {
@@ -76,7 +78,7 @@ export async function dropPlayer(tx: Tx, teamId: string, userId: string): Promis
     .executeTakeFirst();
   if (!dropped) throw notOnRoster();
   await rolesChanged(tx, [userId]);
-  await teamChanged(tx, teamId);
+  await rosterChanged(tx, teamId);
 }
 
 export async function addCoach(tx: Tx, teamId: string, userId: string): Promise<void> {
@@ -91,5 +93,5 @@ export async function addCoach(tx: Tx, teamId: string, userId: string): Promise<
 
 export async function renameTeam(tx: Tx, teamId: string, name: string): Promise<void> {
   await tx.db.updateTable("teams").set({ name }).where("id", "=", teamId).execute();
-  await teamChanged(tx, teamId);
+  await rosterChanged(tx, teamId);
 }

@@ -27,6 +27,11 @@ export async function rosterLimitOf(db: Db, teamId: string): Promise<number> {
   return Math.min(LIMITS.rosterSize, ...leagues.map(({ rosterMax }) => rosterMax));
 }
 
+export async function teamsBoundBy(db: Db, leagueId: string): Promise<string[]> {
+  const rows = await bindingRegistrations(db).select("teamId").where("leagueId", "=", leagueId).execute();
+  return rows.map(({ teamId }) => teamId);
+}
+
 export async function largestRosterIn(
   db: Db,
   leagueId: string,

@@ -8,7 +8,10 @@ import { createTeam } from "./teams";
 export function rosterRoutes({ route, store }: Router): void {
   function asCoach(actor: Actor, teamId: string, change: (tx: Tx) => Promise<void>): Promise<void> {
     requireCoach(actor, teamId);
-    return store.write(change);
+    return store.write(async (tx) => {
+      await tx.lock("team", teamId);
+      await change(tx);
+    });
   }
 
   route(endpoints.createTeam, async ({ actor, body }) => ({

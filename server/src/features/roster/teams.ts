@@ -76,6 +76,7 @@ export async function createTeam(
   { id = newId(), name }: { id?: string; name: string },
 ): Promise<string> {
   const { db, now } = tx;
+  await tx.lock("team", id);
   if ((await coachesOf(db, id)).some(({ userId }) => userId === actor.userId)) return id;
   if (await db.selectFrom("teams").select("id").where("id", "=", id).executeTakeFirst()) throw idTaken();
   if (actor.roles.coach.length >= LIMITS.teamsPerCoach) {

@@ -14,9 +14,10 @@ import type { Tx } from "../../platform/database/store";
 import { anyOf, type Db } from "../../platform/database/tables";
 import { announce } from "../game/game-news";
 import { actForLeague } from "../recording/record-action";
-import { lockGames, selectGames } from "../game/summaries";
+import { selectGames } from "../game/summaries";
 import { idTaken } from "../../platform/http/access";
 import { newId } from "../../platform/ids";
+import { seasonChanged } from "../../platform/live/publish";
 import { matchDayRows } from "../season/match-days";
 import { approvedTeamsOf, type SeasonRow } from "../season/seasons";
 import { moveFixture, refereeCheckFor } from "./fixtures";
@@ -61,15 +62,16 @@ async function saveDay(db: Db, plan: IdentifiedPlan, existing: Map<string, GameS
 }
 
 /** The games that the plan names or that are on its day, locked against their referees. */
-async function lockGamesOf(db: Db, plan: IdentifiedPlan): Promise<Map<string, GameSummary>> {
+async function lockGamesOf({ db, lock }: Tx, plan: IdentifiedPlan): Promise<Map<string, GameSummary>> {
   const named = anyOf(plan.fixtures.map(({ id }) => id));
-  const locked = await lockGames(db)
+  const locked = await db
+    .selectFrom("games")
+    .select("id")
     .where((eb) => eb.or([eb("matchDayId", "=", plan.id), eb("id", "in", named)]))
-    .returning("id")
     .execute();
-  const games = await selectGames(db)
-    .where("games.id", "in", anyOf(locked.map(({ id }) => id)))
-    .execute();
+  const ids = locked.map(({ id }) => id);
+  await lock("game", ids);
+  const games = await selectGames(db).where("games.id", "in", anyOf(ids)).execute();
   if (games.some(({ seasonId }) => seasonId !== plan.seasonId)) throw idTaken();
   return new Map(games.map((game) => [game.id, game]));
 }
@@ -114,7 +116,7 @@ export async function saveMatchDay(tx: Tx, season: SeasonRow, sent: MatchDayPlan
   const { db } = tx;
   const fixtures = sent.fixtures.map((fixture) => ({ ...fixture, id: fixture.id ?? newId() }));
   const plan = { ...sent, id: sent.id ?? newId(), fixtures };
-  const existing = await lockGamesOf(db, plan);
+  const existing = await lockGamesOf(tx, plan);
   const dateChanged = await saveDay(db, plan, existing);
   await checkFixtures(db, season, plan, existing);
   await cancelLeftOut(tx, plan, existing);
@@ -129,8 +131,7 @@ export async function saveMatchDay(tx: Tx, season: SeasonRow, sent: MatchDayPlan
   }
 
   const daysLeft = [...existing.values()].map(({ matchDayId }) => matchDayId).filter((id) => id !== plan.id);
-  if (daysLeft.length > 0)
-    await recheckAwards(tx, { seasonId: season.id, leagueId: season.leagueId }, [plan.id, ...daysLeft]);
+  if (daysLeft.length > 0) await recheckAwards(tx, season, [plan.id, ...daysLeft]);
 
   const about = {
     type: "scheduleChange",
@@ -146,6 +147,6 @@ export async function saveMatchDay(tx: Tx, season: SeasonRow, sent: MatchDayPlan
     const text = `Match day ${plan.number} has ${countOf(added.length, "new game")}.`;
     await announce(tx, { ...about, text, kickoff: added.map(({ startsAt }) => startsAt).sort()[0] }, added);
   }
-  tx.publish({ kind: "league", leagueId: season.leagueId });
+  seasonChanged(tx, season, "schedule");
   return plan;
 }

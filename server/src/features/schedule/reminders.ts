@@ -15,12 +15,14 @@ const dueGames = (db: Db, now: string) =>
 
 /** A game is marked in the transaction that reminds of it. One whose kickoff passed during downtime gets none. */
 export async function sendDueReminders(store: Store): Promise<void> {
-  if (!(await dueGames(store.db, store.now()).executeTakeFirst())) return;
-  await store.write(async (tx) => {
-    for (const game of await dueGames(tx.db, tx.now).execute()) {
+  for (const { id } of await dueGames(store.db, store.now()).execute()) {
+    await store.write(async (tx) => {
+      await tx.lock("game", id);
+      const game = await dueGames(tx.db, tx.now).where("games.id", "=", id).executeTakeFirst();
+      if (!game) return;
       await tx.db.updateTable("games").set({ reminded: 1 }).where("id", "=", game.id).execute();
       const news = newsOfGame(game, "reminder", `${fixtureTitle(game)} kicks off soon on ${game.field}.`);
       await notify(tx, await peopleOfGames(tx, [game]), { ...news, kickoff: game.startsAt });
-    }
-  });
+    });
+  }
 }

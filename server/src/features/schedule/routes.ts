@@ -1,6 +1,5 @@
 import { endpoints } from "@flag-league/domain";
-import { gameSummaryOf, lockGames } from "../game/summaries";
-import { found } from "../../platform/http/access";
+import { gameSummaryOf } from "../game/summaries";
 import type { Router } from "../../platform/http/router";
 import { seasonForMember, seasonToChange } from "../season/seasons";
 import { moveFixture, refereeCheckFor, warningsFor } from "./fixtures";
@@ -15,7 +14,7 @@ export function scheduleRoutes({ route, store }: Router): void {
 
   route(endpoints.saveMatchDay, ({ actor, body }) =>
     store.write(async (tx) => {
-      const season = await seasonToChange(tx.db, actor, body.seasonId);
+      const season = await seasonToChange(tx, actor, body.seasonId);
       const { fixtures, ...day } = await saveMatchDay(tx, season, body);
       const games = await gamesOfSeason(tx.db, season.id);
       const saved = fixtures.flatMap(({ id }) => games.find((game) => game.id === id) ?? []);
@@ -31,11 +30,9 @@ export function scheduleRoutes({ route, store }: Router): void {
   route(endpoints.assignReferee, ({ actor, params: { id }, body: { refereeId } }) =>
     store.write(async (tx) => {
       const { db } = tx;
-      const { seasonId } = found(
-        await lockGames(db).where("id", "=", id).returning("seasonId").executeTakeFirst(),
-        "game",
-      );
-      const season = await seasonToChange(db, actor, seasonId);
+      const { seasonId } = await gameSummaryOf(db, id);
+      const season = await seasonToChange(tx, actor, seasonId);
+      await tx.lock("game", id);
       const game = await gameSummaryOf(db, id);
       (await refereeCheckFor(db, season))(refereeId, game, "refereeId");
       await moveFixture(tx, game, { ...game, refereeId });

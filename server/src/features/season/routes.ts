@@ -1,6 +1,6 @@
 import { endpoints } from "@flag-league/domain";
 import type { Router } from "../../platform/http/router";
-import { approvedTeamsOf, moveSeason, seasonForAdmin, seasonForMember } from "./seasons";
+import { approvedTeamsOf, lockSeason, moveSeason, seasonForAdmin, seasonForMember } from "./seasons";
 
 export function seasonRoutes({ route, store }: Router): void {
   route(endpoints.season, async ({ actor, params }) => ({
@@ -9,6 +9,8 @@ export function seasonRoutes({ route, store }: Router): void {
   }));
 
   route(endpoints.moveSeason, ({ actor, params, body }) =>
-    store.write(async (tx) => moveSeason(tx, await seasonForAdmin(tx.db, actor, params.id), body.status)),
+    store.write(async (tx) =>
+      moveSeason(tx, await lockSeason(tx, await seasonForAdmin(tx.db, actor, params.id)), body.status),
+    ),
   );
 }

@@ -12,16 +12,19 @@ import {
 } from "@flag-league/domain";
 import type { Tx } from "../../platform/database/store";
 import type { Db } from "../../platform/database/tables";
-import { found, idTaken, requireAdmin, requireMember } from "../../platform/http/access";
+import { found, idTaken, requireAdmin, requireSeasonReader } from "../../platform/http/access";
 import { newId } from "../../platform/ids";
+import { rolesChanged } from "../account/roles";
 import { pointsColumnsOf, withPointsRules } from "./points-rules";
 import { dateOf } from "../../platform/time";
+import { leagueChanged, seasonChanged } from "../../platform/live/publish";
 
 const selectSeasons = (db: Db) =>
   db
     .selectFrom("seasons")
     .innerJoin("leagues", "leagues.id", "seasons.leagueId")
     .selectAll("seasons")
+    .select(["seasons.id as seasonId", "seasons.number as seasonNumber"])
     .select(["leagues.name as leagueName", "leagues.category as leagueCategory", "gameMinutes", "rosterMax"]);
 
 export async function seasonRow(db: Db, id: string) {
@@ -39,7 +42,7 @@ export async function seasonsOf(db: Db, leagueId: string): Promise<SeasonRow[]> 
 
 export async function seasonForMember(db: Db, actor: Actor, id: string): Promise<SeasonRow> {
   const season = await seasonRow(db, id);
-  requireMember(actor, season.leagueId);
+  requireSeasonReader(actor, season);
   return season;
 }
 
@@ -53,8 +56,17 @@ export function requireUnclosed({ status }: Pick<Season, "status">): void {
   if (status === "closed") throw seasonClosed();
 }
 
-export async function seasonToChange(db: Db, actor: Actor, id: string): Promise<SeasonRow> {
-  const season = await seasonForAdmin(db, actor, id);
+/** The season as it stands once its league is locked. */
+export async function lockSeason(
+  tx: Tx,
+  { id, leagueId }: Pick<Season, "id" | "leagueId">,
+): Promise<SeasonRow> {
+  await tx.lock("league", leagueId);
+  return seasonRow(tx.db, id);
+}
+
+export async function seasonToChange(tx: Tx, actor: Actor, id: string): Promise<SeasonRow> {
+  const season = await lockSeason(tx, await seasonForAdmin(tx.db, actor, id));
   requireUnclosed(season);
   return season;
 }
@@ -108,7 +120,11 @@ export async function addSeason(
       .insertInto("referees")
       .values({ ...referee, seasonId: id })
       .execute();
-  tx.publish({ kind: "league", leagueId: league.id });
+  await rolesChanged(
+    tx,
+    referees.map(({ userId }) => userId),
+  );
+  leagueChanged(tx, league.id, "league");
   return seasonRow(db, id);
 }
 
@@ -135,6 +151,6 @@ export async function moveSeason(tx: Tx, season: SeasonRow, status: SeasonStage)
     })
     .where("id", "=", season.id)
     .execute();
-  tx.publish({ kind: "league", leagueId: season.leagueId });
+  seasonChanged(tx, season, "season");
   return seasonRow(db, season.id);
 }

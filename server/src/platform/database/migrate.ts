@@ -1,9 +1,25 @@
 import { Migrator, type Kysely } from "kysely";
 import { firstRelease, type Dialect } from "./migrations/001-first-release";
+import { people } from "./migrations/002-people";
+import { gameHistory } from "./migrations/003-game-history";
+import { seasons } from "./migrations/004-seasons";
+import { rosters } from "./migrations/005-rosters";
+import { awards } from "./migrations/006-awards";
+import { notices } from "./migrations/007-notices";
+import { upkeep } from "./migrations/008-upkeep";
 import type { Db } from "./tables";
 
 /** A released migration never changes. Add the next one below it. */
-const MIGRATIONS = { "001-first-release": firstRelease };
+const MIGRATIONS = {
+  "001-first-release": firstRelease,
+  "002-people": people,
+  "003-game-history": gameHistory,
+  "004-seasons": seasons,
+  "005-rosters": rosters,
+  "006-awards": awards,
+  "007-notices": notices,
+  "008-upkeep": upkeep,
+};
 
 export async function migrate(db: Db, dialect: Dialect): Promise<void> {
   const migrations = Object.fromEntries(

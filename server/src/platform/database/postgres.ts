@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect, sql } from "kysely";
 import pg from "pg";
-import type { Change, ChangeListener, Engine } from "./engine";
+import type { Change, ChangeListener, Engine, EngineTransaction } from "./engine";
+import { advisoryLocks, LockedOutOfOrder } from "./locks";
 import { migrate } from "./migrate";
 import type { Tables } from "./tables";
 
@@ -37,6 +38,27 @@ async function listen(config: pg.ClientConfig, onChange: ChangeListener): Promis
   };
 }
 
+async function commit<Result>(
+  pool: Kysely<Tables>,
+  work: (transaction: EngineTransaction) => Promise<Result>,
+  firstLocks: string[] = [],
+): Promise<Result> {
+  try {
+    return await pool.transaction().execute(async (db) => {
+      const payloads: string[] = [];
+      const lock = await advisoryLocks(db, firstLocks);
+      const result = await work({ db, lock, publish: (change) => payloads.push(JSON.stringify(change)) });
+      if (payloads.length > 0) {
+        await sql`select pg_notify(${CHANNEL}, text) from unnest(${payloads}::text[]) as text`.execute(db);
+      }
+      return result;
+    });
+  } catch (error) {
+    if (error instanceof LockedOutOfOrder) return commit(pool, work, error.keys);
+    throw error;
+  }
+}
+
 export async function openPostgres(connectionString: string, onChange: ChangeListener): Promise<Engine> {
   const config = { connectionString, connectionTimeoutMillis: 5000, keepAlive: true };
   const pool = new pg.Pool(config);
@@ -52,17 +74,7 @@ export async function openPostgres(connectionString: string, onChange: ChangeLis
 
   return {
     db,
-    commit: (work, changes) =>
-      db.transaction().execute(async (trx) => {
-        const result = await work(trx);
-        if (changes.length > 0) {
-          const payloads = changes.map((change) => JSON.stringify(change));
-          await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(
-            trx,
-          );
-        }
-        return result;
-      }),
+    commit: (work) => commit(db, work),
     async close() {
       await stopListening();
       await db.destroy();

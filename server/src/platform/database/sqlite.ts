@@ -3,7 +3,7 @@ import { join } from "node:path";
 import Database from "better-sqlite3";
 import { Kysely, SqliteDialect, type SqliteDatabase } from "kysely";
 import { LRUCache } from "lru-cache";
-import type { ChangeListener, Engine } from "./engine";
+import type { Change, ChangeListener, Engine } from "./engine";
 import { groupCommits } from "./group-commit";
 import { migrate } from "./migrate";
 import type { Tables } from "./tables";
@@ -54,8 +54,12 @@ export async function openSqlite(dataDir: string, onChange: ChangeListener): Pro
   const inGroup = groupCommits(db, connection, assertNotLost);
   return {
     db,
-    async commit(work, changes) {
-      const result = await inGroup(work);
+    async commit(work) {
+      const changes: Change[] = [];
+      // SQLite runs one write at a time, so there is nothing to lock.
+      const result = await inGroup((held) =>
+        work({ db: held, lock: async () => undefined, publish: (change) => changes.push(change) }),
+      );
       changes.forEach(onChange);
       return result;
     },

@@ -1,9 +1,8 @@
 import type { Settings } from "../settings";
-import type { Change, ChangeListener } from "./engine";
+import type { ChangeListener, EngineTransaction } from "./engine";
 import type { Db } from "./tables";
 
-/** One transaction. Query through its own `db`: on SQLite the outer one would wait for it forever. */
-export type Tx = { db: Db; now: string; publish(change: Change): void };
+export type Tx = EngineTransaction & { now: string };
 
 export type Store = Awaited<ReturnType<typeof openStore>>;
 
@@ -15,27 +14,14 @@ export async function openStore(settings: Pick<Settings, "dataDir" | "databaseUr
     : await (await import("./sqlite")).openSqlite(settings.dataDir, tell);
   const now = (): string => new Date(clock()).toISOString();
 
-  /** For work that locks its own game, so that games never wait for one another. */
-  function writeUnlocked<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
-    const changes: Change[] = [];
-    return engine.commit(
-      (db) => work({ db, now: now(), publish: (change) => changes.push(change) }),
-      changes,
-    );
-  }
-
   return {
     db: engine.db,
     clock,
     now,
-    writeUnlocked,
 
-    /** Runs alone among all other such writes, in every process, so that a check still holds at the insert. */
+    /** The work locks what its rule needs with `tx.lock`. It may be run again, so it changes only the database. */
     write: <Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> =>
-      writeUnlocked(async (tx) => {
-        await tx.db.updateTable("server").set({ id: 1 }).execute();
-        return work(tx);
-      }),
+      engine.commit((transaction) => work({ ...transaction, now: now() })),
 
     /** For several reads that must see the same moment. */
     snapshot: <Result>(work: (db: Db) => Promise<Result>): Promise<Result> =>

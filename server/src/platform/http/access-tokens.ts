@@ -1,7 +1,6 @@
 import { Refusal, type Actor, type Roles } from "@flag-league/domain";
 import { errors, jwtVerify, SignJWT } from "jose";
 import { LRUCache } from "lru-cache";
-import { prepared } from "../database/prepared";
 import type { Store } from "../database/store";
 
 const LIFETIME_SECONDS = 15 * 60;
@@ -13,14 +12,6 @@ type Claims = { sub: string; exp: number; sid: string; roles: Roles; rolesVersio
 export type AccessTokens = Awaited<ReturnType<typeof createAccessTokens>>;
 
 export const signedOut = (): Refusal => new Refusal(401, "signed_out", "Sign in to continue.");
-
-const ownerOfSession = prepared((db, { sessionId }: Caller) =>
-  db
-    .selectFrom("sessions")
-    .innerJoin("users", "users.id", "sessions.userId")
-    .select("rolesVersion")
-    .where("sessions.id", "=", sessionId),
-);
 
 export async function createAccessTokens(store: Store) {
   const { signingKey } = await store.db.selectFrom("server").select("signingKey").executeTakeFirstOrThrow();
@@ -44,8 +35,15 @@ export async function createAccessTokens(store: Store) {
     }
   }
 
-  const isCurrent = async (caller: Caller): Promise<boolean> =>
-    (await ownerOfSession(store.db, caller))[0]?.rolesVersion === caller.rolesVersion;
+  async function isCurrent({ sessionId, rolesVersion }: Caller): Promise<boolean> {
+    const owner = await store.db
+      .selectFrom("sessions")
+      .innerJoin("users", "users.id", "sessions.userId")
+      .select("rolesVersion")
+      .where("sessions.id", "=", sessionId)
+      .executeTakeFirst();
+    return owner?.rolesVersion === rolesVersion;
+  }
 
   return {
     isCurrent,

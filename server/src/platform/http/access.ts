@@ -4,6 +4,17 @@ export function requireMember(actor: Actor, leagueId: string): void {
   if (!actor.roles.member.includes(leagueId)) throw forbidden("Only this league's members can see that.");
 }
 
+type NumberedSeason = { leagueId: string; seasonNumber: number };
+
+/** A season is for the league's admins, and for those who take part in it or in a later one. */
+export const mayReadSeason = (actor: Actor, { leagueId, seasonNumber }: NumberedSeason): boolean =>
+  isAdminOf(actor, leagueId) || (actor.roles.lastSeason[leagueId] ?? 0) >= seasonNumber;
+
+export function requireSeasonReader(actor: Actor, season: NumberedSeason): void {
+  requireMember(actor, season.leagueId);
+  if (!mayReadSeason(actor, season)) throw forbidden("Only those who take part in this season can see that.");
+}
+
 export function requireAdmin(actor: Actor, leagueId: string): void {
   if (!isAdminOf(actor, leagueId)) throw forbidden("Only this league's admins can do that.");
 }

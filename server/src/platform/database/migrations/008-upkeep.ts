@@ -1,0 +1,4 @@
+import type { Kysely } from "kysely";
+import { runStatements } from "./statements";
+
+export const upkeep = (db: Kysely<unknown>): Promise<void> => runStatements(db, ``);

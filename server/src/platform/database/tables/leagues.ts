@@ -1,0 +1,48 @@
+import type { Category, InviteKind, RegistrationStatus, SeasonStage } from "@flag-league/domain";
+import type { Flag } from "./flag";
+
+type PointsColumns = { pointsWin: number; pointsDraw: number; pointsLoss: number };
+
+export type LeagueTables = {
+  leagues: PointsColumns & {
+    id: string;
+    name: string;
+    category: Category;
+    joinCode: string;
+    rosterMax: number;
+    minPlayers: number;
+    gameMinutes: number;
+    createdAt: string;
+  };
+  leagueAdmins: { leagueId: string; userId: string };
+  seasons: PointsColumns & {
+    id: string;
+    leagueId: string;
+    number: number;
+    name: string;
+    status: SeasonStage;
+    startDate: string;
+    endDate: string | null;
+    closedAt: string | null;
+  };
+  referees: { seasonId: string; userId: string; active: Flag };
+  registrations: {
+    id: string;
+    seasonId: string;
+    teamId: string;
+    status: RegistrationStatus;
+    requestedBy: string;
+    decidedAt: string | null;
+  };
+  invites: {
+    id: string;
+    kind: InviteKind;
+    scopeId: string;
+    targetEmail: string;
+    code: string;
+    invitedBy: string;
+    acceptedBy: string | null;
+    acceptedAt: string | null;
+    expiresAt: string;
+  };
+};

@@ -1,0 +1,17 @@
+import { endpoints } from "@flag-league/domain";
+import { action, ADMIN, MEMBERS, nothing, RECORDERS, SIGNED_IN, world } from "./cast";
+
+export const GAMES = [
+  [endpoints.assignedGames, SIGNED_IN, nothing],
+  [endpoints.game, MEMBERS, () => ({ params: { id: world.game.id } })],
+  [endpoints.attendance, RECORDERS, action({ marks: [] })],
+  [endpoints.start, RECORDERS, action()],
+  [endpoints.play, RECORDERS, action({ type: "td", teamId: "any" })],
+  [endpoints.credit, RECORDERS, action({ playClientId: "any", playerIds: [] })],
+  [endpoints.undo, RECORDERS, action({ playClientId: "any" })],
+  [endpoints.submit, RECORDERS, action()],
+  [endpoints.confirm, ADMIN, action()],
+  [endpoints.forfeit, ADMIN, action({ winnerTeamId: "any" })],
+  [endpoints.cancel, ADMIN, action()],
+  [endpoints.reopen, ADMIN, action({ reason: "Any" })],
+];
