@@ -10,12 +10,15 @@ export const NOTIFICATION_TYPES = [
   "result",
   "award",
   "scheduleChange",
+  "sheet",
+  "rosterRequest",
+  "role",
 ] as const;
 export const notificationType = z.enum(NOTIFICATION_TYPES);
 export type NotificationType = z.output<typeof notificationType>;
 
 /** What an item's `refId` is the id of. */
-const refKind = z.enum(["game", "season", "team", "invite", "award"]);
+const refKind = z.enum(["game", "season", "team", "invite", "award", "league"]);
 export type RefKind = z.output<typeof refKind>;
 
 export const feedItem = z.object({

@@ -8,8 +8,10 @@ export function destinationOf({ type, refKind, refId, leagueId, seasonId }: Part
       return `/games/${refId}`;
     case "team":
       return `/teams/${refId}`;
+    case "league":
+      return `/leagues/${refId}`;
     case "invite":
-      return "/invite";
+      return `/invite?id=${refId}`;
     case "award":
     case "season":
       return `/leagues/${leagueId}?season=${seasonId}&tab=${refKind === "award" ? "awards" : "schedule"}`;

@@ -13,6 +13,9 @@ export const NEWS_TYPES: Record<NotificationType, { icon: IconName; label: strin
   result: { icon: "referee", label: "Final results" },
   award: { icon: "award", label: "Awards" },
   scheduleChange: { icon: "calendar", label: "Schedule changes" },
+  sheet: { icon: "list", label: "Game sheets and no-shows" },
+  rosterRequest: { icon: "people", label: "Requests to join and walk-ons" },
+  role: { icon: "key", label: "Changes to my roles" },
 };
 
 export function NewsList({ items }: { items: readonly FeedItem[] }) {
