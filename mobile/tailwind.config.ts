@@ -19,7 +19,7 @@ export default {
         bold: withFallback(FONT_FAMILIES.bold),
       },
       borderRadius: { lead: "28px", card: "22px", field: "16px", button: "13px" },
-      maxWidth: { column: `${COLUMN_WIDTH}px`, form: "480px" },
+      maxWidth: { column: `${COLUMN_WIDTH}px`, form: "480px", editor: "1200px" },
     },
   },
 } satisfies Config;

@@ -2,14 +2,28 @@ import { expect } from "@playwright/test";
 
 const named = (name) => ({ name, exact: typeof name === "string" });
 
+const lastTaps = new WeakMap();
+
+/** A deliberate tap. The app takes a quick second one in the same place for a double tap, so that one waits. */
+export async function touch(control) {
+  await control.hover();
+  const { x, y, width, height } = await control.boundingBox();
+  const centre = { x: x + width / 2, y: y + height / 2 };
+  const last = lastTaps.get(control.page());
+  if (last && Math.hypot(centre.x - last.x, centre.y - last.y) < 30)
+    await control.page().waitForTimeout(Math.max(0, last.time + 360 - Date.now()));
+  await control.click();
+  lastTaps.set(control.page(), { ...centre, time: Date.now() });
+}
+
 export const button = (within, name) => within.getByRole("button", named(name));
-export const press = (within, name) => button(within, name).click();
+export const press = (within, name) => touch(button(within, name));
 export const field = (within, label) => within.getByLabel(label, { exact: true }).locator("visible=true");
 export const text = (within, words) =>
   within.getByText(words, { exact: typeof words === "string" }).locator("visible=true");
 export const see = (within, words) => expect(text(within, words).first()).toBeVisible();
-export const pickTab = (page, name) => page.getByRole("tab", named(name)).click();
-export const pickChip = (within, name) => within.getByRole("radio", named(name)).click();
+export const pickTab = (page, name) => touch(page.getByRole("tab", named(name)));
+export const pickChip = (within, name) => touch(within.getByRole("radio", named(name)));
 
 export async function fill(within, values) {
   for (const [label, value] of Object.entries(values)) await field(within, label).fill(value);
@@ -24,17 +38,7 @@ export async function select(page, label, option, within = page) {
 export const shownCode = async (page, label) =>
   (await page.getByRole("group", { name: label }).textContent()).trim();
 
-const lastTaps = new WeakMap();
-
-/** A deliberate tap. The recorder takes a quick second one in the same place for a double tap, so that one waits. */
-export async function tap(page, name) {
-  const { x, y, width, height } = await button(page, name).boundingBox();
-  const centre = { x: x + width / 2, y: y + height / 2 };
-  const last = lastTaps.get(page);
-  if (last && Math.hypot(centre.x - last.x, centre.y - last.y) < 30) await page.waitForTimeout(380);
-  await press(page, name);
-  lastTaps.set(page, centre);
-}
+export const tap = press;
 
 export async function recordPlay(page, play, player) {
   await tap(page, play);
@@ -43,7 +47,7 @@ export async function recordPlay(page, play, player) {
 
 export async function checkInAndStart(page) {
   await see(page, "Check-in");
-  for (const allPresent of await button(page, /^All present/).all()) await allPresent.click();
+  for (const allPresent of await button(page, /^All present/).all()) await touch(allPresent);
   await tap(page, "Start game");
   await expect(button(page, "Touchdown")).toBeVisible();
 }

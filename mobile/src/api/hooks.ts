@@ -4,7 +4,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { toast } from "@/lib/toast";
 import { queryClient, reloadEverything } from "./query-cache";
 import { request } from "./request";
-import { toastFailure } from "./toast-failure";
+import { useFailureToast } from "./use-failure-toast";
 
 export const queryKeyOf = (endpoint: Endpoint, input: object = {}) => [endpoint.path, input] as const;
 
@@ -51,14 +51,16 @@ export function useTask<Input = void, Result = unknown>(
   work: (input: Input) => Promise<Result>,
   options: TaskOptions<Result> = {},
 ) {
+  const failure = useFailureToast();
   const { mutate, isPending, variables } = useMutation({
     mutationFn: work,
+    onMutate: failure.end,
     onSuccess(result) {
       if (options.done) toast("good", options.done);
       options.onDone?.(result);
     },
     onError(error, input): void {
-      if (!options.onFailure?.(error)) toastFailure(error, () => mutate(input));
+      if (!options.onFailure?.(error)) failure.show(error, () => mutate(input));
     },
   });
   return {

@@ -1,2 +1,2 @@
 export { useLiveConnection } from "./hooks";
-export { onGameEvent, useLiveScore, useLiveVersion } from "./scores";
+export { onGameEvent, onStreamStart, useLiveScore, useLiveVersion } from "./scores";

@@ -5,13 +5,23 @@ type GameEvent = LiveEvents["game"];
 
 const useLatestEvents = create<Record<string, GameEvent | undefined>>(() => ({}));
 const listeners = new Set<(event: GameEvent) => void>();
+const startListeners = new Set<() => void>();
 
 export function noteGameEvent(event: GameEvent): void {
   useLatestEvents.setState({ [event.gameId]: event });
   listeners.forEach((listener) => listener(event));
 }
 
-export const forgetGameEvents = (): void => useLatestEvents.setState({}, true);
+export function noteStreamStart(): void {
+  useLatestEvents.setState({}, true);
+  startListeners.forEach((listener) => listener());
+}
+
+/** Calls back each time that the stream connects. Events may have been missed, and versions may have gone back. */
+export function onStreamStart(listener: () => void): () => void {
+  startListeners.add(listener);
+  return () => void startListeners.delete(listener);
+}
 
 export function onGameEvent(listener: (event: GameEvent) => void): () => void {
   listeners.add(listener);

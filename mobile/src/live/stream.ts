@@ -3,7 +3,7 @@ import EventSource from "react-native-sse";
 import { currentSession, onReconnect, queryClient, reloadEverything, renewAccess, setOnline } from "@/api";
 import { backOffMs, batched } from "@/lib/pacing";
 import { SERVER_ORIGIN } from "@/lib/server-origin";
-import { forgetGameEvents, noteGameEvent } from "./scores";
+import { noteGameEvent, noteStreamStart } from "./scores";
 
 const SILENCE_LIMIT_MS = 2.5 * HEARTBEAT_MS;
 
@@ -71,7 +71,7 @@ export function openLiveStream(): () => void {
       setOnline(true);
       if (greeted) return;
       [greeted, failures] = [true, 0];
-      forgetGameEvents();
+      noteStreamStart();
       void reloadEverything();
     });
     source.addEventListener("game", ({ data }) => {

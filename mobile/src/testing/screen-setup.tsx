@@ -6,7 +6,11 @@ jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
-jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 jest.mock("expo-crypto", () => ({
   getRandomValues: (bytes) => require("node:crypto").randomFillSync(bytes),

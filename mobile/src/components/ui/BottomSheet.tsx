@@ -1,12 +1,15 @@
 import type { ReactNode } from "react";
-import { Modal, Platform, Pressable, ScrollView, View } from "react-native";
+import { Modal, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { classes } from "@/lib/classes";
 import { ToneContext, type ToneName } from "@/theme";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
+import { FormScroll } from "./FormScroll";
 import { AboveKeyboard } from "./keyboard";
 import { ToastHost } from "./ToastHost";
+import { Touchable } from "./Touchable";
+import { useModalTurn } from "./use-modal-turn";
 
 type BottomSheetProps = { title: string; tone?: ToneName; onClose(): void; children: ReactNode };
 
@@ -20,8 +23,10 @@ export function BottomSheet({ title, tone = "dark", onClose, children }: BottomS
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
+      visible={useModalTurn()}
       transparent
       statusBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
       animationType={Platform.OS === "web" ? "none" : "fade"}
       onRequestClose={onClose}
       aria-label={title}
@@ -31,7 +36,7 @@ export function BottomSheet({ title, tone = "dark", onClose, children }: BottomS
           className="flex-1 justify-end bg-black/70 md:justify-center md:pb-8"
           style={{ paddingTop: top + 24 }}
         >
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+          <Touchable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
           <ToneContext value={tone}>
             <View
               className={classes(
@@ -46,17 +51,17 @@ export function BottomSheet({ title, tone = "dark", onClose, children }: BottomS
                 </AppText>
                 <Button label="Close" icon="close" size="round" variant="quiet" onPress={onClose} />
               </View>
-              <ScrollView keyboardShouldPersistTaps="handled">
+              <FormScroll as={ScrollView}>
                 <View className="gap-4 px-5 pt-1" style={{ paddingBottom: bottom + 20 }}>
                   {children}
                 </View>
-              </ScrollView>
+              </FormScroll>
             </View>
           </ToneContext>
         </View>
       </AboveKeyboard>
       {/* A modal covers the screen's own toasts. */}
-      <ToastHost />
+      <ToastHost overSheet />
     </Modal>
   );
 }

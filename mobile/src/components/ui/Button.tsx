@@ -1,9 +1,10 @@
-import { ActivityIndicator, Pressable, type PressableProps } from "react-native";
+import { ActivityIndicator } from "react-native";
 import { classes } from "@/lib/classes";
 import { useTone, type Ink } from "@/theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
+import { Touchable, type TouchableProps } from "./Touchable";
 
 /** Without a fill of its own, a button takes the surface's. */
 const VARIANTS = {
@@ -21,7 +22,7 @@ const SIZES = {
   round: { box: "h-12 w-12 rounded-full", text: undefined },
 } as const;
 
-export type ButtonProps = Omit<PressableProps, "children"> & {
+export type ButtonProps = Omit<TouchableProps, "children"> & {
   /** A round button shows only its icon, and is named by this. */
   label: string;
   variant?: keyof typeof VARIANTS;
@@ -44,7 +45,7 @@ export function Button({
   const { fill = `${tone.control} ${tone.pressed}`, ink } = VARIANTS[variant];
   const { box, text } = SIZES[size];
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       aria-busy={busy}
@@ -68,6 +69,6 @@ export function Button({
           {label}
         </AppText>
       )}
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import type { KeyboardEvent } from "react";
-import { Pressable, type PressableProps } from "react-native";
+import { Touchable, type TouchableProps } from "./Touchable";
 
-type ChoosableProps = Omit<PressableProps, "onPress" | "role"> & {
+type ChoosableProps = Omit<TouchableProps, "onPress" | "role"> & {
   role: "checkbox" | "radio" | "switch" | "tab";
   onPress(): void;
 };
@@ -13,5 +13,5 @@ export function Choosable(props: ChoosableProps) {
     event.preventDefault();
     props.onPress();
   }
-  return <Pressable {...props} {...{ onKeyDown }} />;
+  return <Touchable {...props} {...{ onKeyDown }} />;
 }

@@ -14,7 +14,7 @@ type Question = {
 
 const useQuestion = create<{ question?: Question }>(() => ({}));
 
-/** Our own, since `Alert.alert` does nothing in a browser. Close any other sheet first: iOS shows one at a time. */
+/** Our own, since `Alert.alert` does nothing in a browser. */
 export const askFirst = (question: Question): void => useQuestion.setState({ question });
 
 export function ConfirmSheetHost() {

@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSession } from "@/api/session";
 import { SERVER_ORIGIN } from "@/lib/server-origin";
@@ -41,24 +41,33 @@ export function Crest({ name, size = 40, gold = false }: EmblemProps & { gold?: 
   );
 }
 
-function Photo({ path }: { path: string }) {
+function Photo({ path, onLoad }: { path: string; onLoad(): void }) {
   const token = useSession(({ session }) => session?.accessToken);
   const source = useMemo(
     () => ({ uri: SERVER_ORIGIN + path, headers: { authorization: `Bearer ${token}` } }),
     [path, token],
   );
-  return <Image source={source} style={StyleSheet.absoluteFill} accessibilityLabel="Profile photo" />;
+  return (
+    <Image
+      onLoad={onLoad}
+      source={source}
+      style={StyleSheet.absoluteFill}
+      accessibilityLabel="Profile photo"
+    />
+  );
 }
 
 export function Avatar({ name, size = 40, photoUrl }: EmblemProps & { photoUrl: string | null }) {
+  const [loadedUrl, setLoadedUrl] = useState<string>();
   return (
     <View
       aria-hidden
       className="items-center justify-center overflow-hidden rounded-full bg-purple-500"
       style={{ width: size, height: size }}
     >
-      <Initials name={name} size={size} ink="white" />
-      {photoUrl && <Photo path={photoUrl} />}
+      {/* They stand in until the photo has come, and would show through a transparent one. */}
+      {loadedUrl !== photoUrl && <Initials name={name} size={size} ink="white" />}
+      {photoUrl && <Photo path={photoUrl} onLoad={() => setLoadedUrl(photoUrl)} />}
     </View>
   );
 }

@@ -1,9 +1,19 @@
-import type { ReactNode } from "react";
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
 import { View } from "react-native";
 import { classes } from "@/lib/classes";
 import { AppText } from "./AppText";
+import { useReveal } from "./FormScroll";
 
-export type FieldFrameProps = { label: string; hint?: string; error?: string; className?: string };
+export type FieldFrameProps = {
+  label: string;
+  /** For a field in a table, whose column has the heading. A screen reader still says the label. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string;
+  className?: string;
+  /** A form "focuses" its first wrong field on Save, which brings it into view. */
+  ref?: Ref<{ focus(): void }>;
+};
 
 export const fieldBox = (error?: string): string =>
   classes(
@@ -14,17 +24,30 @@ export const fieldBox = (error?: string): string =>
 /** A label above any control, and its error or hint below. */
 export function FieldFrame({
   label,
+  hideLabel,
   hint,
   error,
   className,
+  ref,
+  onReveal,
   children,
-}: FieldFrameProps & { children: ReactNode }) {
+}: FieldFrameProps & { onReveal?(): void; children: ReactNode }) {
+  const frame = useRef<View>(null);
+  const reveal = useReveal();
+  useImperativeHandle(ref, () => ({
+    focus() {
+      onReveal?.();
+      if (frame.current) reveal(frame.current);
+    },
+  }));
   const note = error ?? hint;
   return (
-    <View className={classes("gap-1.5", className)}>
-      <AppText variant="label" ink="muted">
-        {label}
-      </AppText>
+    <View ref={frame} collapsable={false} className={classes("gap-1.5", className)}>
+      {!hideLabel && (
+        <AppText variant="label" ink="muted">
+          {label}
+        </AppText>
+      )}
       {children}
       {note ? (
         <AppText variant="caption" ink={error ? "danger" : "muted"} role={error ? "alert" : undefined}>

@@ -1,11 +1,13 @@
+import { useRef } from "react";
 import { useController, type Control, type FieldValues, type Path } from "react-hook-form";
 import { TextInput, type TextInputProps } from "react-native";
 import { classes } from "@/lib/classes";
+import { forgetLastTap } from "@/lib/double-tap";
 import { palette } from "@/theme";
 import { Chips, type Option } from "./Choices";
 import { FieldFrame, fieldBox, type FieldFrameProps } from "./FieldFrame";
 
-export type BoundFieldProps<Values extends FieldValues> = Omit<FieldFrameProps, "error"> & {
+export type BoundFieldProps<Values extends FieldValues> = Omit<FieldFrameProps, "error" | "ref"> & {
   form: { control: Control<Values, unknown, unknown>; submit(): void };
   name: Path<Values>;
 };
@@ -15,6 +17,7 @@ const UNCORRECTED = { autoCapitalize: "none", autoCorrect: false } as const;
 const KEYBOARDS = {
   name: { autoCapitalize: "words" },
   sentence: { autoCapitalize: "sentences" },
+  paragraph: { autoCapitalize: "sentences", multiline: true, textAlignVertical: "top" },
   number: { inputMode: "numeric" },
   email: { ...UNCORRECTED, inputMode: "email", autoComplete: "email" },
   password: { ...UNCORRECTED, secureTextEntry: true, autoComplete: "current-password" },
@@ -28,21 +31,27 @@ export function TextField<Values extends FieldValues>(props: BoundFieldProps<Val
   const { form, name, kind = "name", placeholder, autoFocus, ...frame } = props;
   const { field, fieldState } = useController({ control: form.control, name });
   const { ref, value, onChange, onBlur } = field;
+  const input = useRef<TextInput>(null);
   const error = fieldState.error?.message;
   return (
-    <FieldFrame {...frame} error={error}>
+    <FieldFrame {...frame} ref={ref} onReveal={() => input.current?.focus()} error={error}>
       <TextInput
-        ref={ref}
+        ref={input}
         aria-label={frame.label}
         aria-invalid={error !== undefined}
         value={String(value ?? "")}
         onChangeText={onChange}
+        onChange={forgetLastTap}
         onBlur={onBlur}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={kind === "paragraph" ? undefined : form.submit}
         placeholder={placeholder}
         placeholderTextColor={palette.day.muted}
         autoFocus={autoFocus}
-        className={classes(fieldBox(error), "font-regular text-[16px] text-day-text")}
+        className={classes(
+          fieldBox(error),
+          "font-regular text-[16px] text-day-text",
+          kind === "paragraph" && "h-36 py-3",
+        )}
         {...KEYBOARDS[kind]}
       />
     </FieldFrame>
@@ -56,9 +65,10 @@ export function ChoiceField<Values extends FieldValues>({
   ...frame
 }: BoundFieldProps<Values> & { options: readonly Option[] }) {
   const { field, fieldState } = useController({ control: form.control, name });
+  const { ref, value, onChange } = field;
   return (
-    <FieldFrame {...frame} error={fieldState.error?.message}>
-      <Chips label={frame.label} options={options} value={field.value} onChange={field.onChange} />
+    <FieldFrame {...frame} ref={ref} error={fieldState.error?.message}>
+      <Chips label={frame.label} options={options} value={value} onChange={onChange} />
     </FieldFrame>
   );
 }

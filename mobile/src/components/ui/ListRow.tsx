@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { classes } from "@/lib/classes";
 import { useTone, type Ink } from "@/theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
+import { Touchable } from "./Touchable";
 
 type ListRowProps = {
   title: string;
@@ -47,9 +48,9 @@ export function ListRow({ title, detail, icon, ink, leading, trailing, action, o
   return (
     <View className="flex-row items-center">
       {onPress ? (
-        <Pressable role="button" onPress={onPress} className={classes(LAYOUT, tone.pressed)}>
+        <Touchable role="button" onPress={onPress} className={classes(LAYOUT, tone.pressed)}>
           {content}
-        </Pressable>
+        </Touchable>
       ) : (
         <View className={LAYOUT}>{content}</View>
       )}

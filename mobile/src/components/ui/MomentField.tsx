@@ -10,16 +10,11 @@ export function MomentField<Values extends FieldValues>({
   ...frame
 }: BoundFieldProps<Values> & { mode: "date" | "time" }) {
   const { field, fieldState } = useController({ control: form.control, name });
+  const { ref, value, onChange } = field;
   const error = fieldState.error?.message;
   return (
-    <FieldFrame {...frame} error={error}>
-      <MomentInput
-        mode={mode}
-        label={frame.label}
-        value={field.value}
-        onChange={field.onChange}
-        error={error}
-      />
+    <FieldFrame {...frame} ref={ref} error={error}>
+      <MomentInput mode={mode} label={frame.label} value={value} onChange={onChange} error={error} />
     </FieldFrame>
   );
 }

@@ -1,10 +1,13 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type DateTimePickerEvent,
+} from "@react-native-community/datetimepicker";
 import { lightFormat } from "date-fns/lightFormat";
-import { useState } from "react";
-import { Platform, Pressable, View } from "react-native";
+import { Platform, View } from "react-native";
 import { showPlainDate, showTime } from "@/lib/dates";
 import { AppText } from "./AppText";
 import { fieldBox } from "./FieldFrame";
+import { Touchable } from "./Touchable";
 
 export type MomentInputProps = {
   mode: "date" | "time";
@@ -25,32 +28,30 @@ const MODES = {
 };
 
 export function MomentInput({ mode, label, value, onChange, error }: MomentInputProps) {
-  const [open, setOpen] = useState(false);
   const { pattern, read, show } = MODES[mode];
-  const picker = (
-    <DateTimePicker
-      mode={mode}
-      value={read(value)}
-      themeVariant="light"
-      accessibilityLabel={label}
-      onChange={({ type }, moment) => {
-        setOpen(false);
-        if (type === "set" && moment) onChange(lightFormat(moment, pattern));
-      }}
-    />
-  );
-  // On iOS the picker is a control in the form. On Android it is a dialog, open while it is rendered.
-  if (Platform.OS === "ios")
-    return <View className={`${fieldBox(error)} items-start justify-center`}>{picker}</View>;
+  const picker = {
+    mode,
+    value: read(value),
+    onChange({ type }: DateTimePickerEvent, moment?: Date): void {
+      if (type === "set" && moment) onChange(lightFormat(moment, pattern));
+    },
+  };
+  if (Platform.OS === "ios") {
+    return (
+      <View className={`${fieldBox(error)} items-start justify-center`}>
+        <DateTimePicker {...picker} themeVariant="light" accessibilityLabel={label} />
+      </View>
+    );
+  }
+  // Android's is a dialog. As a component it would be opened afresh, and its dial reset, by every redraw.
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={`${label}: ${show(value)}`}
-      onPress={() => setOpen(true)}
+      onPress={() => DateTimePickerAndroid.open(picker)}
       className={`${fieldBox(error)} justify-center`}
     >
       <AppText variant="row">{show(value)}</AppText>
-      {open && picker}
-    </Pressable>
+    </Touchable>
   );
 }

@@ -9,11 +9,14 @@ import { goBack } from "@/lib/url-state";
 import { useTone } from "@/theme";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
+import { FormScroll } from "./FormScroll";
 import { PageScroll } from "./keyboard";
 import { Notice } from "./Notice";
 import { Stripes } from "./Stripes";
 
 export const COLUMN = "w-full max-w-column self-center px-5";
+const NARROW_COLUMN = "w-full max-w-form self-center px-5";
+const WIDE_COLUMN = "w-full max-w-editor self-center px-5";
 
 /** The dark striped ground of every screen, clear of the status bar. */
 export function Backdrop({ children }: { children: ReactNode }) {
@@ -28,13 +31,15 @@ export function Backdrop({ children }: { children: ReactNode }) {
 type PageBodyProps = {
   /** For a short form. */
   narrow?: boolean;
+  /** For an editor that uses a desktop's width. */
+  wide?: boolean;
   /** For a page whose own banner says when it is offline. */
   hasSyncBanner?: boolean;
   children: ReactNode;
 };
 
 /** A screen's scrolling column, which pulls to refresh and says when it is offline. */
-export function PageBody({ children, narrow, hasSyncBanner }: PageBodyProps) {
+export function PageBody({ children, narrow, wide, hasSyncBanner }: PageBodyProps) {
   const [refreshing, setRefreshing] = useState(false);
   const { bottom } = useSafeAreaInsets();
   const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
@@ -43,14 +48,15 @@ export function PageBody({ children, narrow, hasSyncBanner }: PageBodyProps) {
     void reloadEverything().finally(() => setRefreshing(false));
   };
   return (
-    <PageScroll
+    <FormScroll
+      as={PageScroll}
       style={{ flex: 1 }}
       refreshControl={
         <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={useTone().ink.gold} />
       }
     >
       <View
-        className={classes("w-full gap-6 self-center px-5 pt-4", narrow ? "max-w-form" : "max-w-column")}
+        className={classes(narrow ? NARROW_COLUMN : wide ? WIDE_COLUMN : COLUMN, "gap-6 pt-4")}
         style={{ paddingBottom: 32 + (isAboveTabs ? 0 : bottom) }}
       >
         {!useIsOnline() && !hasSyncBanner && (
@@ -58,7 +64,7 @@ export function PageBody({ children, narrow, hasSyncBanner }: PageBodyProps) {
         )}
         {children}
       </View>
-    </PageScroll>
+    </FormScroll>
   );
 }
 
@@ -76,10 +82,11 @@ type PageProps = PageBodyProps & {
 export function Page({ title, subtitle, action, pinned, footer, ...body }: PageProps) {
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const { bottom } = useSafeAreaInsets();
+  const column = body.wide ? WIDE_COLUMN : COLUMN;
   const align = !isTab && "text-center";
   return (
     <Backdrop>
-      <View className={classes(COLUMN, "gap-2 pt-3", !pinned && "pb-2")}>
+      <View className={classes(column, "gap-2 pt-3", !pinned && "pb-2")}>
         <View className="min-h-12 flex-row items-center gap-3">
           {!isTab && (
             <Button label="Back" icon="back" size="round" variant="quiet" onPress={() => goBack()} />
@@ -107,7 +114,7 @@ export function Page({ title, subtitle, action, pinned, footer, ...body }: PageP
       <PageBody {...body} />
       {footer ? (
         <View className="border-t border-white/10 bg-night-bar" style={{ paddingBottom: bottom }}>
-          <View className={classes(COLUMN, "py-3")}>{footer}</View>
+          <View className={classes(column, "py-3")}>{footer}</View>
         </View>
       ) : null}
     </Backdrop>

@@ -1,13 +1,16 @@
 import { useState } from "react";
 import { useController, type FieldValues } from "react-hook-form";
-import { Pressable, useWindowDimensions } from "react-native";
+import { Platform, useWindowDimensions, type GestureResponderEvent } from "react-native";
 import DropDownPicker, { type RenderListItemPropsInterface } from "react-native-dropdown-picker";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { acceptTap } from "@/lib/double-tap";
 import { COLUMN_WIDTH, FONT_FAMILIES, palette, ToneContext } from "@/theme";
 import { AppText } from "./AppText";
 import type { Option } from "./Choices";
 import { FieldFrame, type FieldFrameProps } from "./FieldFrame";
 import type { BoundFieldProps } from "./FormFields";
 import { Icon } from "./Icon";
+import { Touchable } from "./Touchable";
 
 type SelectProps = FieldFrameProps & {
   options: readonly Option[];
@@ -25,7 +28,7 @@ function OptionRow({ item, label, isSelected, onPress, custom }: RenderListItemP
   // The picker's typings say that it takes the value, but it reads the item.
   const choose = onPress as unknown as (chosen: typeof item, isCustom: boolean) => void;
   return (
-    <Pressable
+    <Touchable
       role="button"
       onPress={() => choose(item, custom)}
       className={`min-h-14 flex-row items-center gap-3 border-b border-day-line px-5 py-2 active:bg-day-chosen ${isSelected ? "bg-day-chosen" : ""}`}
@@ -34,7 +37,7 @@ function OptionRow({ item, label, isSelected, onPress, custom }: RenderListItemP
         {custom ? `Use “${label}”` : label}
       </AppText>
       {isSelected && <Icon name="check" ink="action" />}
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -48,6 +51,9 @@ export function Select({
 }: SelectProps) {
   const [open, setOpen] = useState(false);
   const margin = Math.max(0, (useWindowDimensions().width - COLUMN_WIDTH) / 2);
+  const { top, bottom } = useSafeAreaInsets();
+  // The picker's list is in React Native's SafeAreaView, which keeps clear of the system bars on iOS alone.
+  const clearOfBars = Platform.OS === "android" && { paddingTop: top, paddingBottom: bottom };
   const chosenLabel = options.find((option) => option.value === value)?.label ?? placeholder;
   return (
     <FieldFrame {...frame}>
@@ -71,21 +77,31 @@ export function Select({
           searchPlaceholderTextColor={palette.day.muted}
           searchTextInputProps={{ "aria-label": typeYourOwn }}
           translation={{ NOTHING_TO_SHOW: typeYourOwn ?? "Nothing to choose from yet" }}
-          props={{ accessibilityRole: "button", "aria-label": `${frame.label}: ${chosenLabel}` }}
+          props={{
+            onPress: (event: GestureResponderEvent) => acceptTap(event) && setOpen(true),
+            accessibilityRole: "button",
+            "aria-label": `${frame.label}: ${chosenLabel}`,
+          }}
           labelProps={{ numberOfLines: 1 }}
           renderListItem={(row) => <OptionRow {...row} />}
           ArrowDownIconComponent={() => <Icon name="down" size={18} ink="muted" />}
           ArrowUpIconComponent={() => <Icon name="up" size={18} ink="muted" />}
           CloseIconComponent={() => (
-            <AppText variant="strong" ink="action" role="button" className="p-3">
-              Close
-            </AppText>
+            <Touchable role="button" onPress={() => setOpen(false)} className="p-3 active:opacity-60">
+              <AppText variant="strong" ink="action">
+                Close
+              </AppText>
+            </Touchable>
           )}
           style={{ ...BOX, borderColor: frame.error ? palette.alarm.onDay : palette.day.line }}
           textStyle={TEXT}
           placeholderStyle={{ color: palette.day.muted }}
           modalTitleStyle={{ fontFamily: FONT_FAMILIES.bold, fontSize: 18 }}
-          modalContentContainerStyle={{ backgroundColor: palette.day.ground, paddingHorizontal: margin }}
+          modalContentContainerStyle={{
+            backgroundColor: palette.day.ground,
+            paddingHorizontal: margin,
+            ...clearOfBars,
+          }}
           searchContainerStyle={{ paddingLeft: 20, minHeight: 72, borderBottomColor: palette.day.line }}
           searchTextInputStyle={{ ...BOX, ...TEXT, borderColor: palette.day.line }}
         />
@@ -100,7 +116,6 @@ export function SelectField<Values extends FieldValues>({
   ...select
 }: BoundFieldProps<Values> & Pick<SelectProps, "options" | "placeholder" | "typeYourOwn">) {
   const { field, fieldState } = useController({ control: form.control, name });
-  return (
-    <Select {...select} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
-  );
+  const { ref, value, onChange } = field;
+  return <Select {...select} ref={ref} value={value} onChange={onChange} error={fieldState.error?.message} />;
 }

@@ -39,6 +39,18 @@ const config: ToastConfig = {
   },
 };
 
-export function ToastHost() {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 8} />;
+/** Past the tab bar or a page's footer, and past a tall sheet's title and Close. */
+const CLEARANCE = 96;
+
+/** At the bottom, away from Back and the bell. A sheet has its own buttons there. */
+export function ToastHost({ overSheet }: { overSheet?: boolean }) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={config}
+      position={overSheet ? "top" : "bottom"}
+      topOffset={top + CLEARANCE}
+      bottomOffset={bottom + CLEARANCE}
+    />
+  );
 }

@@ -28,6 +28,7 @@ export { StatTiles } from "./StatTiles";
 export { Stripes } from "./Stripes";
 export { SubmitButton } from "./SubmitButton";
 export { ToastHost } from "./ToastHost";
+export { Touchable, type TouchableProps } from "./Touchable";
 export { useLeaveGuard } from "./use-leave-guard";
 export { Wordmark } from "./Wordmark";
 export type { IconName } from "./icons";

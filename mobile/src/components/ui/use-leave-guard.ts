@@ -1,14 +1,17 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
+import { warnBeforeUnload } from "@/lib/unload-warning";
 import { askFirst } from "./ConfirmSheet";
 import type { BoundFieldProps } from "./FormFields";
 
-/** Asks before a form with unsaved changes is left. Once it is saved, leave through the function returned. */
+/** Asks before a form with unsaved changes is left or reloaded. Once saved, leave through the function returned. */
 export function useLeaveGuard<Values extends FieldValues>({ control }: BoundFieldProps<Values>["form"]) {
   const navigation = useNavigation();
   const saved = useRef(false);
-  usePreventRemove(useFormState({ control }).isDirty, ({ data }) => {
+  const { isDirty } = useFormState({ control });
+  useEffect(() => (isDirty ? warnBeforeUnload() : undefined), [isDirty]);
+  usePreventRemove(isDirty, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
     if (saved.current) return leave();
     askFirst({

@@ -1,8 +1,9 @@
+import type { BottomTabBarButtonProps } from "@react-navigation/bottom-tabs";
 import { Tabs } from "expo-router";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useActor } from "@/api";
-import { Icon, Stripes } from "@/components/ui";
+import { Icon, Stripes, Touchable, type TouchableProps } from "@/components/ui";
 import { useAssignedGames } from "@/queue";
 import { COLUMN_WIDTH, FONT_FAMILIES, palette } from "@/theme";
 
@@ -22,6 +23,8 @@ function TabBarGround() {
     </View>
   );
 }
+
+const tabButton = (props: BottomTabBarButtonProps) => <Touchable {...(props as TouchableProps)} />;
 
 export function RoleTabs() {
   const { roles } = useActor();
@@ -49,6 +52,7 @@ export function RoleTabs() {
           paddingHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2),
           borderTopWidth: 0,
         },
+        tabBarButton: tabButton,
         tabBarBackground: TabBarGround,
       }}
     >

@@ -1,12 +1,15 @@
-import { Redirect, Stack, useUnstableGlobalHref } from "expo-router";
-import { useState } from "react";
+import { Redirect, Stack, usePathname, useUnstableGlobalHref } from "expo-router";
+import { useEffect, useState } from "react";
 import { withNextPath } from "@/account";
 import { useSession } from "@/api";
 import { useNotificationToasts } from "@/feed";
+import { holdToasts } from "@/lib/toast";
 import { useLiveConnection } from "@/live";
 import { RecorderProvider } from "@/queue";
 
 function BackgroundWork() {
+  const isRecording = usePathname().endsWith("/record");
+  useEffect(() => (isRecording ? holdToasts() : undefined), [isRecording]);
   useLiveConnection();
   useNotificationToasts();
   return null;

@@ -1,0 +1,20 @@
+import { useState, type Ref } from "react";
+import { Pressable, type GestureResponderEvent, type PressableProps, type View } from "react-native";
+import { acceptTap } from "@/lib/double-tap";
+
+export type TouchableProps = PressableProps & {
+  ref?: Ref<View>;
+  /** For a control that is meant to be pressed twice in a row, such as a keypad's digit. */
+  repeatable?: boolean;
+};
+
+/** The app's one pressable. It drops the second half of a double tap, wherever the first half landed. */
+export function Touchable({ onPress, repeatable, ...rest }: TouchableProps) {
+  const [identity] = useState({});
+  function press(event: GestureResponderEvent): void {
+    if (acceptTap(event, repeatable ? identity : undefined)) onPress?.(event);
+    // A browser would still follow a link.
+    else event.preventDefault?.();
+  }
+  return <Pressable {...rest} onPress={press} />;
+}
