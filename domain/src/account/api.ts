@@ -3,9 +3,8 @@ import type { EndpointTable } from "../api/endpoint";
 import { done, email, optionalNumber, typedText } from "../api/fields";
 import { notificationType } from "../feed/api";
 import { LIMITS } from "../limits";
+import { personName } from "./names";
 import { rolesSchema } from "./roles";
-
-export const FORMER_PLAYER = "Former player";
 
 export const GENDERS = ["men", "women", "other"] as const;
 export const gender = z.enum(GENDERS, "Choose men, women or other.");
@@ -61,6 +60,7 @@ export const accountEndpoints = {
     method: "POST",
     path: "/auth/signup",
     summary: "Create an account and sign in",
+    topics: [],
     open: true,
     body: z.object({ email, password: newPassword }),
     reply: session,
@@ -69,6 +69,7 @@ export const accountEndpoints = {
     method: "POST",
     path: "/auth/signin",
     summary: "Sign in",
+    topics: [],
     open: true,
     body: z.object({ email, password }),
     reply: session,
@@ -77,6 +78,7 @@ export const accountEndpoints = {
     method: "POST",
     path: "/auth/refresh",
     summary: "Get a new access token with the user's present roles; safe to repeat",
+    topics: [],
     open: true,
     body: z.object({ refreshToken: secret }),
     reply: session,
@@ -85,6 +87,7 @@ export const accountEndpoints = {
     method: "POST",
     path: "/auth/signout",
     summary: "End one sign-in",
+    topics: [],
     open: true,
     body: z.object({ refreshToken: secret }),
     reply: done,
@@ -93,6 +96,7 @@ export const accountEndpoints = {
     method: "POST",
     path: "/auth/reset-password",
     summary: "Set a password with the operator's single-use link, ending every other sign-in",
+    topics: [],
     open: true,
     body: z.object({ token: secret, password: newPassword }),
     reply: session,
@@ -101,6 +105,7 @@ export const accountEndpoints = {
     method: "PUT",
     path: "/account/password",
     summary: "Change the password, ending every other sign-in",
+    topics: [],
     body: z.object({ currentPassword: password, newPassword }),
     reply: done,
   },
@@ -108,16 +113,24 @@ export const accountEndpoints = {
     method: "DELETE",
     path: "/account",
     summary: "Delete the account; its stats stay under the name Former player",
+    topics: [],
     body: z.object({ password }),
     reply: done,
   },
-  profile: { method: "GET", path: "/profile", summary: "The user's own profile", reply: profile },
+  profile: {
+    method: "GET",
+    path: "/profile",
+    summary: "The user's own profile",
+    topics: ["profile"],
+    reply: profile,
+  },
   saveProfile: {
     method: "PUT",
     path: "/profile",
     summary: "Save the profile",
+    topics: ["profile", "roster"],
     body: z.object({
-      displayName: typedText("your name"),
+      displayName: personName("your name"),
       gender,
       birthYear: optionalNumber("A birth year", 1900, new Date().getUTCFullYear()),
       defaultJersey: optionalNumber("A jersey", 0, 99),
@@ -128,6 +141,7 @@ export const accountEndpoints = {
     method: "PATCH",
     path: "/profile/notifications",
     summary: "Switch types of notification on or off, or store the push token",
+    topics: ["profile"],
     body: z.object({
       notifyPrefs: notifyPrefs.optional(),
       pushToken: typedText("a push token", 500).nullable().optional(),
@@ -138,7 +152,14 @@ export const accountEndpoints = {
     method: "PUT",
     path: "/profile/photo",
     summary: "Upload a photo as the one file of a multipart form; it is resized and loses its metadata",
+    topics: ["profile", "roster"],
     reply: profile,
   },
-  removePhoto: { method: "DELETE", path: "/profile/photo", summary: "Remove the photo", reply: profile },
+  removePhoto: {
+    method: "DELETE",
+    path: "/profile/photo",
+    summary: "Remove the photo",
+    topics: ["profile", "roster"],
+    reply: profile,
+  },
 } satisfies EndpointTable;

@@ -17,6 +17,9 @@ export const season = z.object({
 });
 export type Season = z.output<typeof season>;
 
+/** A team in a season's table. One that has left keeps its results. */
+export type SeasonTeam = { id: string; name: string; withdrawn: boolean };
+
 const registrationStatus = z.enum(["pending", "approved", "rejected", "withdrawn"]);
 export type RegistrationStatus = z.output<typeof registrationStatus>;
 
@@ -43,6 +46,7 @@ export const seasonEndpoints = {
     method: "GET",
     path: "/seasons/:id",
     summary: "A season and its approved teams",
+    topics: ["league", "season", "registrations"],
     params: idParams,
     reply: season.extend({ teams: z.array(z.object({ id: z.string(), name: z.string() })) }),
   },
@@ -50,6 +54,7 @@ export const seasonEndpoints = {
     method: "POST",
     path: "/leagues/:id/seasons",
     summary: "Add the next season, once the last is closed; its referees carry over",
+    topics: ["league"],
     params: idParams,
     body: z.object({ id: clientMadeId, name: typedText("a season name").optional() }),
     reply: season,
@@ -58,6 +63,7 @@ export const seasonEndpoints = {
     method: "PATCH",
     path: "/seasons/:id",
     summary: "Open registration, start or close; a blocked close is 409 with the unsettled games",
+    topics: ["season"],
     params: idParams,
     body: z.object({ status: seasonStage }),
     reply: season,
@@ -66,6 +72,7 @@ export const seasonEndpoints = {
     method: "POST",
     path: "/registrations",
     summary: "Ask for a team to join the league that has this code",
+    topics: ["registrations", "invites"],
     body: z.object({ id: clientMadeId, joinCode: joinCodeField, teamId: idField("Choose a team.") }),
     reply: registration,
   },
@@ -73,6 +80,7 @@ export const seasonEndpoints = {
     method: "GET",
     path: "/registrations",
     summary: "A season's registrations",
+    topics: ["registrations", "season", "roster"],
     query: z.object({ seasonId: id }),
     reply: z.object({ registrations: z.array(registration) }),
   },
@@ -80,6 +88,7 @@ export const seasonEndpoints = {
     method: "PATCH",
     path: "/registrations/:id",
     summary: "Approve or reject as an admin, or withdraw as the coach",
+    topics: ["registrations"],
     params: idParams,
     body: z.object({ status: registrationStatus }),
     reply: registration,
@@ -88,6 +97,7 @@ export const seasonEndpoints = {
     method: "GET",
     path: "/seasons/:id/referees",
     summary: "A season's referees, with the number of games that each has yet to finish",
+    topics: ["referees", "schedule", "results"],
     params: idParams,
     reply: z.object({ referees: z.array(person.extend({ openGames: z.number() })) }),
   },
@@ -95,6 +105,7 @@ export const seasonEndpoints = {
     method: "DELETE",
     path: "/seasons/:id/referees/:userId",
     summary: "Remove a referee and unassign their games that have not started",
+    topics: ["referees", "schedule"],
     params: z.object({ id, userId: id }),
     reply: done,
   },

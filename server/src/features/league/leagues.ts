@@ -15,7 +15,7 @@ import { found, idTaken } from "../../platform/http/access";
 import { newCode, newId } from "../../platform/ids";
 import { leagueChanged } from "../../platform/live/publish";
 import { largestRosterIn, teamsBoundBy } from "../roster/roster-limit";
-import { addSeason, seasonsOf } from "../season/seasons";
+import { addSeason, followLeague, seasonsOf } from "../season/seasons";
 import { adminsOf } from "./members";
 import { pointsColumnsOf, withPointsRules } from "../season/points-rules";
 
@@ -100,7 +100,7 @@ export async function createLeague(tx: Tx, actor: Actor, settings: LeagueSetting
     .values({ id, joinCode, createdAt: now, ...columnsOf(settings) })
     .execute();
   await db.insertInto("leagueAdmins").values({ leagueId: id, userId: actor.userId }).execute();
-  await addSeason(tx, { id, pointsRules: settings.pointsRules }, {});
+  await addSeason(tx, { ...settings, id }, {});
   await rolesChanged(tx, [actor.userId]);
   return id;
 }
@@ -115,11 +115,6 @@ export async function saveLeague(tx: Tx, id: string, settings: LeagueSettings): 
     throw conflict("roster_too_large", message, { field: "rosterMax" });
   }
   await db.updateTable("leagues").set(columnsOf(settings)).where("id", "=", id).execute();
-  await db
-    .updateTable("seasons")
-    .set(pointsColumnsOf(settings.pointsRules))
-    .where("leagueId", "=", id)
-    .where("status", "in", ["draft", "registration"])
-    .execute();
+  await followLeague(db, id, settings);
   leagueChanged(tx, id, "league");
 }

@@ -1,12 +1,11 @@
 import {
-  compareNames,
   conflict,
   refuseStageChange,
   seasonClosed,
   UNSETTLED_STATES,
   type Actor,
+  type LeagueSettings,
   type NamedTeam,
-  type PointsRules,
   type Season,
   type SeasonStage,
 } from "@flag-league/domain";
@@ -16,6 +15,7 @@ import { found, idTaken, requireAdmin, requireSeasonReader } from "../../platfor
 import { newId } from "../../platform/ids";
 import { rolesChanged } from "../account/roles";
 import { pointsColumnsOf, withPointsRules } from "./points-rules";
+import { teamsOfSeason } from "./season-teams";
 import { dateOf } from "../../platform/time";
 import { leagueChanged, seasonChanged } from "../../platform/live/publish";
 
@@ -25,7 +25,7 @@ const selectSeasons = (db: Db) =>
     .innerJoin("leagues", "leagues.id", "seasons.leagueId")
     .selectAll("seasons")
     .select(["seasons.id as seasonId", "seasons.number as seasonNumber"])
-    .select(["leagues.name as leagueName", "leagues.category as leagueCategory", "gameMinutes", "rosterMax"]);
+    .select(["gameMinutes", "rosterMax"]);
 
 export async function seasonRow(db: Db, id: string) {
   return withPointsRules(
@@ -71,20 +71,29 @@ export async function seasonToChange(tx: Tx, actor: Actor, id: string): Promise<
   return season;
 }
 
-export async function approvedTeamsOf(db: Db, seasonId: string): Promise<NamedTeam[]> {
-  const teams = await db
-    .selectFrom("registrations")
-    .innerJoin("teams", "teams.id", "registrations.teamId")
-    .select(["teams.id", "teams.name"])
-    .where("seasonId", "=", seasonId)
-    .where("status", "=", "approved")
-    .execute();
-  return teams.sort((a, b) => compareNames(a.name, b.name));
+export const approvedTeamsOf = async (db: Db, seasonId: string): Promise<NamedTeam[]> =>
+  (await teamsOfSeason(db, seasonId)).filter(({ withdrawn }) => !withdrawn);
+
+const fixedAtStart = ({ category, pointsRules }: LeagueSettings) => ({
+  leagueCategory: category,
+  ...pointsColumnsOf(pointsRules),
+});
+
+const fixedAtClose = ({ name, minPlayers }: LeagueSettings) => ({
+  leagueName: name,
+  leagueMinPlayers: minPlayers,
+});
+
+/** Passes a league's new settings on to its unclosed season, but for those that the season has fixed. */
+export async function followLeague(db: Db, leagueId: string, settings: LeagueSettings): Promise<void> {
+  const unclosed = db.updateTable("seasons").where("leagueId", "=", leagueId).where("status", "<>", "closed");
+  await unclosed.set(fixedAtClose(settings)).execute();
+  await unclosed.set(fixedAtStart(settings)).where("status", "<>", "active").execute();
 }
 
 export async function addSeason(
   tx: Tx,
-  league: { id: string; pointsRules: PointsRules },
+  league: LeagueSettings & { id: string },
   { id = newId(), name }: { id?: string; name?: string },
 ): Promise<Season> {
   const { db, now } = tx;
@@ -106,7 +115,8 @@ export async function addSeason(
       name: name ?? `Season ${number}`,
       status: "draft",
       startDate: dateOf(now),
-      ...pointsColumnsOf(league.pointsRules),
+      ...fixedAtStart(league),
+      ...fixedAtClose(league),
     })
     .execute();
   const referees = await db
@@ -127,6 +137,19 @@ export async function addSeason(
   leagueChanged(tx, league.id, "league");
   return seasonRow(db, id);
 }
+
+const keepRosterSizes = (db: Db, seasonId: string) =>
+  db
+    .updateTable("registrations")
+    .set((eb) => ({
+      playersAtClose: eb
+        .selectFrom("rosterEntries")
+        .select(eb.fn.countAll<number>().as("count"))
+        .whereRef("rosterEntries.teamId", "=", "registrations.teamId")
+        .where("rosterEntries.status", "=", "active"),
+    }))
+    .where("seasonId", "=", seasonId)
+    .execute();
 
 export async function moveSeason(tx: Tx, season: SeasonRow, status: SeasonStage): Promise<Season> {
   const { db, now } = tx;
@@ -151,6 +174,7 @@ export async function moveSeason(tx: Tx, season: SeasonRow, status: SeasonStage)
     })
     .where("id", "=", season.id)
     .execute();
+  if (status === "closed") await keepRosterSizes(db, season.id);
   seasonChanged(tx, season, "season");
   return seasonRow(db, season.id);
 }

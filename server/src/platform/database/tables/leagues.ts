@@ -24,7 +24,13 @@ export type LeagueTables = {
     startDate: string;
     endDate: string | null;
     closedAt: string | null;
+    /** Like the points, this follows the league until the season starts. */
+    leagueCategory: Category;
+    /** These follow the league until the season closes. */
+    leagueName: string;
+    leagueMinPlayers: number;
   };
+  /** A row that is not active gives no access. It is a closed season's record of someone who has since left. */
   referees: { seasonId: string; userId: string; active: Flag };
   registrations: {
     id: string;
@@ -33,6 +39,9 @@ export type LeagueTables = {
     status: RegistrationStatus;
     requestedBy: string;
     decidedAt: string | null;
+    /** Follows the team's name until the season closes. Every team with a game in a season has a row here. */
+    teamName: string;
+    playersAtClose: number | null;
   };
   invites: {
     id: string;
