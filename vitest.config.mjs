@@ -13,6 +13,7 @@ export default defineConfig({
     projects: [
       project("domain", ["domain/src/**/*.test.ts"]),
       project("queue", ["system/queue/*.test.ts"]),
+      project("webkit", ["system/webkit/*.test.ts"]),
       project("sqlite", [...SERVER_TESTS, "system/sqlite/*.test.ts"]),
       // scripts/test.mjs starts a PostgreSQL of its own and sets this, where there is one to start.
       ...(process.env.TEST_DATABASE_URL

@@ -13,6 +13,9 @@ export const findChromium = () =>
 
 export const findNginx = () => onPath(["nginx"], ["/usr/sbin"]);
 
+/** WebKit's WebDriver, if there is also a virtual display to run it on. */
+export const findWebKit = () => onPath(["xvfb-run"]) && onPath(["WebKitWebDriver"]);
+
 /** The folder that holds PostgreSQL's server programs. Debian keeps it off the PATH. */
 export function findPostgres() {
   const versions = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES) : [];

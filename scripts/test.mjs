@@ -8,6 +8,7 @@ const skipped = [
   !postgres && "the server's tests on PostgreSQL, since initdb was not found",
   !chromium && "the browser tests, since Chromium was not found (set CHROMIUM to its path)",
   !nginx && "the reverse proxy's tests, since nginx was not found",
+  !findWebKit() && "the WebKit test, since WebKitWebDriver or xvfb-run was not found",
 ].filter(Boolean);
 
 if (skipped.length > 0 && process.env.ALLOW_SKIPS === "0") {

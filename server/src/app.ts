@@ -1,4 +1,5 @@
 import { endpoints, LIMITS, notFound } from "@flag-league/domain";
+import fastifyCompress from "@fastify/compress";
 import Fastify, { LogController, type FastifyInstance } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { createAccessTokens } from "./platform/http/access-tokens";
@@ -89,10 +90,12 @@ export async function buildApp(
       log.debug({ method, route: routeOptions.url, statusCode, elapsedTime }, "request"),
     );
   }
+  await app.register(fastifyCompress, { encodings: ["br", "gzip"], globalDecompression: false });
   await options.prepare?.(app);
 
   const tokens = await createAccessTokens(store);
-  const router = createRouter(app, { store, tokens, throttles: createThrottles(settings.rateLimitScale) });
+  const throttles = createThrottles(settings.rateLimitScale);
+  const router = createRouter(app, { store, tokens, throttles, settings });
   router.route(endpoints.health, async () => {
     // A transaction, since a read alone would not notice that the file has gone.
     await store.write(({ db }) => db.selectFrom("server").select("id").execute());

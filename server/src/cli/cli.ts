@@ -39,7 +39,7 @@ const USAGE = [
     ([name, { argument = "", about }]) => `  ${`${name} ${argument}`.padEnd(24)}${about}`,
   ),
   "\nSettings come from the environment: PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, TRUST_PROXY,",
-  "RATE_LIMIT_SCALE and LOG_LEVEL. See docs/hosting.md.",
+  "LEAGUE_CREATORS, RATE_LIMIT_SCALE and LOG_LEVEL. See docs/hosting.md.",
 ].join("\n");
 
 async function run([name = "help", ...rest]: string[]): Promise<void> {

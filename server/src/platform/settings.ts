@@ -1,5 +1,11 @@
 import { resolve } from "node:path";
+import { endpoints } from "@flag-league/domain";
 import * as z from "zod";
+
+const emailList = z
+  .string()
+  .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+  .pipe(z.array(endpoints.signIn.body.shape.email));
 
 const environment = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3333),
@@ -8,6 +14,7 @@ const environment = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: "expected a postgres:// address" }).optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: "expected an http(s):// address" }).optional(),
   TRUST_PROXY: z.string().optional(),
+  LEAGUE_CREATORS: emailList.optional(),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
 });
@@ -18,7 +25,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
   );
   const { data, error } = environment.safeParse(Object.fromEntries(given));
   if (error)
-    throw new Error(error.issues.map(({ path, message }) => `${path.join()}: ${message}`).join("\n"));
+    throw new Error(error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join("\n"));
   return {
     port: data.PORT,
     host: data.HOST,
@@ -26,6 +33,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
     databaseUrl: data.DATABASE_URL,
     publicUrl: (data.PUBLIC_URL ?? `http://localhost:${data.PORT}`).replace(/\/+$/, ""),
     trustProxy: data.TRUST_PROXY ?? false,
+    mayCreateLeagues: (email: string): boolean => data.LEAGUE_CREATORS?.includes(email) ?? true,
     rateLimitScale: data.RATE_LIMIT_SCALE,
     logLevel: data.LOG_LEVEL,
   };

@@ -3,6 +3,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from
 import * as z from "zod";
 import type { AccessTokens, Caller } from "./access-tokens";
 import type { Store } from "../database/store";
+import type { Settings } from "../settings";
 import type { Throttles } from "./throttles";
 
 declare module "fastify" {
@@ -11,7 +12,7 @@ declare module "fastify" {
   }
 }
 
-export type Services = { store: Store; tokens: AccessTokens; throttles: Throttles };
+export type Services = { store: Store; tokens: AccessTokens; throttles: Throttles; settings: Settings };
 
 type Call<E extends Endpoint> = ParsedInputOf<E> & {
   actor: E extends { open: true } ? undefined : Caller;
