@@ -2,7 +2,8 @@ import type { Endpoint, InputOf, ReplyOf } from "@flag-league/domain";
 import { useIsFocused } from "@react-navigation/native";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { toast } from "@/lib/toast";
-import { queryClient, reloadEverything } from "./query-cache";
+import { queryClient } from "./query-cache";
+import { reloadChanged, reloadEverything } from "./reload";
 import { request } from "./request";
 import { useFailureToast } from "./use-failure-toast";
 
@@ -26,15 +27,18 @@ export function useRead<E extends Endpoint>(
   });
 }
 
-/** Writes, then reloads the screen. A refusal reloads it too, since it often means that the screen was behind. */
+/** Writes, then reloads what that changed. A failure reloads the whole screen, which was often behind. */
 export async function write<E extends Endpoint>(
   endpoint: E,
   input?: Parameters<typeof request<E>>[1],
 ): Promise<ReplyOf<E>> {
   try {
-    return await request(endpoint, input);
-  } finally {
+    const reply = await request(endpoint, input);
+    void (endpoint.topics ? reloadChanged(endpoint.topics.map((topic) => ({ topic }))) : reloadEverything());
+    return reply;
+  } catch (error) {
     void reloadEverything();
+    throw error;
   }
 }
 

@@ -1,52 +1,19 @@
-import {
-  API_BASE_PATH,
-  endpoints,
-  pathOf,
-  type Endpoint,
-  type InputOf,
-  type ReplyOf,
-} from "@flag-league/domain";
-import { SERVER_ORIGIN } from "@/lib/server-origin";
-import { setOnline } from "./connection";
-import { NO_ACCESS, RequestError, unreachable } from "./request-error";
+import { endpoints, notFound, type Endpoint, type InputOf, type ReplyOf } from "@flag-league/domain";
+import { setOnline, setUnderstood } from "./connection";
+import { exchange, serverAnswers, type Answer, type Input } from "./exchange";
+import { NO_ACCESS, outOfDate, RequestError, unreachable } from "./request-error";
+import { noteServerClock } from "./server-clock";
 import { currentSession, dropSession, keepSession } from "./session";
 
-const TIMEOUT_MS = 8000;
-const UPLOAD_TIMEOUT_MS = 90_000;
+const isSuccess = ({ status }: Answer): boolean => status >= 200 && status < 300;
 
-type Input = { params?: unknown; query?: unknown; body?: unknown };
-
-async function exchange(
-  endpoint: Endpoint,
-  input: Input,
-  token?: string,
-): Promise<{ status: number; body: unknown }> {
-  const isUpload = input.body instanceof FormData;
-  const isJson = input.body !== undefined && !isUpload;
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), isUpload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS);
-  try {
-    const reply = await fetch(SERVER_ORIGIN + API_BASE_PATH + pathOf(endpoint, input), {
-      method: endpoint.method,
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(isJson && { "content-type": "application/json" }),
-      },
-      body: isJson ? JSON.stringify(input.body) : (input.body as FormData | undefined),
-      signal: timeout.signal,
-    });
-    return { status: reply.status, body: await reply.json() };
-  } catch {
-    return { status: 0, body: null };
-  } finally {
-    clearTimeout(timer);
-  }
-}
-
-/** Whatever is not in our API's own shape, such as a Wi-Fi login page, did not come from our server. */
-function errorOf({ method }: Endpoint, status: number, body: unknown): RequestError {
+/** What is not in our API's shape is from something in between, such as a Wi-Fi login page, or another release. */
+async function errorOf({ method }: Endpoint, answer: Answer): Promise<RequestError> {
+  const { status, body } = answer;
+  if (isSuccess(answer)) return body !== undefined && (await serverAnswers()) ? outOfDate() : unreachable();
   const { code, message, ...details } = (body ?? {}) as { code?: unknown; message?: unknown };
-  if (status < 400 || typeof code !== "string" || typeof message !== "string") return unreachable();
+  if (typeof code !== "string" || typeof message !== "string") return unreachable();
+  if (status === 404 && message === notFound("address").message) return outOfDate();
   return new RequestError(
     status,
     code,
@@ -56,14 +23,17 @@ function errorOf({ method }: Endpoint, status: number, body: unknown): RequestEr
 }
 
 async function attempt<E extends Endpoint>(endpoint: E, input: Input, token?: string): Promise<ReplyOf<E>> {
-  const { status, body } = await exchange(endpoint, input, token);
-  const reply = status >= 200 && status < 300 ? endpoint.reply.safeParse(body) : undefined;
+  const answer = await exchange(endpoint, input, token);
+  const reply = isSuccess(answer) ? endpoint.reply.safeParse(answer.body) : undefined;
   if (reply?.success) {
+    noteServerClock(answer);
+    setUnderstood(endpoint, true);
     setOnline(true);
     return reply.data as ReplyOf<E>;
   }
-  const error = errorOf(endpoint, status, body);
-  setOnline(!error.isTemporary);
+  const error = await errorOf(endpoint, answer);
+  if (error.isOutOfDate) setUnderstood(endpoint, false);
+  setOnline(error.isOutOfDate || !error.isTemporary);
   throw error;
 }
 

@@ -23,13 +23,15 @@ export const useSession = create<{ session: Session | null }>(() => ({ session: 
 
 export const currentSession = (): Session | null => useSession.getState().session;
 
+let isOnlyInMemory = false;
+
 export const rereadSession = (): void => {
+  if (isOnlyInMemory) return;
   const session = storedSession();
   if (JSON.stringify(session) !== JSON.stringify(currentSession())) useSession.setState({ session });
 };
 
-export function keepSession({ accessToken, refreshToken, ...identity }: Session): void {
-  useSession.setState({ session: { ...identity, refreshToken, accessToken } });
+function storeSession({ accessToken, refreshToken, ...identity }: Session): void {
   // The identity goes first and comes back last, so a half-stored change never pairs it with another's tokens.
   if (storedSession()?.userId !== identity.userId) deviceStore.remove(KEYS.identity);
   secretStore.set(KEYS.refresh, refreshToken);
@@ -37,10 +39,29 @@ export function keepSession({ accessToken, refreshToken, ...identity }: Session)
   deviceStore.set(KEYS.identity, JSON.stringify(identity));
 }
 
+/** Storage that is full or locked must not stop requests. The change then lasts until the app is closed. */
+function tryToStore(change: () => void): void {
+  try {
+    change();
+    isOnlyInMemory = false;
+  } catch {
+    isOnlyInMemory = true;
+  }
+}
+
+export function keepSession({ accessToken, refreshToken, ...identity }: Session): void {
+  // In the order of a stored one, so that the two compare equal as text.
+  const session = { ...identity, refreshToken, accessToken };
+  useSession.setState({ session });
+  tryToStore(() => storeSession(session));
+}
+
 export function dropSession(): void {
-  deviceStore.remove(KEYS.identity);
-  secretStore.remove(KEYS.refresh);
-  secretStore.remove(KEYS.access);
+  tryToStore(() => {
+    deviceStore.remove(KEYS.identity);
+    secretStore.remove(KEYS.refresh);
+    secretStore.remove(KEYS.access);
+  });
   useSession.setState({ session: null });
 }
 

@@ -1,7 +1,7 @@
 import { NavigationContext } from "@react-navigation/native";
 import { use, useEffect, useState } from "react";
 import { toast } from "@/lib/toast";
-import { RequestError } from "./request-error";
+import { isTemporary } from "./request-error";
 
 function createFailureToast(isInFront: () => boolean) {
   let endToast: (() => void) | undefined;
@@ -9,7 +9,7 @@ function createFailureToast(isInFront: () => boolean) {
   let isMounted = false;
   return {
     show(error: unknown, retry: () => void): void {
-      offersRetry = isMounted && isInFront() && error instanceof RequestError && error.isTemporary;
+      offersRetry = isMounted && isInFront() && isTemporary(error);
       const text = error instanceof Error ? error.message : String(error);
       endToast = toast("bad", text, offersRetry ? { label: "Retry", run: retry } : undefined);
     },

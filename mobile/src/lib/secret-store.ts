@@ -5,7 +5,14 @@ import type { KeyValueStore } from "./key-value-store";
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secretStore: Omit<KeyValueStore, "keys"> = {
-  get: (key) => SecureStore.getItem(key, OPTIONS),
+  get(key) {
+    try {
+      return SecureStore.getItem(key, OPTIONS);
+    } catch {
+      // Android cannot decrypt what came from another phone's backup. The user signs in again.
+      return null;
+    }
+  },
   set: (key, value) => SecureStore.setItem(key, value, OPTIONS),
   // Deleting is asynchronous, and could finish after the next sign-in has stored its tokens.
   remove: (key) => SecureStore.setItem(key, "", OPTIONS),

@@ -12,6 +12,10 @@ export function noteGameEvent(event: GameEvent): void {
   listeners.forEach((listener) => listener(event));
 }
 
+/** Versions only rise, unless the database has been restored from a backup. */
+export const goesBackwards = ({ gameId, version }: GameEvent): boolean =>
+  version < (useLatestEvents.getState()[gameId]?.version ?? 0);
+
 export function noteStreamStart(): void {
   useLatestEvents.setState({}, true);
   startListeners.forEach((listener) => listener());
@@ -31,7 +35,9 @@ export function onGameEvent(listener: (event: GameEvent) => void): () => void {
 /** A game with the score and state of its latest event, which show before anything is reloaded. */
 export function useLiveScore<Game extends GameSummary>(game: Game): Game {
   const event = useLatestEvents((events) => events[game.id]);
-  return event && event.version > game.version ? { ...game, ...event } : game;
+  if (!event || event.version <= game.version) return game;
+  const { version, state, homeScore, awayScore } = event;
+  return { ...game, version, state, homeScore, awayScore };
 }
 
 export const useLiveVersion = (gameId: string): number =>

@@ -1,20 +1,41 @@
-import { API_BASE_PATH, endpoints, HEARTBEAT_MS, LIVE_PATH, type LiveEvents } from "@flag-league/domain";
+import {
+  API_BASE_PATH,
+  endpoints,
+  HEARTBEAT_MS,
+  LIVE_PATH,
+  type Change,
+  type LiveEvents,
+} from "@flag-league/domain";
 import EventSource from "react-native-sse";
-import { currentSession, onReconnect, queryClient, reloadEverything, renewAccess, setOnline } from "@/api";
+import {
+  currentSession,
+  onReconnect,
+  queryClient,
+  reloadChanged,
+  reloadEverything,
+  renewAccess,
+  setOnline,
+} from "@/api";
 import { backOffMs, batched } from "@/lib/pacing";
 import { SERVER_ORIGIN } from "@/lib/server-origin";
-import { noteGameEvent, noteStreamStart } from "./scores";
+import { goesBackwards, noteGameEvent, noteStreamStart } from "./scores";
 
 const SILENCE_LIMIT_MS = 2.5 * HEARTBEAT_MS;
 
 /** The library keeps a stream's whole text in memory, so a long one is started afresh. */
 const EVENTS_PER_STREAM = 5000;
 
-const reloadSoon = batched(() => void reloadEverything(), 300);
+const changes: Change[] = [];
+const reloadChangedSoon = batched(() => void reloadChanged(changes.splice(0)), 300);
 const reloadPlayerStatsSoon = batched(
   () => void queryClient.invalidateQueries({ queryKey: [endpoints.playerStats.path] }),
   1500,
 );
+
+function catchUp(): void {
+  noteStreamStart();
+  void reloadEverything();
+}
 
 /** Holds the app's one event stream open. Returns a function that closes it. */
 export function openLiveStream(): () => void {
@@ -71,15 +92,22 @@ export function openLiveStream(): () => void {
       setOnline(true);
       if (greeted) return;
       [greeted, failures] = [true, 0];
-      noteStreamStart();
-      void reloadEverything();
+      catchUp();
     });
     source.addEventListener("game", ({ data }) => {
       expectMore();
-      noteGameEvent(JSON.parse(data ?? "") as LiveEvents["game"]);
+      const event = JSON.parse(data ?? "") as LiveEvents["game"];
+      if (goesBackwards(event)) catchUp();
+      noteGameEvent(event);
       reloadPlayerStatsSoon();
     });
-    source.addEventListener("league", reloadSoon);
+    for (const name of ["league", "team", "user"] as const) {
+      source.addEventListener(name, ({ data }) => {
+        expectMore();
+        changes.push(JSON.parse(data ?? "") as LiveEvents[typeof name]);
+        reloadChangedSoon();
+      });
+    }
     source.addEventListener(
       "error",
       (error) => void recover(error.type === "error" ? error.xhrStatus : undefined),

@@ -1,7 +1,8 @@
-import { endpoints, NO_ROLES } from "@flag-league/domain";
+import { endpoints, NO_ROLES, notFound } from "@flag-league/domain";
 import { ADMIN, madeUpGame, REFEREE } from "@flag-league/domain/src/testing/made-up-game";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { dropSession, keepSession, setOnline } from "@/api";
+import { useMisunderstood } from "@/api/connection";
 import { deviceStore } from "@/lib/device-store";
 import { createStandIn } from "./stand-in";
 
@@ -35,6 +36,7 @@ export const NEWCOMER = { userId: "newcomer", roles: NO_ROLES };
 export function freshServer() {
   dropSession();
   setOnline(true);
+  useMisunderstood.setState({ calls: [] });
   deviceStore.keys().forEach(deviceStore.remove);
   const server = createStandIn();
   for (const user of [ADMIN, REFEREE, OTHER_REFEREE, NEWCOMER]) server.addUser(user);
@@ -47,6 +49,11 @@ export function freshServer() {
     invites: [],
     feed: [],
   }));
+  server.on(endpoints.health, () => ({ status: "ok" }));
+  // A route that is missing altogether would mean that the app is out of date.
+  server.on(endpoints.profile, () => {
+    throw notFound("profile");
+  });
   server.on(endpoints.notifications, () => ({ items: [], nextCursor: null }));
   server.on(endpoints.league, () => LEAGUE);
   server.on(endpoints.season, () => ({

@@ -62,3 +62,5 @@ jest.mock(
       close() {}
     },
 );
+
+globalThis.XMLHttpRequest = require("./xhr-over-fetch").XhrOverFetch;

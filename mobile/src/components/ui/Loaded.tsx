@@ -1,4 +1,4 @@
-import { useIsRestoring, type UseQueryResult } from "@tanstack/react-query";
+import type { UseQueryResult } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { isDenial } from "@/api/query-cache";
@@ -16,10 +16,13 @@ type LoadedProps<Data> = {
 /** Loading, failed or ready. Old data stays up through a failed reload, unless access to it has gone. */
 export function Loaded<Data>({ query, fresh, children }: LoadedProps<Data>) {
   const { ink } = useTone();
-  const { data, error } = query;
+  const { data } = query;
+  // A try clears the error while it runs, and the page should not blink at each one.
+  const [lastError, setLastError] = useState(query.error);
+  const error = query.error ?? (lastError && data === undefined && query.isFetching ? lastError : null);
+  if (error !== lastError) setLastError(error);
   const [isWaiting, setWaiting] = useState(fresh);
-  const isRestoring = useIsRestoring();
-  if (isWaiting && !isRestoring && !query.isFetching) setWaiting(false);
+  if (isWaiting && !query.isFetching) setWaiting(false);
   if (error && isDenial(error)) return <EmptyState icon="key" title="Not available" text={error.message} />;
   if (data !== undefined && !isWaiting) return children(data);
   if (error) {

@@ -2,16 +2,15 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use, useState, type ReactNode } from "react";
 import { RefreshControl, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useIsOnline } from "@/api/connection";
-import { reloadEverything } from "@/api/query-cache";
+import { reloadEverything } from "@/api/reload";
 import { classes } from "@/lib/classes";
 import { goBack } from "@/lib/url-state";
 import { useTone } from "@/theme";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
+import { ConnectionNotice } from "./ConnectionNotice";
 import { FormScroll } from "./FormScroll";
 import { PageScroll } from "./keyboard";
-import { Notice } from "./Notice";
 import { Stripes } from "./Stripes";
 
 export const COLUMN = "w-full max-w-column self-center px-5";
@@ -59,9 +58,7 @@ export function PageBody({ children, narrow, wide, hasSyncBanner }: PageBodyProp
         className={classes(narrow ? NARROW_COLUMN : wide ? WIDE_COLUMN : COLUMN, "gap-6 pt-4")}
         style={{ paddingBottom: 32 + (isAboveTabs ? 0 : bottom) }}
       >
-        {!useIsOnline() && !hasSyncBanner && (
-          <Notice kind="offline" text="Offline. What you see may be out of date." />
-        )}
+        {!hasSyncBanner && <ConnectionNotice />}
         {children}
       </View>
     </FormScroll>

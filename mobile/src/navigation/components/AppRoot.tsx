@@ -1,18 +1,26 @@
 import { endpoints } from "@flag-league/domain";
 import { DarkTheme, ThemeProvider } from "@react-navigation/native";
-import { focusManager, useIsRestoring } from "@tanstack/react-query";
-import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { focusManager, QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { AppState, Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
-import { currentSession, persistOptions, queryClient, readAhead, rereadSession } from "@/api";
+import {
+  currentSession,
+  keepPagesSaved,
+  queryClient,
+  readAhead,
+  rereadSession,
+  restorePages,
+  savePages,
+} from "@/api";
 import { ConfirmSheetHost, KeyboardProvider, ToastHost } from "@/components/ui";
 import { deviceStore } from "@/lib/device-store";
 import { keepAppOnDevice } from "@/lib/offline-web";
 import { palette } from "@/theme";
 import { useAppFonts } from "@/theme/use-app-fonts";
+import { withBoundary } from "./ScreenBoundary";
 
 // This hides the tabs that are not in front, from the keyboard too. On a phone it is on already.
 if (Platform.OS === "web") enableScreens();
@@ -26,15 +34,19 @@ const THEME = {
 
 /** Waits for the saved pages, so that the first screen is drawn once and not again when they arrive. */
 function Screens() {
-  return useIsRestoring() ? null : <Stack screenOptions={{ headerShown: false }} />;
+  const [isRestored, setRestored] = useState(false);
+  useEffect(() => void restorePages().then(() => setRestored(true)), []);
+  useEffect(() => (isRestored ? keepPagesSaved() : undefined), [isRestored]);
+  return isRestored && <Stack screenLayout={withBoundary} screenOptions={{ headerShown: false }} />;
 }
 
 export function AppRoot() {
   useEffect(() => {
     keepAppOnDevice();
-    const appState = AppState.addEventListener("change", (state) =>
-      focusManager.setFocused(state === "active"),
-    );
+    const appState = AppState.addEventListener("change", (state) => {
+      focusManager.setFocused(state === "active");
+      if (state === "background") void savePages();
+    });
     const stopWatching = deviceStore.watch(rereadSession);
     return () => {
       appState.remove();
@@ -44,7 +56,7 @@ export function AppRoot() {
   if (!useAppFonts()) return null;
 
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+    <QueryClientProvider client={queryClient}>
       <KeyboardProvider>
         <ThemeProvider value={THEME}>
           <StatusBar style="light" />
@@ -53,6 +65,6 @@ export function AppRoot() {
           <ToastHost />
         </ThemeProvider>
       </KeyboardProvider>
-    </PersistQueryClientProvider>
+    </QueryClientProvider>
   );
 }

@@ -6,6 +6,7 @@ import { useActor } from "@/api";
 import { Icon, Stripes, Touchable, type TouchableProps } from "@/components/ui";
 import { useAssignedGames } from "@/queue";
 import { COLUMN_WIDTH, FONT_FAMILIES, palette } from "@/theme";
+import { withBoundary } from "./ScreenBoundary";
 
 type TabName = "home" | "admin" | "coach" | "player" | "referee" | "account";
 
@@ -34,6 +35,7 @@ export function RoleTabs() {
   const hasAssignments = Boolean(useAssignedGames().data?.length) && roles.admin.length > 0;
   return (
     <Tabs
+      screenLayout={withBoundary}
       backBehavior="history"
       screenOptions={{
         headerShown: false,

@@ -6,6 +6,7 @@ import { useNotificationToasts } from "@/feed";
 import { holdToasts } from "@/lib/toast";
 import { useLiveConnection } from "@/live";
 import { RecorderProvider } from "@/queue";
+import { withBoundary } from "./ScreenBoundary";
 
 function BackgroundWork() {
   const isRecording = usePathname().endsWith("/record");
@@ -32,7 +33,7 @@ export function SignedInArea() {
   return (
     <RecorderProvider key={userId}>
       <BackgroundWork />
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenLayout={withBoundary} screenOptions={{ headerShown: false }} />
     </RecorderProvider>
   );
 }
