@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams, type Href } from "expo-router";
 
 export function useParam(name: string): string | undefined {
   const value = useLocalSearchParams()[name];
@@ -19,4 +19,4 @@ export function useUrlChoice<Value extends string>(
 }
 
 /** A page opened by its address has nothing behind it. */
-export const goBack = (orTo = "/"): void => (router.canGoBack() ? router.back() : router.replace(orTo));
+export const goBack = (orTo: Href = "/"): void => (router.canGoBack() ? router.back() : router.replace(orTo));
