@@ -3,7 +3,16 @@ import { defineConfig } from "vitest/config";
 
 const project = (name, include, env = {}) => ({
   resolve: { alias: { "@": fileURLToPath(new URL("mobile/src", import.meta.url)) } },
-  test: { name, include, env: { TZ: "UTC", ...env }, testTimeout: 120_000, hookTimeout: 120_000 },
+  test: {
+    name,
+    include,
+    env: { TZ: "UTC", ...env },
+    setupFiles: ["server/src/testing/quick-hashing.ts"],
+    // Loading and warming the server's libraries again for each file costs as much as its tests.
+    isolate: name === "queue",
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
 });
 
 const SERVER_TESTS = ["server/src/**/*.test.ts", "system/*.test.ts"];

@@ -5,5 +5,5 @@ import { EXPO_ENV, run } from "./steps.mjs";
 const bytecode = process.platform === "linux" && process.arch === "arm64" ? "--no-bytecode" : "";
 run(`npx expo export --platform ios --platform android ${bytecode} --output-dir dist/phones`, {
   cwd: "mobile",
-  env: EXPO_ENV,
+  env: { ...EXPO_ENV, SERVER_URL: "https://league.example" },
 });

@@ -51,6 +51,9 @@ const FEATURES = [
   feedRoutes,
 ];
 
+// An access token grows with its roles.
+const HEADER_BYTES = 64 * 1024;
+
 export type AppOptions = {
   webRoot?: string;
   /** Runs before any route is added, for a plugin or hook that has to see them all. */
@@ -76,8 +79,9 @@ export async function buildApp(
     trustProxy: settings.trustProxy,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 120_000,
-    // An access token grows with its roles.
-    http: { maxHeaderSize: 64 * 1024 },
+    http: { maxHeaderSize: HEADER_BYTES },
+    // So that an id which is too long gets its schema's answer, and no 404.
+    routerOptions: { maxParamLength: HEADER_BYTES },
     frameworkErrors: answerError,
   });
   app.setValidatorCompiler(validatorCompiler);

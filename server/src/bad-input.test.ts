@@ -1,6 +1,7 @@
 import { API_BASE_PATH, endpoints, LIMITS, pathOf } from "@flag-league/domain";
-import { beforeAll, expect, test } from "vitest";
+import { beforeAll, describe, expect, test } from "vitest";
 import * as z from "zod";
+import { everyRowOf } from "./testing/every-row";
 import { by, smallLeague } from "./testing/small-league";
 import { useTestServer } from "./testing/test-server";
 
@@ -66,7 +67,6 @@ beforeAll(async () => {
       players: userId,
       awards: award.id,
       registrations: registration.id,
-      invites: "none",
     },
     ...{
       leagueId,
@@ -104,16 +104,18 @@ beforeAll(async () => {
 
 /** A value that the schema accepts, made of things that exist. */
 function sampleOf(schema, name) {
-  if (name in known && schema.type !== "array") return known[name];
-  if (schema.enum) return schema.enum[0];
-  if (schema.anyOf) return sampleOf(schema.anyOf[0], name);
+  const [choice] = schema.anyOf ?? schema.oneOf ?? [];
+  if (choice) return sampleOf(choice, name);
+  if (schema.enum || "const" in schema) return schema.enum?.[0] ?? schema.const;
   const [type] = [schema.type].flat();
   if (type === "array") return [sampleOf(schema.items, name)];
+  if (name in known) return known[name];
   if (type === "object")
     return Object.fromEntries(
       Object.entries(schema.properties ?? {}).map(([key, part]) => [key, sampleOf(part, key)]),
     );
-  return { string: `any-${crypto.randomUUID()}`, boolean: true }[type] ?? 1;
+  const text = { date: known.date, "date-time": known.at }[schema.format] ?? `any-${crypto.randomUUID()}`;
+  return { string: text, boolean: true }[type] ?? Math.max(1, schema.minimum ?? 1);
 }
 
 /** The path to every value within a value, itself included. */
@@ -131,42 +133,77 @@ function withValueAt(value, [key, ...rest], bad) {
   });
 }
 
-function goodInputOf(endpoint) {
-  const parts = ["params", "query", "body"].filter((part) => endpoint[part]);
-  const input = Object.fromEntries(
-    parts.map((part) => [part, sampleOf(z.toJSONSchema(endpoint[part], { io: "input" }), part)]),
-  );
-  if (input.params) input.params.id = known.ids[endpoint.path.split("/")[1]];
-  return input;
+const partsOf = (endpoint) => ["params", "query", "body"].filter((part) => endpoint[part]);
+
+/** Returns a maker of good input, with new ids each time. */
+function goodInputsOf(endpoint) {
+  const schemas = partsOf(endpoint).map((part) => [part, z.toJSONSchema(endpoint[part], { io: "input" })]);
+  return () => {
+    const input = Object.fromEntries(schemas.map(([part, schema]) => [part, sampleOf(schema, part)]));
+    if (input.params?.id) input.params.id = known.ids[endpoint.path.split("/")[1]] ?? "none";
+    return input;
+  };
 }
 
-function expectClearAnswer({ status, body }, sent) {
-  expect([200, 400, 401, 403, 404, 409, 413], sent).toContain(status);
-  if (status !== 200)
-    expect(body, sent).toMatchObject({ code: expect.any(String), message: expect.stringMatching(/\.$/) });
+function breaksSchema(endpoint, { params = {}, query = {}, body }) {
+  const inAddress = (entries) => Object.fromEntries(entries.map(([name, value]) => [name, `${value ?? ""}`]));
+  const received = {
+    params: inAddress(Object.entries(params)),
+    query: inAddress(Object.entries(query).filter(([, value]) => value !== undefined && value !== null)),
+    body: JSON.parse(JSON.stringify(body ?? null)),
+  };
+  return partsOf(endpoint).some((part) => !endpoint[part].safeParse(received[part]).success);
 }
+
+const expectClearRefusal = ({ body }, sent) =>
+  expect(body, sent).toMatchObject({ code: expect.any(String), message: expect.stringMatching(/[.?]$/) });
 
 const WITH_INPUT = Object.entries(endpoints).filter(([, { params, query, body }]) => params || query || body);
 
-test.each(WITH_INPUT)(
-  "%s answers every bad value of every field clearly, and never with a 500",
-  async (_, endpoint) => {
-    expect((await user.attempt(endpoint, goodInputOf(endpoint))).body.code).not.toBe("bad_input");
-    const paths = pathsIn(goodInputOf(endpoint)).filter(([part, field]) => part === "body" || field);
-    for (const path of paths) {
-      // An address cannot hold half a character.
-      for (const bad of BAD_VALUES.filter((value) => path[0] === "body" || value !== "\ud800")) {
-        const input = goodInputOf(endpoint);
-        if (input.body?.version)
-          input.body.version = (await user.call(endpoints.game, { params: input.params })).version;
-        expectClearAnswer(
-          await user.attempt(endpoint, withValueAt(input, path, bad)),
-          `${path.join(".")} = ${JSON.stringify(bad)?.slice(0, 40)}`,
-        );
-      }
+describe.each(WITH_INPUT)("%s", (_, endpoint) => {
+  const goodInput = goodInputsOf(endpoint);
+
+  /** Every bad value in every field. */
+  const spoilings = () =>
+    pathsIn(goodInput())
+      .filter(([part, field]) => part === "body" || field)
+      .flatMap((path) =>
+        // An address cannot hold half a character.
+        BAD_VALUES.filter((bad) => path[0] === "body" || bad !== "\ud800").map((bad) => ({
+          sent: `${path.join(".")} = ${JSON.stringify(bad)?.slice(0, 40)}`,
+          spoil: (input) => withValueAt(input, path, bad),
+          isInvalid: breaksSchema(endpoint, withValueAt(goodInput(), path, bad)),
+        })),
+      );
+
+  test("input that breaks its schema gets 400 and changes nothing", async () => {
+    const good = goodInput();
+    expect(breaksSchema(endpoint, good), `Add to \`known\` what ${JSON.stringify(good)} needs`).toBe(false);
+    const invalid = spoilings().filter(({ isInvalid }) => isInvalid);
+    expect(invalid).not.toHaveLength(0);
+
+    // Timed work that is due would otherwise pass for a change.
+    await server.travel(0);
+    const before = await everyRowOf(server.db);
+    for (const { sent, spoil } of invalid) {
+      const answer = await user.attempt(endpoint, spoil(good));
+      expect(answer.status, sent).toBe(400);
+      expectClearRefusal(answer, sent);
     }
-  },
-);
+    expect(await everyRowOf(server.db)).toEqual(before);
+  });
+
+  test("odd input that its schema allows is taken or clearly refused, and never a 500", async () => {
+    for (const { sent, spoil } of spoilings().filter(({ isInvalid }) => !isInvalid)) {
+      const input = goodInput();
+      if (input.body?.version && endpoint.path.startsWith("/games/"))
+        input.body.version = (await user.call(endpoints.game, { params: input.params })).version;
+      const answer = await user.attempt(endpoint, spoil(input));
+      expect([200, 400, 401, 403, 404, 409], sent).toContain(answer.status);
+      if (answer.status !== 200) expectClearRefusal(answer, sent);
+    }
+  });
+});
 
 test.each([
   ["cut-off JSON", "application/json", '{"name":', 400],
@@ -182,7 +219,7 @@ test.each([
     body,
   });
   expect(reply.status).toBe(status);
-  expectClearAnswer({ status, body: await reply.json() }, name);
+  expectClearRefusal({ body: await reply.json() }, name);
 });
 
 test.each(["/games/%E0%A4%A", "/photos/%00", "/no/such/route"])(
@@ -191,7 +228,7 @@ test.each(["/games/%E0%A4%A", "/photos/%00", "/no/such/route"])(
     const reply = await fetch(server.origin + API_BASE_PATH + path, {
       headers: { authorization: `Bearer ${await user.refresh()}` },
     });
-    expect(reply.ok).toBe(false);
-    expectClearAnswer({ status: reply.status, body: await reply.json() }, path);
+    expect([400, 404]).toContain(reply.status);
+    expectClearRefusal({ body: await reply.json() }, path);
   },
 );

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { endpoints } from "@flag-league/domain";
+import Database from "better-sqlite3";
 import { expect, onTestFinished, test } from "vitest";
 import { apiReference } from "../../server/src/api-reference";
 import { ApiGameDriver } from "../../server/src/api-client/api-game";
@@ -40,6 +41,16 @@ test("serve keeps its data private, serves the app at any page's address, and sa
   expect(runCommand(server.env, "serve").output).toContain("Set PORT to a free one.");
   expect(runCommand(server.env, "reset-password", "nobody@example.com").output).toContain(
     "That account does not exist.",
+  );
+});
+
+test("passwords are hashed at the cost that OWASP recommends", async () => {
+  const server = await builtServer();
+  await ApiUser.signUp(server.origin, { name: "Sam" });
+  const db = new Database(join(server.env.DATA_DIR, "league.db"), { readonly: true });
+  onTestFinished(() => db.close());
+  expect(db.prepare('select "passwordHash" from users').pluck().get()).toContain(
+    "$argon2id$v=19$m=19456,t=2,p=1$",
   );
 });
 

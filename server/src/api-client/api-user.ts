@@ -1,3 +1,5 @@
+import { request, type IncomingMessage } from "node:http";
+import { json } from "node:stream/consumers";
 import {
   API_BASE_PATH,
   endpoints,
@@ -19,6 +21,7 @@ export type Identity = { name: string; email?: string; gender?: Gender; jersey?:
 
 type Answer = { status: number; body: { code: string; message: string } & Record<string, unknown> };
 
+/** Through node:http, since fetch costs the caller more than most calls cost the server. */
 export async function send(
   origin: string,
   endpoint: Endpoint,
@@ -26,15 +29,16 @@ export async function send(
   token?: string,
 ): Promise<Answer> {
   const { body } = input as { body?: unknown };
-  const reply = await fetch(origin + API_BASE_PATH + pathOf(endpoint, input), {
-    method: endpoint.method,
-    headers: {
-      ...(token && { authorization: `Bearer ${token}` }),
-      ...(body !== undefined && { "content-type": "application/json" }),
-    },
-    body: body === undefined ? undefined : JSON.stringify(body),
-  });
-  return { status: reply.status, body: (await reply.json()) as Answer["body"] };
+  const text = JSON.stringify(body) as string | undefined;
+  const headers = {
+    ...(token && { authorization: `Bearer ${token}` }),
+    ...(text && { "content-type": "application/json", "content-length": Buffer.byteLength(text) }),
+  };
+  const url = origin + API_BASE_PATH + pathOf(endpoint, input);
+  const reply = await new Promise<IncomingMessage>((resolve, reject) =>
+    request(url, { method: endpoint.method, headers }, resolve).on("error", reject).end(text),
+  );
+  return { status: reply.statusCode ?? 0, body: (await json(reply)) as Answer["body"] };
 }
 
 function replyOf<E extends Endpoint>(_endpoint: E, { status, body }: Answer): ReplyOf<E> {
