@@ -22,6 +22,15 @@ const newPassword = z.string(TOO_SHORT).min(LIMITS.passwordMinLength, TOO_SHORT)
 
 const secret = z.string().min(1).max(200);
 
+const retryKey = z
+  .string()
+  .min(20, "A retry key has at least 20 random characters.")
+  .max(200)
+  .optional()
+  .describe(
+    "A secret that the client makes. With it, a call whose reply was lost can be repeated or corrected.",
+  );
+
 const session = z.object({
   userId: z.string(),
   accessToken: z.string(),
@@ -62,7 +71,7 @@ export const accountEndpoints = {
     summary: "Create an account and sign in",
     topics: [],
     open: true,
-    body: z.object({ email, password: newPassword }),
+    body: z.object({ email, password: newPassword, retryKey }),
     reply: session,
   },
   signIn: {
@@ -98,15 +107,23 @@ export const accountEndpoints = {
     summary: "Set a password with the operator's single-use link, ending every other sign-in",
     topics: [],
     open: true,
-    body: z.object({ token: secret, password: newPassword }),
+    body: z.object({ token: secret, password: newPassword, retryKey }),
     reply: session,
   },
   changePassword: {
     method: "PUT",
     path: "/account/password",
-    summary: "Change the password, ending every other sign-in",
+    summary: "Change the password, ending every other sign-in; safe to repeat",
     topics: [],
     body: z.object({ currentPassword: password, newPassword }),
+    reply: done,
+  },
+  changeEmail: {
+    method: "PUT",
+    path: "/account/email",
+    summary: "Change the address that signs in and receives invites",
+    topics: ["profile", "invites"],
+    body: z.object({ email, password }),
     reply: done,
   },
   eraseAccount: {

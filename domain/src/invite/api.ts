@@ -1,30 +1,41 @@
 import * as z from "zod";
 import type { EndpointTable } from "../api/endpoint";
-import { clientMadeId, done, email, id, idParams } from "../api/fields";
+import { clientMadeId, done, email, id, idField, idParams } from "../api/fields";
 import { inviteCodeField } from "./codes";
 
 const inviteKind = z.enum(["team", "player", "referee"], "An invite is for a team, a player or a referee.");
 export type InviteKind = z.output<typeof inviteKind>;
 
-const sentInvite = z.object({
+/** A team invite is `entering` from when its code is given until a team has asked to join. */
+const inviteStatus = z.enum(["open", "entering", "accepted", "declined", "withdrawn", "expired"]);
+export type InviteStatus = z.output<typeof inviteStatus>;
+
+const invite = z.object({
   id: z.string(),
   kind: inviteKind,
+  status: inviteStatus,
+  inviterName: z.string(),
+  expiresAt: z.string(),
+});
+
+const sentInvite = invite.extend({
   scopeId: z.string(),
   targetEmail: z.string(),
   code: z.string(),
-  status: z.enum(["open", "accepted", "expired"]),
-  expiresAt: z.string(),
+  /** The listed player that it was made for. */
+  playerName: z.string().nullable(),
 });
 export type SentInvite = z.output<typeof sentInvite>;
 
 /** An invite as its addressee sees it. It has no code, since an address alone proves nothing. */
-export const receivedInvite = z.object({
-  id: z.string(),
-  kind: inviteKind,
+export const receivedInvite = invite.extend({
   /** The team's name for a player, else the league's. */
   scopeName: z.string(),
-  inviterName: z.string(),
-  expiresAt: z.string(),
+  /** Only while `entering`. */
+  joinCode: z.string().nullable(),
+  beforeRegistration: z.boolean(),
+  /** The team that will be entered when registration opens. */
+  teamName: z.string().nullable(),
 });
 export type ReceivedInvite = z.output<typeof receivedInvite>;
 
@@ -32,26 +43,40 @@ export const inviteEndpoints = {
   sendInvite: {
     method: "POST",
     path: "/invites",
-    summary: "Make an invite; scopeId is the team for a player, else the season",
+    summary: "Make an invite; scopeId is the team for a player, else the season; sameAs is a listed player",
     topics: ["invites"],
-    body: z.object({ id: clientMadeId, kind: inviteKind, targetEmail: email, scopeId: id }),
+    body: z.object({
+      id: clientMadeId,
+      kind: inviteKind,
+      targetEmail: email,
+      scopeId: id,
+      sameAs: id.optional(),
+    }),
     reply: sentInvite,
   },
   sentInvites: {
     method: "GET",
     path: "/invites",
-    summary: "The caller's own invites to a team or season that nobody has accepted",
-    topics: ["invites"],
+    summary: "A team's or a season's invites that have not been taken up, whoever made them",
+    topics: ["invites", "roster", "season"],
     query: z.object({ kind: inviteKind, scopeId: id }),
     reply: z.object({ invites: z.array(sentInvite) }),
   },
   withdrawInvite: {
     method: "DELETE",
     path: "/invites/:id",
-    summary: "Withdraw an invite",
+    summary: "Withdraw an invite, as anyone who could have made it",
     topics: ["invites"],
     params: idParams,
     reply: done,
+  },
+  receivedInvite: {
+    method: "GET",
+    path: "/invites/received",
+    summary: "The invite to the caller's address that has this id or code, if there is one",
+    topics: ["invites"],
+    query: z.object({ id: id.optional(), code: inviteCodeField.optional() }),
+    reply: z.object({ invite: receivedInvite.nullable() }),
   },
   redeemInvite: {
     method: "POST",
@@ -65,6 +90,23 @@ export const inviteEndpoints = {
       scopeName: z.string(),
       joinCode: z.string().optional(),
     }),
+  },
+  declineInvite: {
+    method: "POST",
+    path: "/invites/:id/decline",
+    summary: "Decline an invite made out to the caller's address",
+    topics: ["invites"],
+    params: idParams,
+    reply: done,
+  },
+  enterInvitedTeam: {
+    method: "PUT",
+    path: "/invites/:id/team",
+    summary: "Choose the team for an accepted team invite; it asks to join as soon as registration is open",
+    topics: ["invites", "registrations"],
+    params: idParams,
+    body: z.object({ teamId: idField("Choose a team.") }),
+    reply: receivedInvite,
   },
 } satisfies EndpointTable;
 

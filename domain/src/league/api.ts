@@ -1,67 +1,22 @@
 import * as z from "zod";
 import { person } from "../account/api";
 import type { EndpointTable } from "../api/endpoint";
-import { clientMadeId, done, id, idParams, typedText, wholeNumber } from "../api/fields";
-import { LIMITS } from "../limits";
+import { done, id, idParams } from "../api/fields";
 import { season } from "../season/api";
+import { storedSettings, typedSettings } from "./settings";
 
-export const CATEGORIES = ["men", "women", "mixed"] as const;
-export const category = z.enum(CATEGORIES, "A category is men, women or mixed.");
-export type Category = z.output<typeof category>;
+export * from "../season/category";
+export type { PointsRules } from "./settings";
 
-export const CATEGORY_LABELS: Record<Category, string> = { men: "Men's", women: "Women's", mixed: "Mixed" };
+export const CREATORS_ONLY =
+  "On this server, only people whom its host has named can create a league. Ask the host to add your email address.";
 
-export const LEAGUE_DEFAULTS = {
-  rosterMax: 20,
-  minPlayers: 5,
-  gameMinutes: 60,
-  pointsRules: { win: 3, draw: 1, loss: 0 },
-};
-
-const pointsRules = z
-  .object({
-    win: wholeNumber("Points for a win", 0, 100),
-    draw: wholeNumber("Points for a draw", 0, 100),
-    loss: wholeNumber("Points for a loss", 0, 100),
-  })
-  .refine(({ win, draw, loss }) => win >= draw && draw >= loss, {
-    error: "A draw is worth no more than a win and no less than a loss.",
-    path: ["draw"],
-  });
-export type PointsRules = z.output<typeof pointsRules>;
-
-const leagueSettings = z
-  .object({
-    id: clientMadeId,
-    name: typedText("a league name"),
-    category,
-    rosterMax: wholeNumber("The roster limit", 1, LIMITS.rosterSize).default(LEAGUE_DEFAULTS.rosterMax),
-    minPlayers: wholeNumber("The minimum of players", 1, LIMITS.rosterSize).optional(),
-    gameMinutes: wholeNumber("A game's length in minutes", 5, 480).default(LEAGUE_DEFAULTS.gameMinutes),
-    pointsRules: pointsRules.default(LEAGUE_DEFAULTS.pointsRules),
-  })
-  .refine(({ minPlayers = 1, rosterMax }) => minPlayers <= rosterMax, {
-    error: "The minimum of players cannot be more than the roster limit.",
-    path: ["minPlayers"],
-  })
-  .transform((settings) => ({
-    ...settings,
-    minPlayers: settings.minPlayers ?? Math.min(LEAGUE_DEFAULTS.minPlayers, settings.rosterMax),
-  }));
-export type LeagueSettings = z.output<typeof leagueSettings>;
-
-const league = z.object({
+const league = storedSettings.extend({
   id: z.string(),
-  name: z.string(),
-  category,
-  rosterMax: z.number(),
-  minPlayers: z.number(),
-  gameMinutes: z.number(),
-  pointsRules: season.shape.pointsRules,
   /** Sent to admins only. */
   joinCode: z.string().optional(),
   admins: z.array(person),
-  /** Newest first. */
+  /** Those that the caller may read, newest first. */
   seasons: z.array(season),
 });
 export type League = z.output<typeof league>;
@@ -77,15 +32,19 @@ export const leagueEndpoints = {
     path: "/leagues",
     summary: "Create a league and its first season",
     topics: ["league"],
-    body: leagueSettings,
+    body: typedSettings,
     reply: z.object({ league, season }),
   },
   leagues: {
     method: "GET",
     path: "/leagues",
-    summary: "The leagues that the user belongs to, each with its latest season",
-    topics: ["league", "season"],
-    reply: z.object({ leagues: z.array(leagueSummary) }),
+    summary: "The leagues that the user belongs to, each with the latest season that they may read",
+    topics: ["league", "season", "profile"],
+    reply: z.object({
+      leagues: z.array(leagueSummary),
+      /** False where the server's host lets only other addresses create leagues. */
+      mayCreate: z.boolean(),
+    }),
   },
   league: {
     method: "GET",
@@ -98,10 +57,10 @@ export const leagueEndpoints = {
   saveLeague: {
     method: "PUT",
     path: "/leagues/:id",
-    summary: "Replace a league's settings; a season that has started keeps its points rules",
+    summary: "Save a league's settings; a season that has started keeps its category and points rules",
     topics: ["league"],
     params: idParams,
-    body: leagueSettings,
+    body: typedSettings,
     reply: league,
   },
   renewJoinCode: {
@@ -127,6 +86,14 @@ export const leagueEndpoints = {
     topics: ["league"],
     params: idParams,
     body: z.object({ userId: id }),
+    reply: done,
+  },
+  removeAdmin: {
+    method: "DELETE",
+    path: "/leagues/:id/admins/:userId",
+    summary: "Remove an admin, unless they are the last",
+    topics: ["league", "schedule", "invites"],
+    params: z.object({ id, userId: id }),
     reply: done,
   },
 } satisfies EndpointTable;

@@ -3,11 +3,15 @@ import { person } from "../account/api";
 import type { EndpointTable } from "../api/endpoint";
 import { clientMadeId, done, id, idField, idParams, typedText } from "../api/fields";
 import { joinCodeField } from "../invite/codes";
+import { category } from "./category";
 import { seasonStage } from "./lifecycle";
 
 export const season = z.object({
   id: z.string(),
   leagueId: z.string(),
+  /** As they were when the season closed, and when it started. */
+  leagueName: z.string(),
+  leagueCategory: category,
   name: z.string(),
   status: seasonStage,
   startDate: z.string(),
@@ -35,20 +39,23 @@ export const registration = z.object({
   seasonStatus: seasonStage,
   leagueId: z.string(),
   leagueName: z.string(),
-  /** A team with a fixture can no longer be rejected or withdrawn. */
   hasFixture: z.boolean(),
+  /** Its last coach has deleted their account, so it cannot be approved. */
+  needsCoach: z.boolean(),
   decidedAt: z.string().nullable(),
 });
 export type Registration = z.output<typeof registration>;
+
+const teams = z.array(z.object({ id: z.string(), name: z.string() }));
 
 export const seasonEndpoints = {
   season: {
     method: "GET",
     path: "/seasons/:id",
-    summary: "A season and its approved teams",
+    summary: "A season, its approved teams, and the former ones that keep their results",
     topics: ["league", "season", "registrations"],
     params: idParams,
-    reply: season.extend({ teams: z.array(z.object({ id: z.string(), name: z.string() })) }),
+    reply: season.extend({ teams, formerTeams: teams }),
   },
   addSeason: {
     method: "POST",

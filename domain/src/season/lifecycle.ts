@@ -2,6 +2,8 @@ import * as z from "zod";
 import { conflict, type Refusal } from "../refusal";
 import { countOf } from "../words";
 
+export const SEASONS_PER_LEAGUE = 200;
+
 const STAGES = ["draft", "registration", "active", "closed"] as const;
 export const seasonStage = z.enum(STAGES, "A season is in draft, registration, active or closed.");
 export type SeasonStage = z.output<typeof seasonStage>;

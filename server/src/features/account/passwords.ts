@@ -1,41 +1,20 @@
-import { badInput, conflict, HOUR_MS, notFound } from "@flag-league/domain";
+import { badInput, HOUR_MS, notFound } from "@flag-league/domain";
 import { hash, verify } from "../../platform/hashing";
 import type { Store, Tx } from "../../platform/database/store";
 import type { Services } from "../../platform/http/router";
 import { WrongGuess } from "../../platform/http/throttles";
-import { hashOfSecret, newId, newSecret } from "../../platform/ids";
+import { hashOfSecret, newSecret } from "../../platform/ids";
 import { shifted } from "../../platform/time";
 import { beginSession, endSessionsOf } from "./sessions";
 
 export const RESET_LINK_HOURS = 24;
 
+/** How long a retry key can repeat or correct its call. */
+export const RETRY_MS = HOUR_MS;
+
 type Credentials = { email: string; password: string };
 
-/** Each of these returns the refresh token of the sign-in that it begins. */
-export async function signUp(store: Store, { email, password }: Credentials): Promise<string> {
-  const passwordHash = await hash(password);
-  return store.write(async (tx) => {
-    const user = await tx.db
-      .insertInto("users")
-      .values({
-        id: newId(),
-        email,
-        passwordHash,
-        displayName: "New member",
-        gender: "other",
-        createdAt: tx.now,
-      })
-      .onConflict((clash) => clash.column("email").doNothing())
-      .returning("id")
-      .executeTakeFirst();
-    if (!user)
-      throw conflict("email_taken", "That address already has an account. Sign in instead.", {
-        field: "email",
-      });
-    return beginSession(tx, user.id);
-  });
-}
-
+/** Returns the refresh token. */
 export function signIn(
   { store, throttles }: Services,
   { email, password }: Credentials,
@@ -62,7 +41,7 @@ export function signIn(
 /** For a signed-in user about to do something lasting. A wrong password is no 401, which would sign them out. */
 export function confirmPassword(
   { store, throttles }: Services,
-  attempt: { userId: string; password: string; address: string; field: string },
+  attempt: { userId: string; passwords: string[]; address: string; field: string },
 ): Promise<void> {
   return throttles.guess(attempt.userId, attempt.address, async () => {
     const user = await store.db
@@ -70,7 +49,8 @@ export function confirmPassword(
       .select("passwordHash")
       .where("id", "=", attempt.userId)
       .executeTakeFirst();
-    if (user?.passwordHash && (await verify(user.passwordHash, attempt.password))) return;
+    for (const password of attempt.passwords)
+      if (user?.passwordHash && (await verify(user.passwordHash, password))) return;
     throw new WrongGuess(400, "wrong_password", "That is not your password.", { field: attempt.field });
   });
 }
@@ -110,26 +90,33 @@ export async function issueResetToken({ db, now }: Tx, email: string): Promise<s
   return token;
 }
 
-export async function resetPassword(store: Store, token: string, password: string): Promise<string> {
-  async function ownerOfToken(db: Tx["db"]): Promise<string> {
+/** Returns the refresh token. Once the link is used, only the holder of that call's retry key can use it again. */
+export async function resetPassword(
+  store: Store,
+  { token, password, retryKey }: { token: string; password: string; retryKey?: string },
+): Promise<string> {
+  const retryHash = hashOfSecret(`${token} ${retryKey ?? newSecret()}`);
+  async function findReset(db: Tx["db"]) {
     const reset = await db
       .selectFrom("passwordResets")
-      .select("userId")
-      .where("tokenHash", "=", hashOfSecret(token))
+      .selectAll()
+      .where("tokenHash", "in", [hashOfSecret(token), retryHash])
       .where("expiresAt", ">", store.now())
       .executeTakeFirst();
     if (!reset)
       throw badInput("reset_link_used", "This link has been used or has expired. Ask for a new one.");
-    return reset.userId;
+    return reset;
   }
 
   // Asked twice, so that a made-up token costs no hashing.
-  const userId = await ownerOfToken(store.db);
+  const { userId } = await findReset(store.db);
   const passwordHash = await hash(password);
   return store.write(async (tx) => {
     await tx.lock("user", userId);
-    await ownerOfToken(tx.db);
+    const reset = await findReset(tx.db);
     await storePassword(tx, userId, passwordHash);
+    const expiresAt = reset.tokenHash === retryHash ? reset.expiresAt : shifted(tx.now, RETRY_MS);
+    await tx.db.insertInto("passwordResets").values({ userId, tokenHash: retryHash, expiresAt }).execute();
     return beginSession(tx, userId);
   });
 }

@@ -1,6 +1,8 @@
-import type { Profile } from "@flag-league/domain";
+import type { Actor, Profile } from "@flag-league/domain";
 import type { Updateable } from "kysely";
+import type { Tx } from "../../platform/database/store";
 import type { Db, Tables } from "../../platform/database/tables";
+import { leagueChanged, teamChanged, userChanged } from "../../platform/live/publish";
 import { photoUrlOf } from "./people";
 
 export const parsePrefs = (stored: string): Profile["notifyPrefs"] =>
@@ -29,4 +31,13 @@ export async function changeProfile(
 ): Promise<Profile> {
   await db.updateTable("users").set(change).where("id", "=", userId).where("deletedAt", "is", null).execute();
   return profileOf(db, userId);
+}
+
+/** Tells every list that shows this person's name or photo. */
+export function profileChanged(tx: Tx, { userId, roles }: Actor): void {
+  userChanged(tx, userId, "profile");
+  for (const leagueId of roles.admin) leagueChanged(tx, leagueId, "league");
+  for (const leagueId of roles.referee) leagueChanged(tx, leagueId, "referees");
+  for (const leagueId of roles.member) leagueChanged(tx, leagueId, "roster");
+  for (const teamId of new Set([...roles.coach, ...roles.player])) teamChanged(tx, teamId, "roster");
 }

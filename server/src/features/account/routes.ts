@@ -1,7 +1,9 @@
 import { endpoints } from "@flag-league/domain";
 import type { Router } from "../../platform/http/router";
-import { changePassword, confirmPassword, resetPassword, signIn, signUp } from "./passwords";
-import { changeProfile, profileOf } from "./profile";
+import { userChanged } from "../../platform/live/publish";
+import { changeEmail, signUp } from "./addresses";
+import { changePassword, confirmPassword, resetPassword, signIn } from "./passwords";
+import { changeProfile, profileChanged, profileOf } from "./profile";
 import { endSession, renewSession } from "./sessions";
 
 export function accountRoutes(router: Router): void {
@@ -20,31 +22,43 @@ export function accountRoutes(router: Router): void {
 
   route(endpoints.signOut, ({ body }) => store.write((tx) => endSession(tx, body.refreshToken)));
 
-  route(endpoints.resetPassword, async ({ body }) =>
-    renewSession(router, await resetPassword(store, body.token, body.password)),
-  );
+  route(endpoints.resetPassword, async ({ body }) => renewSession(router, await resetPassword(store, body)));
 
   route(endpoints.changePassword, async ({ actor: { userId, sessionId }, body, request }) => {
     await confirmPassword(router, {
       userId,
-      password: body.currentPassword,
+      // After a lost reply, the new one is already theirs.
+      passwords: [body.currentPassword, body.newPassword],
       address: request.ip,
       field: "currentPassword",
     });
     await changePassword(store, userId, body.newPassword, sessionId);
   });
 
+  route(endpoints.changeEmail, async ({ actor: { userId }, body: { email, password }, request }) => {
+    await confirmPassword(router, { userId, passwords: [password], address: request.ip, field: "password" });
+    await store.write((tx) => changeEmail(tx, userId, email));
+  });
+
   route(endpoints.profile, ({ actor }) => profileOf(store.db, actor.userId));
 
   route(endpoints.saveProfile, ({ actor, body }) =>
-    store.write(({ db }) =>
-      changeProfile(db, actor.userId, { birthYear: null, defaultJersey: null, ...body, hasProfile: 1 }),
-    ),
+    store.write((tx) => {
+      profileChanged(tx, actor);
+      return changeProfile(tx.db, actor.userId, {
+        birthYear: null,
+        defaultJersey: null,
+        ...body,
+        hasProfile: 1,
+      });
+    }),
   );
 
   route(endpoints.saveNotifySettings, ({ actor, body }) =>
-    store.write(async ({ db, lock }) => {
-      await lock("user", actor.userId);
+    store.write(async (tx) => {
+      const { db } = tx;
+      await tx.lock("user", actor.userId);
+      userChanged(tx, actor.userId, "profile");
       const { notifyPrefs } = await profileOf(db, actor.userId);
       const merged = JSON.stringify({ ...notifyPrefs, ...body.notifyPrefs });
       return changeProfile(db, actor.userId, { notifyPrefs: merged, pushToken: body.pushToken });

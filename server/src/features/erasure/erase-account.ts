@@ -1,12 +1,12 @@
 import { conflict, FORMER_PLAYER, type Roles } from "@flag-league/domain";
 import type { Tx } from "../../platform/database/store";
 import type { Db } from "../../platform/database/tables";
-import { leagueChanged } from "../../platform/live/publish";
-import { leagueRow, renewJoinCode } from "../league/leagues";
+import { leagueRow } from "../league/league-row";
+import { renewJoinCode } from "../league/leagues";
 import { membersOf } from "../league/members";
 import { coachesOf, rosterOf, teamRow } from "../roster/teams";
-import { unassignUnstartedGames } from "../referee/referees";
-import { changeProfile, profileOf } from "../account/profile";
+import { endRefereeRole, releaseGames } from "../referee/referees";
+import { changeProfile, profileChanged, profileOf } from "../account/profile";
 import { rolesOf } from "../account/roles";
 import { endSessionsOf } from "../account/sessions";
 
@@ -39,20 +39,16 @@ export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
   const { email } = await profileOf(db, userId);
   await db
     .deleteFrom("invites")
-    .where((eb) => eb.or([eb("targetEmail", "=", email), eb("invitedBy", "=", userId)]))
+    .where((eb) =>
+      eb.or({ targetEmail: email, acceptedBy: userId }).or(eb.and({ invitedBy: userId, acceptedBy: null })),
+    )
     .execute();
-  for (const table of [
-    "leagueAdmins",
-    "teamCoaches",
-    "referees",
-    "photos",
-    "passwordResets",
-    "notifications",
-  ] as const) {
+  for (const table of ["leagueAdmins", "teamCoaches", "photos", "passwordResets", "notifications"] as const) {
     await db.deleteFrom(table).where("userId", "=", userId).execute();
   }
   await db.updateTable("rosterEntries").set({ status: "removed" }).where("userId", "=", userId).execute();
-  await unassignUnstartedGames(tx, userId);
+  for (const leagueId of roles.referee) await endRefereeRole(tx, leagueId, userId);
+  for (const leagueId of roles.member) await releaseGames(tx, leagueId, userId);
   await changeProfile(db, userId, {
     displayName: FORMER_PLAYER,
     email: null,
@@ -70,5 +66,5 @@ export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
     // Nobody is left to answer a team that asks to join.
     if ((await membersOf(db, leagueId)).length === 0) await renewJoinCode(tx, leagueId);
   }
-  for (const leagueId of roles.member) leagueChanged(tx, leagueId, "roster");
+  profileChanged(tx, { userId, roles });
 }

@@ -9,7 +9,7 @@ export function erasureRoutes(router: Router): void {
   route(endpoints.eraseAccount, async ({ actor: { userId }, body, request }) => {
     await confirmPassword(router, {
       userId,
-      password: body.password,
+      passwords: [body.password],
       address: request.ip,
       field: "password",
     });

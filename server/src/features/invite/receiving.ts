@@ -1,58 +1,84 @@
-import { conflict, Refusal, type Endpoints, type ReceivedInvite, type ReplyOf } from "@flag-league/domain";
-import { profileOf } from "../account/profile";
+import {
+  conflict,
+  Refusal,
+  type Actor,
+  type Endpoints,
+  type ReceivedInvite,
+  type ReplyOf,
+} from "@flag-league/domain";
 import type { Tx } from "../../platform/database/store";
 import type { Db } from "../../platform/database/tables";
+import { found, requireCoach } from "../../platform/http/access";
 import { WrongGuess } from "../../platform/http/throttles";
-import { leagueRow } from "../league/leagues";
+import { addReferee } from "../referee/referees";
+import { askToJoin, requireMayAsk } from "../registration/asking";
 import { addToRoster } from "../roster/roster-changes";
-import { rosterOf } from "../roster/teams";
-import { addReferee, refereesOf } from "../referee/referees";
 import { requireUnclosed, seasonRow } from "../season/seasons";
-import { describeScope, lockScope, type InviteScope } from "./scopes";
+import { inviteWhere, isUnderWay, readInvites, selectInvites, type InviteRow } from "./invite-rows";
+import { changeInvite, holdsInvitedRole, inviteChanged, lockInvite } from "./scopes";
 
-/** How long a used team invite still tells the join code, which may be replaced to shut its holder out. */
-const REPEAT_WINDOW_MS = 5 * 60_000;
+const INVITES_ON_HOME = 20;
 const BESIDE_CODE = { field: "code" };
-
-export async function holdsInvitedRole(
-  db: Db,
-  userId: string,
-  { kind, scopeId }: InviteScope,
-): Promise<boolean> {
-  if (kind === "team") return false;
-  const holders = kind === "player" ? await rosterOf(db, scopeId) : await refereesOf(db, scopeId);
-  return holders.some((holder) => holder.userId === userId);
-}
 
 export async function receivedInvites(
   db: Db,
-  userId: string,
+  _userId: string,
   email: string,
   now: string,
 ): Promise<ReceivedInvite[]> {
-  const invites = await db
-    .selectFrom("invites")
-    .innerJoin("users", "users.id", "invites.invitedBy")
-    .select(["invites.id", "kind", "scopeId", "expiresAt", "displayName as inviterName"])
+  const unanswered = selectInvites(db)
     .where("targetEmail", "=", email)
-    .where("acceptedBy", "is", null)
-    .where("expiresAt", ">", now)
-    .orderBy("expiresAt", "desc")
-    .limit(20)
-    .execute();
-  const received = [];
-  for (const invite of invites) {
-    const { scopeName, closed } = await describeScope(db, invite);
-    if (!closed && !(await holdsInvitedRole(db, userId, invite))) received.push({ ...invite, scopeName });
-  }
-  return received;
+    .where("outcome", "is", null)
+    .limit(INVITES_ON_HOME);
+  return (await readInvites(unanswered, now)).filter(isUnderWay);
 }
 
-async function takeRole(tx: Tx, userId: string, { kind, scopeId }: InviteScope): Promise<void> {
-  if (kind === "player") return addToRoster(tx, scopeId, userId);
-  const season = await seasonRow(tx.db, scopeId);
-  requireUnclosed(season);
-  if (kind === "referee") await addReferee(tx, season, userId);
+export async function receivedInvite(
+  at: { db: Db; now: string },
+  userId: string,
+  { id = "", code }: { id?: string; code?: string },
+): Promise<ReceivedInvite | null> {
+  const invite = await inviteWhere(at, code ? "code" : "id", code ?? id);
+  return invite?.addresseeId === userId ? invite : null;
+}
+
+function requireAddressee(invite: InviteRow, userId: string): void {
+  if (invite.addresseeId === userId) return;
+  const message = "This invite is for another email address. Sign in with that one, or ask for a new invite.";
+  throw new Refusal(403, "wrong_address", message, BESIDE_CODE);
+}
+
+const unknownCode = (): Refusal =>
+  new WrongGuess(404, "unknown_code", "No invite has that code. It may have been withdrawn.", BESIDE_CODE);
+
+function requireUnderWay({ kind, status, seasonStatus }: InviteRow): void {
+  if (status === "withdrawn") throw unknownCode();
+  if (status === "accepted") throw conflict("invite_used", "This invite has already been used.", BESIDE_CODE);
+  if (status === "declined")
+    throw conflict("invite_declined", "You declined this invite. Ask for a new one.", BESIDE_CODE);
+  if (status !== "expired") return;
+  if (seasonStatus) requireUnclosed({ status: seasonStatus });
+  const message =
+    kind === "team" && seasonStatus === "active"
+      ? "This invite ended when the season started."
+      : "This invite has expired. Ask for a new one.";
+  throw conflict("invite_expired", message, BESIDE_CODE);
+}
+
+async function accept(tx: Tx, userId: string, invite: InviteRow): Promise<void> {
+  const { kind, scopeId, targetEmail } = invite;
+  if (kind === "player") await addToRoster(tx, scopeId, userId);
+  if (kind === "referee") await addReferee(tx, await seasonRow(tx.db, scopeId), userId);
+  const acceptance = { acceptedBy: userId, acceptedAt: tx.now };
+  // A team's invite is spent only when the team asks to join.
+  if (kind === "team") return changeInvite(tx, invite, acceptance);
+  // Any other invite to the same place is spent too, or it would undo a later removal.
+  await tx.db
+    .updateTable("invites")
+    .set({ ...acceptance, outcome: "accepted" })
+    .where((eb) => eb.and({ kind, scopeId, targetEmail, outcome: null }))
+    .execute();
+  await inviteChanged(tx, invite);
 }
 
 export async function redeemInvite(
@@ -60,46 +86,40 @@ export async function redeemInvite(
   userId: string,
   code: string,
 ): Promise<ReplyOf<Endpoints["redeemInvite"]>> {
-  const { db, now } = tx;
-  const withCode = db.selectFrom("invites").selectAll().where("code", "=", code);
-  const scope = await withCode.executeTakeFirst();
-  if (scope) await lockScope(tx, scope);
-  const invite = await withCode.executeTakeFirst();
-  if (!invite)
-    throw new WrongGuess(
-      404,
-      "unknown_code",
-      "No invite has that code. It may have been withdrawn.",
-      BESIDE_CODE,
-    );
-  const { kind, scopeId, targetEmail } = invite;
-  if (targetEmail !== (await profileOf(db, userId)).email) {
-    const message =
-      "This invite is for another email address. Sign in with that one, or ask for a new invite.";
-    throw new Refusal(403, "wrong_address", message, BESIDE_CODE);
-  }
+  const invite = await lockInvite(tx, "code", code);
+  if (!invite || invite.status === "withdrawn") throw unknownCode();
+  requireAddressee(invite, userId);
+  // A repeat after a lost reply is answered again, but gives back nothing that was taken away since.
+  const isRepeat = invite.status === "accepted" && (await holdsInvitedRole(tx.db, userId, invite));
+  if (!isRepeat) requireUnderWay(invite);
+  if (invite.status === "open") await accept(tx, userId, invite);
+  const { joinCode, ...accepted } = found(await inviteWhere(tx, "code", code), "invite");
+  return { ...accepted, joinCode: joinCode ?? undefined };
+}
 
-  if (invite.acceptedBy) {
-    // A repeat after a lost reply is answered again, but gives back nothing that was taken away since.
-    const justNow =
-      kind === "team" && Date.parse(now) - Date.parse(invite.acceptedAt ?? "") < REPEAT_WINDOW_MS;
-    const isRepeat = justNow || (await holdsInvitedRole(db, userId, invite));
-    if (!isRepeat) throw conflict("invite_used", "This invite has already been used.", BESIDE_CODE);
-  } else {
-    if (invite.expiresAt <= now)
-      throw conflict("invite_expired", "This invite has expired. Ask for a new one.", BESIDE_CODE);
-    await takeRole(tx, userId, invite);
-    // Any other invite to the same place is spent too, or it would undo a later removal.
-    await db
-      .updateTable("invites")
-      .set({ acceptedBy: userId, acceptedAt: now })
-      .where((eb) => eb.and({ kind, scopeId, targetEmail }))
-      .where("acceptedBy", "is", null)
-      .execute();
-  }
+export async function declineInvite(tx: Tx, userId: string, id: string): Promise<void> {
+  const invite = found(await lockInvite(tx, "id", id), "invite");
+  requireAddressee(invite, userId);
+  if (invite.status === "accepted") requireUnderWay(invite);
+  if (isUnderWay(invite)) await changeInvite(tx, invite, { outcome: "declined" });
+}
 
-  const { scopeName } = await describeScope(db, invite);
-  if (kind !== "team") return { kind, scopeId, scopeName };
-  const { joinCode } = await leagueRow(db, (await seasonRow(db, scopeId)).leagueId);
-  return { kind, scopeId, scopeName, joinCode };
+export async function enterInvitedTeam(
+  tx: Tx,
+  actor: Actor,
+  id: string,
+  teamId: string,
+): Promise<ReceivedInvite> {
+  const invite = found(await lockInvite(tx, "id", id), "invite");
+  requireAddressee(invite, actor.userId);
+  requireCoach(actor, teamId);
+  if (invite.status === "accepted" && invite.teamId === teamId) return invite;
+  requireUnderWay(invite);
+  if (invite.status === "open") throw conflict("not_accepted", "Accept a team’s invite with its code first.");
+
+  await changeInvite(tx, invite, { teamId });
+  const season = await seasonRow(tx.db, invite.scopeId);
+  if (invite.beforeRegistration) await requireMayAsk(tx, season, teamId);
+  else await askToJoin(tx, season, { teamId, requestedBy: actor.userId });
+  return found(await inviteWhere(tx, "id", id), "invite");
 }

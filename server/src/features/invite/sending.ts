@@ -1,38 +1,46 @@
 import {
+  badInput,
   conflict,
-  forbidden,
   INVITE_CODE,
-  INVITE_DAYS,
   INVITE_PHRASES,
-  seasonClosed,
   type Actor,
+  type Endpoints,
+  type ParsedInputOf,
   type SentInvite,
 } from "@flag-league/domain";
-import type { Selectable } from "kysely";
 import type { Tx } from "../../platform/database/store";
-import type { Db, Tables } from "../../platform/database/tables";
-import { notify } from "../feed/news";
-import { idTaken } from "../../platform/http/access";
+import type { Db } from "../../platform/database/tables";
+import { found, idTaken } from "../../platform/http/access";
 import { newCode, newId } from "../../platform/ids";
+import { shifted } from "../../platform/time";
+import { notify } from "../feed/news";
 import { requireRoom } from "../roster/roster-changes";
-import { DAY_MS, shifted } from "../../platform/time";
-import { holdsInvitedRole } from "./receiving";
-import { describeScope, lockScope, requireInviter, type InviteScope } from "./scopes";
+import { requireUnclosed, seasonRow } from "../season/seasons";
+import { forgetOldInvites, isFlooded, requireAllowance } from "./allowance";
+import {
+  INVITE_LIFE_MS,
+  inviteWhere,
+  isUnderWay,
+  readInvites,
+  selectInvites,
+  type InviteRow,
+} from "./invite-rows";
+import {
+  changeInvite,
+  holdsInvitedRole,
+  inviteChanged,
+  lockInvite,
+  lockScope,
+  requireInviter,
+  type InviteScope,
+} from "./scopes";
 
-const withStatus = (invite: Selectable<Tables["invites"]>, now: string): SentInvite => ({
-  ...invite,
-  status: invite.acceptedBy ? "accepted" : invite.expiresAt <= now ? "expired" : "open",
-});
+type Wanted = ParsedInputOf<Endpoints["sendInvite"]>["body"];
 
-const unacceptedInvites = (db: Db, { userId }: Actor, { kind, scopeId }: InviteScope) =>
-  db
-    .selectFrom("invites")
-    .selectAll()
-    .where("scopeId", "=", scopeId)
-    .where("kind", "=", kind)
-    .where("invitedBy", "=", userId)
-    .where("acceptedBy", "is", null);
+const invitesTo = (db: Db, { kind, scopeId }: InviteScope) =>
+  selectInvites(db).where("scopeId", "=", scopeId).where("kind", "=", kind);
 
+/** Those under way, and an address's latest if it expired or was declined. */
 export async function sentInvites(
   db: Db,
   actor: Actor,
@@ -40,69 +48,90 @@ export async function sentInvites(
   now: string,
 ): Promise<SentInvite[]> {
   await requireInviter(db, actor, scope);
-  const invites = await unacceptedInvites(db, actor, scope).orderBy("expiresAt", "desc").execute();
-  return invites.map((invite) => withStatus(invite, now));
+  const invites = await readInvites(invitesTo(db, scope), now);
+  const latest = new Map([...invites].reverse().map((invite) => [invite.targetEmail, invite]));
+  return invites.filter(
+    (invite) =>
+      isUnderWay(invite) ||
+      (latest.get(invite.targetEmail) === invite && ["expired", "declined"].includes(invite.status)),
+  );
 }
 
-export async function sendInvite(
-  tx: Tx,
-  actor: Actor,
-  { id = newId(), targetEmail, ...scope }: InviteScope & { id?: string; targetEmail: string },
-): Promise<SentInvite> {
-  const { db, now } = tx;
-  await requireInviter(db, actor, scope);
-  await lockScope(tx, scope);
-  const sameId = await db.selectFrom("invites").selectAll().where("id", "=", id).executeTakeFirst();
-  if (sameId?.invitedBy === actor.userId) return withStatus(sameId, now);
-  if (sameId) throw idTaken();
-  const { scopeName, closed } = await describeScope(db, scope);
-  if (closed) throw seasonClosed();
-
-  const earlier = await unacceptedInvites(db, actor, scope).where("targetEmail", "=", targetEmail).execute();
-  const stillOpen = earlier.find(({ expiresAt }) => expiresAt > now);
-  if (stillOpen) return withStatus(stillOpen, now);
+/** Refuses an invite that its addressee could not take up. */
+async function requirePlace(db: Db, wanted: Wanted): Promise<void> {
+  const { kind, scopeId, targetEmail, sameAs } = wanted;
+  if (sameAs && kind !== "player")
+    throw badInput("bad_input", "Only a player’s invite can have sameAs.", "sameAs");
   const addressee = await db
     .selectFrom("users")
     .select("id")
     .where("email", "=", targetEmail)
     .executeTakeFirst();
-  if (addressee && (await holdsInvitedRole(db, addressee.id, scope))) {
-    throw conflict("already_joined", `That person has already joined ${scopeName}.`, {
-      field: "targetEmail",
-    });
+  const season = kind === "player" ? undefined : await seasonRow(db, scopeId);
+  if (season) requireUnclosed(season);
+  if (addressee && (await holdsInvitedRole(db, addressee.id, wanted))) {
+    const role = season ? "one of this season’s referees" : "on this team’s roster";
+    throw conflict("already_joined", `That person is already ${role}.`, { field: "targetEmail" });
   }
-  if (scope.kind === "player") await requireRoom(db, scope.scopeId);
-
-  const expiresAt = shifted(now, INVITE_DAYS * DAY_MS);
-  const invite = {
-    id,
-    ...scope,
-    targetEmail,
-    code: newCode(INVITE_CODE),
-    invitedBy: actor.userId,
-    acceptedBy: null,
-    acceptedAt: null,
-    expiresAt,
-  };
-  await db.insertInto("invites").values(invite).execute();
-  if (addressee) {
-    const text = `invited you to ${INVITE_PHRASES[scope.kind]} ${scopeName}.`;
-    await notify(tx, [addressee.id], {
-      type: "invite",
-      subjectId: actor.userId,
-      text,
-      refKind: "invite",
-      refId: id,
-    });
-  }
-  return withStatus(invite, now);
+  if (kind === "player") await requireRoom(db, scopeId);
+  if (kind === "team" && season?.status === "active")
+    throw conflict("registration_closed", "The season has started, so no more teams can ask to join.");
 }
 
-export async function withdrawInvite({ db }: Tx, actor: Actor, id: string): Promise<void> {
-  const invite = await db.selectFrom("invites").selectAll().where("id", "=", id).executeTakeFirst();
+async function announce(tx: Tx, invite: InviteRow): Promise<void> {
+  const { id, kind, scopeName, invitedBy, leagueId, addresseeId, targetEmail } = invite;
+  await inviteChanged(tx, invite);
+  if (!addresseeId || (await isFlooded(tx, targetEmail))) return;
+  await notify(tx, [addresseeId], {
+    type: "invite",
+    subjectId: invitedBy,
+    text: `invited you to ${INVITE_PHRASES[kind]} ${scopeName}.`,
+    refKind: "invite",
+    refId: id,
+    leagueId,
+  });
+}
+
+export async function sendInvite(tx: Tx, actor: Actor, wanted: Wanted): Promise<SentInvite> {
+  const { db, now } = tx;
+  const { id = newId(), kind, scopeId, targetEmail, sameAs = null } = wanted;
+  const invitedBy = actor.userId;
+  await requireInviter(db, actor, wanted);
+  await lockScope(tx, wanted);
+
+  const sameId = await lockInvite(tx, "id", id);
+  if (sameId && sameId.invitedBy !== invitedBy) throw idTaken();
+  const isRepeat = sameId?.kind === kind && sameId.scopeId === scopeId && sameId.targetEmail === targetEmail;
+  if (isRepeat && !isUnderWay(sameId)) return sameId;
+  // Sent again with a corrected address: the mistaken invite gives up its id, and its code stops working.
+  if (sameId && !isRepeat)
+    await changeInvite(tx, sameId, { id: newId(), outcome: sameId.outcome ?? "withdrawn" });
+
+  const earlier = await readInvites(invitesTo(db, wanted).where("targetEmail", "=", targetEmail), now);
+  const underWay = earlier.find(isUnderWay);
+  if (underWay?.sameAs === sameAs) return underWay;
+  await requirePlace(db, wanted);
+  if (underWay) {
+    await changeInvite(tx, underWay, { sameAs });
+    return found(await inviteWhere(tx, "id", underWay.id), "invite");
+  }
+
+  await requireAllowance(tx, { invitedBy, targetEmail, scopeId });
+  await forgetOldInvites(tx, invitedBy);
+  const [code, expiresAt] = [newCode(INVITE_CODE), shifted(now, INVITE_LIFE_MS)];
+  await db
+    .insertInto("invites")
+    .values({ id, kind, scopeId, targetEmail, sameAs, code, invitedBy, expiresAt })
+    .execute();
+  const invite = found(await inviteWhere(tx, "id", id), "invite");
+  await announce(tx, invite);
+  return invite;
+}
+
+export async function withdrawInvite(tx: Tx, actor: Actor, id: string): Promise<void> {
+  const invite = await lockInvite(tx, "id", id);
   if (!invite) return;
-  if (invite.invitedBy !== actor.userId)
-    throw forbidden("Only the person who made an invite can withdraw it.");
-  if (invite.acceptedBy) throw conflict("invite_used", "This invite has already been accepted.");
-  await db.deleteFrom("invites").where("id", "=", id).where("acceptedBy", "is", null).execute();
+  await requireInviter(tx.db, actor, invite);
+  if (invite.status === "accepted") throw conflict("invite_used", "This invite has already been accepted.");
+  await changeInvite(tx, invite, { outcome: "withdrawn" });
 }

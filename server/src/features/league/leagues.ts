@@ -2,55 +2,58 @@ import {
   compareNames,
   conflict,
   JOIN_CODE,
-  LIMITS,
+  mergeSettings,
   type Actor,
   type League,
   type LeagueSettings,
   type LeagueSummary,
 } from "@flag-league/domain";
-import { rolesChanged } from "../account/roles";
 import type { Tx } from "../../platform/database/store";
 import { anyOf, type Db } from "../../platform/database/tables";
-import { found, idTaken } from "../../platform/http/access";
+import { idTaken, mayReadSeason } from "../../platform/http/access";
 import { newCode, newId } from "../../platform/ids";
-import { leagueChanged } from "../../platform/live/publish";
+import { leagueChanged, teamChanged } from "../../platform/live/publish";
 import { largestRosterIn, teamsBoundBy } from "../roster/roster-limit";
-import { addSeason, followLeague, seasonsOf } from "../season/seasons";
+import { pointsColumnsOf } from "../season/points-rules";
+import { addSeason, followLeague } from "../season/season-changes";
+import { seasonsOf } from "../season/seasons";
+import { appointAdmin } from "./admins";
+import { leagueRow } from "./league-row";
 import { adminsOf } from "./members";
-import { pointsColumnsOf, withPointsRules } from "../season/points-rules";
 
-export async function leagueRow(db: Db, id: string) {
-  return withPointsRules(
-    found(await db.selectFrom("leagues").selectAll().where("id", "=", id).executeTakeFirst(), "league"),
-  );
-}
-
-export async function leagueFor(db: Db, userId: string, id: string): Promise<League> {
+export async function leagueFor(db: Db, actor: Actor, id: string): Promise<League> {
   const { joinCode, ...league } = await leagueRow(db, id);
   const admins = await adminsOf(db, id);
-  const isAdmin = admins.some((admin) => admin.userId === userId);
-  return { ...league, ...(isAdmin && { joinCode }), admins, seasons: await seasonsOf(db, id) };
+  // Not from the token, which does not yet know of a league that was just made.
+  const isAdmin = admins.some(({ userId }) => userId === actor.userId);
+  const seasons = (await seasonsOf(db, id)).filter((season) => isAdmin || mayReadSeason(actor, season));
+  return { ...league, ...(isAdmin && { joinCode }), admins, seasons };
 }
 
-export async function leagueSummaries(db: Db, ids: readonly string[]): Promise<LeagueSummary[]> {
+export const leaguesOf = (db: Db, actor: Actor): Promise<LeagueSummary[]> =>
+  leagueSummaries(db, actor.roles.member, actor);
+
+export async function leagueSummaries(
+  db: Db,
+  ids: readonly string[],
+  actor?: Actor,
+): Promise<LeagueSummary[]> {
   const rows = await db
     .selectFrom("leagues")
     .innerJoin("seasons", "seasons.leagueId", "leagues.id")
-    .select([
-      "leagues.id",
-      "leagues.name",
-      "category",
-      "seasons.id as seasonId",
-      "seasons.name as seasonName",
-      "status",
-    ])
+    .select(["leagueId", "leagues.name", "category", "status"])
+    .select(["seasons.id as seasonId", "seasons.name as seasonName", "seasons.number as seasonNumber"])
     .where("leagues.id", "in", anyOf(ids))
     .orderBy("seasons.number")
     .execute();
-  const latest = new Map(rows.map((row) => [row.id, row]));
+  const latest = new Map(
+    rows.filter((row) => !actor || mayReadSeason(actor, row)).map((row) => [row.leagueId, row]),
+  );
   return [...latest.values()]
-    .map(({ seasonId, seasonName, status, ...league }) => ({
-      ...league,
+    .map(({ leagueId, name, category, seasonId, seasonName, status }) => ({
+      id: leagueId,
+      name,
+      category,
       season: { id: seasonId, name: seasonName, status },
     }))
     .sort((a, b) => compareNames(a.name, b.name));
@@ -66,10 +69,11 @@ async function unusedJoinCode(db: Db): Promise<string> {
   return holder ? unusedJoinCode(db) : joinCode;
 }
 
-export async function renewJoinCode({ db, lock }: Tx, id: string): Promise<string> {
-  await lock("league", id);
-  const joinCode = await unusedJoinCode(db);
-  await db.updateTable("leagues").set({ joinCode }).where("id", "=", id).execute();
+export async function renewJoinCode(tx: Tx, id: string): Promise<string> {
+  await tx.lock("league", id);
+  const joinCode = await unusedJoinCode(tx.db);
+  await tx.db.updateTable("leagues").set({ joinCode }).where("id", "=", id).execute();
+  leagueChanged(tx, id, "league");
   return joinCode;
 }
 
@@ -83,32 +87,41 @@ const columnsOf = ({ name, category, rosterMax, minPlayers, gameMinutes, pointsR
 });
 
 /** Returns the league's id. */
-export async function createLeague(tx: Tx, actor: Actor, settings: LeagueSettings): Promise<string> {
+export async function createLeague(
+  tx: Tx,
+  actor: Actor,
+  { id = newId(), ...settings }: LeagueSettings & { id?: string },
+): Promise<string> {
   const { db, now } = tx;
-  const id = settings.id ?? newId();
   await tx.lock("league", id);
   const admins = await adminsOf(db, id);
-  if (admins.some(({ userId }) => userId === actor.userId)) return id;
-  if (await db.selectFrom("leagues").select("id").where("id", "=", id).executeTakeFirst()) throw idTaken();
-  if (actor.roles.admin.length >= LIMITS.leaguesPerAdmin) {
-    throw conflict("too_many_leagues", `One account can run at most ${LIMITS.leaguesPerAdmin} leagues.`);
+  // Sent again, perhaps corrected. Once there is another admin, saving it could undo their changes.
+  if (admins.length === 1 && admins[0]?.userId === actor.userId) {
+    await saveLeague(tx, id, settings);
+    return id;
   }
+  if (await db.selectFrom("leagues").select("id").where("id", "=", id).executeTakeFirst()) throw idTaken();
 
   const joinCode = await unusedJoinCode(db);
   await db
     .insertInto("leagues")
     .values({ id, joinCode, createdAt: now, ...columnsOf(settings) })
     .execute();
-  await db.insertInto("leagueAdmins").values({ leagueId: id, userId: actor.userId }).execute();
+  await appointAdmin(tx, id, actor.userId);
   await addSeason(tx, { ...settings, id }, {});
-  await rolesChanged(tx, [actor.userId]);
   return id;
 }
 
-export async function saveLeague(tx: Tx, id: string, settings: LeagueSettings): Promise<void> {
+export async function saveLeague(
+  tx: Tx,
+  id: string,
+  { seen, ...wanted }: LeagueSettings & { seen?: Partial<LeagueSettings> },
+): Promise<void> {
   const { db } = tx;
   await tx.lock("league", id);
-  await tx.lock("team", await teamsBoundBy(db, id));
+  const settings = mergeSettings(await leagueRow(db, id), wanted, seen);
+  const teamIds = await teamsBoundBy(db, id);
+  await tx.lock("team", teamIds);
   const largest = await largestRosterIn(db, id);
   if (largest && largest.players > settings.rosterMax) {
     const message = `${largest.name} already has ${largest.players} players, so the limit cannot be lower.`;
@@ -117,4 +130,6 @@ export async function saveLeague(tx: Tx, id: string, settings: LeagueSettings): 
   await db.updateTable("leagues").set(columnsOf(settings)).where("id", "=", id).execute();
   await followLeague(db, id, settings);
   leagueChanged(tx, id, "league");
+  // A team's page shows its leagues' names and roster limit.
+  for (const teamId of teamIds) teamChanged(tx, teamId, "registrations");
 }

@@ -1,7 +1,5 @@
-import { conflict, type Person } from "@flag-league/domain";
+import type { Person } from "@flag-league/domain";
 import { asPerson, byDisplayName, PERSON_COLUMNS } from "../account/people";
-import { rolesChanged } from "../account/roles";
-import type { Tx } from "../../platform/database/store";
 import type { Db } from "../../platform/database/tables";
 
 const adminIdsOf = (db: Db, leagueId: string) =>
@@ -16,7 +14,7 @@ export async function adminsOf(db: Db, leagueId: string): Promise<Person[]> {
   return rows.map(asPerson).sort(byDisplayName);
 }
 
-/** The other side of `rolesOf`: everyone whose roles let them read this league. */
+/** The other side of `rolesOf`: every account whose roles let it read this league. */
 export async function membersOf(db: Db, leagueId: string): Promise<(Person & { isAdmin: boolean })[]> {
   const seasonIds = db.selectFrom("seasons").select("id").where("leagueId", "=", leagueId);
   const teamIds = db
@@ -36,17 +34,12 @@ export async function membersOf(db: Db, leagueId: string): Promise<(Person & { i
         .where("teamId", "in", teamIds)
         .where("status", "=", "active"),
     );
-  const rows = await db.selectFrom("users").select(PERSON_COLUMNS).where("id", "in", memberIds).execute();
+  const rows = await db
+    .selectFrom("users")
+    .select(PERSON_COLUMNS)
+    .where("id", "in", memberIds)
+    .where("email", "is not", null)
+    .execute();
   const adminIds = new Set((await adminIdsOf(db, leagueId).execute()).map(({ userId }) => userId));
   return rows.map((row) => ({ ...asPerson(row), isAdmin: adminIds.has(row.userId) })).sort(byDisplayName);
-}
-
-export async function addAdmin(tx: Tx, leagueId: string, userId: string): Promise<void> {
-  await tx.lock("league", leagueId);
-  const member = (await membersOf(tx.db, leagueId)).find((candidate) => candidate.userId === userId);
-  if (!member)
-    throw conflict("not_a_member", "Only a member of the league can become its admin.", { field: "userId" });
-  if (member.isAdmin) return;
-  await tx.db.insertInto("leagueAdmins").values({ leagueId, userId }).execute();
-  await rolesChanged(tx, [userId]);
 }

@@ -1,32 +1,40 @@
-import { endpoints } from "@flag-league/domain";
+import { CREATORS_ONLY, endpoints, Refusal, type Actor } from "@flag-league/domain";
 import { found, requireAdmin, requireMember } from "../../platform/http/access";
 import type { Router } from "../../platform/http/router";
-import { addSeason } from "../season/seasons";
-import { createLeague, leagueRow, leagueFor, leagueSummaries, renewJoinCode, saveLeague } from "./leagues";
-import { addAdmin, membersOf } from "./members";
+import { profileOf } from "../account/profile";
+import { addSeason } from "../season/season-changes";
+import { addAdmin } from "./admins";
+import { leagueRow } from "./league-row";
+import { createLeague, leagueFor, leaguesOf, renewJoinCode, saveLeague } from "./leagues";
+import { membersOf } from "./members";
 
-export function leagueRoutes({ route, store }: Router): void {
-  route(endpoints.createLeague, ({ actor, body }) =>
-    store.write(async (tx) => {
-      const league = await leagueFor(tx.db, actor.userId, await createLeague(tx, actor, body));
+export function leagueRoutes({ route, store, settings }: Router): void {
+  const mayCreate = async ({ userId }: Actor) =>
+    settings.mayCreateLeagues((await profileOf(store.db, userId)).email);
+
+  route(endpoints.createLeague, async ({ actor, body }) => {
+    if (!(await mayCreate(actor))) throw new Refusal(403, "creators_only", CREATORS_ONLY);
+    return store.write(async (tx) => {
+      const league = await leagueFor(tx.db, actor, await createLeague(tx, actor, body));
       return { league, season: found(league.seasons.at(-1), "season") };
-    }),
-  );
+    });
+  });
 
   route(endpoints.leagues, async ({ actor }) => ({
-    leagues: await leagueSummaries(store.db, actor.roles.member),
+    leagues: await leaguesOf(store.db, actor),
+    mayCreate: await mayCreate(actor),
   }));
 
   route(endpoints.league, ({ actor, params }) => {
     requireMember(actor, params.id);
-    return leagueFor(store.db, actor.userId, params.id);
+    return leagueFor(store.db, actor, params.id);
   });
 
   route(endpoints.saveLeague, ({ actor, params, body }) => {
     requireAdmin(actor, params.id);
     return store.write(async (tx) => {
       await saveLeague(tx, params.id, body);
-      return leagueFor(tx.db, actor.userId, params.id);
+      return leagueFor(tx.db, actor, params.id);
     });
   });
 
@@ -50,6 +58,6 @@ export function leagueRoutes({ route, store }: Router): void {
 
   route(endpoints.addAdmin, ({ actor, params, body }) => {
     requireAdmin(actor, params.id);
-    return store.write((tx) => addAdmin(tx, params.id, body.userId));
+    return store.write((tx) => addAdmin(tx, actor, params.id, body.userId));
   });
 }

@@ -1,11 +1,12 @@
-import { RECORDABLE_STATES, type Person } from "@flag-league/domain";
+import { RECORDABLE_STATES, type Actor, type Person } from "@flag-league/domain";
 import { asPerson, byDisplayName, PERSON_COLUMNS } from "../account/people";
 import { rolesChanged } from "../account/roles";
 import type { Tx } from "../../platform/database/store";
 import type { Db } from "../../platform/database/tables";
 import { seasonChanged } from "../../platform/live/publish";
 import { gameSummaryOf, publishGame } from "../game/summaries";
-import type { SeasonRow } from "../season/seasons";
+import { announceRole } from "../league/admins";
+import { seasonsOf, type SeasonRow } from "../season/seasons";
 
 export async function refereesOf(db: Db, seasonId: string): Promise<(Person & { openGames: number })[]> {
   const rows = await db
@@ -22,7 +23,6 @@ export async function refereesOf(db: Db, seasonId: string): Promise<(Person & { 
         .as("openGames"),
     )
     .where("seasonId", "=", seasonId)
-    .where("active", "=", 1)
     .execute();
   return rows.map((row) => ({ ...asPerson(row), openGames: row.openGames ?? 0 })).sort(byDisplayName);
 }
@@ -37,17 +37,11 @@ export async function addReferee(tx: Tx, season: SeasonRow, userId: string): Pro
   seasonChanged(tx, season, "referees");
 }
 
-export async function unassignUnstartedGames(tx: Tx, refereeId: string, seasonId?: string): Promise<void> {
+async function unassignUnstartedGames(tx: Tx, season: SeasonRow, refereeId: string): Promise<void> {
   const unstarted = tx.db
     .selectFrom("games")
     .select("id")
-    .where("refereeId", "=", refereeId)
-    .where("startedAt", "is", null)
-    .where(
-      "seasonId",
-      "in",
-      seasonId ? [seasonId] : tx.db.selectFrom("seasons").select("id").where("status", "<>", "closed"),
-    );
+    .where((eb) => eb.and({ refereeId, seasonId: season.id, startedAt: null }));
   await tx.lock(
     "game",
     (await unstarted.execute()).map(({ id }) => id),
@@ -59,20 +53,40 @@ export async function unassignUnstartedGames(tx: Tx, refereeId: string, seasonId
     .returning("id")
     .execute();
   for (const { id } of unassigned) publishGame(tx, await gameSummaryOf(tx.db, id));
+  if (unassigned.length > 0) seasonChanged(tx, season, "schedule");
 }
 
-/** Ends the role for the whole league, or an earlier season would keep the door open. */
-export async function removeReferee(tx: Tx, season: SeasonRow, userId: string): Promise<void> {
-  const removed = await tx.db
+/** For someone who is no longer an admin of the league, and so keeps their games only as one of its referees. */
+export async function releaseGames(tx: Tx, leagueId: string, userId: string): Promise<void> {
+  const [season] = await seasonsOf(tx.db, leagueId);
+  if (!season || season.status === "closed") return;
+  const isReferee = (await refereesOf(tx.db, season.id)).some((referee) => referee.userId === userId);
+  if (!isReferee) await unassignUnstartedGames(tx, season, userId);
+}
+
+/** Closed seasons still list them, but no longer let them in. */
+export async function endRefereeRole(tx: Tx, leagueId: string, userId: string): Promise<void> {
+  const { db } = tx;
+  const seasonIds = db.selectFrom("seasons").select("id").where("leagueId", "=", leagueId);
+  await db
+    .deleteFrom("referees")
+    .where("userId", "=", userId)
+    .where("seasonId", "in", seasonIds.where("status", "<>", "closed"))
+    .execute();
+  await db
     .updateTable("referees")
     .set({ active: 0 })
     .where("userId", "=", userId)
-    .where("active", "=", 1)
-    .where("seasonId", "in", tx.db.selectFrom("seasons").select("id").where("leagueId", "=", season.leagueId))
-    .returning("userId")
+    .where("seasonId", "in", seasonIds)
     .execute();
-  if (removed.length === 0) return;
-  await unassignUnstartedGames(tx, userId, season.id);
   await rolesChanged(tx, [userId]);
+}
+
+export async function removeReferee(tx: Tx, actor: Actor, season: SeasonRow, userId: string): Promise<void> {
+  const { leagueId } = season;
+  if (!(await refereesOf(tx.db, season.id)).some((referee) => referee.userId === userId)) return;
+  await unassignUnstartedGames(tx, season, userId);
+  await endRefereeRole(tx, leagueId, userId);
+  await announceRole(tx, actor, { leagueId, userId }, "removed you as a referee of");
   seasonChanged(tx, season, "referees");
 }

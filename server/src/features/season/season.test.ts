@@ -103,7 +103,7 @@ describe("registration", () => {
     expect([
       await decide(admin, secondId, "rejected"),
       await decide(second.coach, secondId, "withdrawn"),
-    ]).toEqual(Array(2).fill("409 has_fixture"));
+    ]).toEqual(Array(2).fill("409 games_unsettled"));
   });
 
   test("a withdrawn team can ask again, but a rejected one cannot get round its rejection", async () => {

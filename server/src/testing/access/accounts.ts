@@ -9,6 +9,7 @@ export const ACCOUNTS = [
   [endpoints.signOut, ANYONE, body({ refreshToken: "unknown" })],
   [endpoints.resetPassword, ANYONE, body({ token: "unknown", password: "a long password" })],
   [endpoints.changePassword, SIGNED_IN, body({ currentPassword: "wrong", newPassword: "a long password" })],
+  [endpoints.changeEmail, SIGNED_IN, body({ email: "new@example.com", password: "wrong" })],
   [endpoints.eraseAccount, SIGNED_IN, body({ password: "wrong" })],
   [endpoints.profile, SIGNED_IN, nothing],
   [endpoints.saveProfile, SIGNED_IN, body({ displayName: "Walker", gender: "men", birthYear: 1987 })],

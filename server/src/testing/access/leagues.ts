@@ -10,6 +10,7 @@ export const LEAGUES = [
   [endpoints.saveLeague, ADMIN, league({ body: SETTINGS })],
   [endpoints.leagueMembers, ADMIN, league()],
   [endpoints.addAdmin, ADMIN, league({ body: { userId: "nobody" } })],
+  [endpoints.removeAdmin, ADMIN, () => ({ params: { id: world.leagueId, userId: world.admin.id } })],
   [endpoints.addSeason, ADMIN, league({ body: {} })],
   [endpoints.season, MEMBERS, season()],
   [endpoints.moveSeason, ADMIN, season({ body: { status: "active" } })],
@@ -44,6 +45,9 @@ export const LEAGUES = [
   ],
   [endpoints.sentInvites, COACH, () => ({ query: { kind: "player", scopeId: world.hawks.id } })],
   [endpoints.redeemInvite, [], () => ({ body: world.invite })],
+  [endpoints.receivedInvite, SIGNED_IN, () => ({ query: { id: world.invite.id } })],
+  [endpoints.declineInvite, [], () => ({ params: world.invite })],
+  [endpoints.enterInvitedTeam, [], () => ({ params: world.invite, body: { teamId: world.hawks.id } })],
   [endpoints.withdrawInvite, COACH, () => ({ params: world.invite })],
   [endpoints.renewJoinCode, ADMIN, league()],
 ];

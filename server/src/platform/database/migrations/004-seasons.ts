@@ -37,5 +37,14 @@ export const seasons = (db: Kysely<unknown>): Promise<void> =>
       where removed.active = 0 and not exists (
         select 1 from referees as carried join seasons as later on later.id = carried."seasonId"
         where carried."userId" = removed."userId" and later."leagueId" = seasons."leagueId"
-          and later.number = seasons.number + 1))`,
+          and later.number = seasons.number + 1));
+
+    alter table invites add column outcome text;
+    alter table invites add column "sameAs" text;
+    alter table invites add column "teamId" text;
+    create index invites_inviter on invites ("invitedBy", "expiresAt");
+    -- A team invite stays alive while its team can still be entered.
+    update invites set outcome = 'accepted' where "acceptedBy" is not null and not (
+      kind = 'team' and "scopeId" in (select id from seasons where status in ('draft', 'registration'))
+      and "acceptedBy" not in (select "requestedBy" from registrations where "seasonId" = invites."scopeId"))`,
   );

@@ -53,5 +53,11 @@ export type LeagueTables = {
     acceptedBy: string | null;
     acceptedAt: string | null;
     expiresAt: string;
+    /** An accepted team invite has none until a team asks to join. */
+    outcome: "accepted" | "declined" | "withdrawn" | null;
+    /** The listed player that a player's invite is for. */
+    sameAs: string | null;
+    /** The team chosen for a team invite. */
+    teamId: string | null;
   };
 };
