@@ -6,7 +6,7 @@ import { season } from "../season/api";
 import { storedSettings, typedSettings } from "./settings";
 
 export * from "../season/category";
-export type { PointsRules } from "./settings";
+export * from "./settings";
 
 export const CREATORS_ONLY =
   "On this server, only people whom its host has named can create a league. Ask the host to add your email address.";

@@ -1,5 +1,6 @@
 export { AccountScreen } from "./components/AccountScreen";
 export { CredentialsScreen } from "./components/CredentialsScreen";
+export { EmailScreen } from "./components/EmailScreen";
 export { EraseAccountScreen } from "./components/EraseAccountScreen";
 export { PasswordScreen } from "./components/PasswordScreen";
 export { ProfileScreen } from "./components/ProfileScreen";

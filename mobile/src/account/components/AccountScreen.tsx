@@ -62,6 +62,7 @@ export function AccountScreen() {
             title="Notification settings"
             onPress={() => router.push("/notification-settings")}
           />
+          <ListRow icon="mail" title="Change email" onPress={() => router.push("/email")} />
           <ListRow icon="key" title="Change password" onPress={() => router.push("/password")} />
           <ListRow icon="signOut" title="Sign out" onPress={askThenSignOut} />
           <ListRow

@@ -2,6 +2,7 @@ import { endpoints, LIMITS } from "@flag-league/domain";
 import { Redirect, router } from "expo-router";
 import { keepSession, request, useApiForm, useSession } from "@/api";
 import { AppText, Button, SubmitButton, TextField } from "@/components/ui";
+import { useCreationId } from "@/lib/new-id";
 import { useNextPath, withNextPath } from "../hooks";
 import { EntryFrame } from "./EntryFrame";
 
@@ -26,12 +27,13 @@ export function CredentialsScreen({ mode }: { mode: keyof typeof MODES }) {
   const { title, action, password, other } = MODES[mode];
   const next = useNextPath();
   const isSignedIn = useSession(({ session }) => session !== null);
+  const retryKey = useCreationId();
   const form = useApiForm(endpoints[mode].body, { email: "", password: "" }, async (body) =>
-    keepSession(await request(endpoints[mode], { body })),
+    keepSession(await request(endpoints[mode], { body: { ...body, retryKey } })),
   );
   if (isSignedIn) return <Redirect href={next} />;
 
-  const text = next.startsWith("/invite")
+  const text = String(next).startsWith("/invite")
     ? "To accept your invite, use the email address that it was made for."
     : "Schedules, live scores and stats for your flag football league.";
   return (

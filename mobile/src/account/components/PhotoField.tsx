@@ -1,16 +1,19 @@
 import { endpoints } from "@flag-league/domain";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { RequestError, useTask, useWrite } from "@/api";
 import { Avatar, Button, FieldFrame } from "@/components/ui";
 import { uploadPhoto } from "../api";
 import { useProfile } from "../hooks";
+import type { ProfileForm } from "./ProfileFields";
 
 const NOT_AN_IMAGE = "That file is not an image. Choose a JPEG, PNG or WebP photo.";
 
 /** Saves by itself, apart from the form around it. */
-export function PhotoField() {
+export function PhotoField({ form }: { form: ProfileForm }) {
+  const typedName = useWatch({ control: form.control, name: "displayName" });
   const profile = useProfile().data;
   const [problem, setProblem] = useState<string>();
   const remove = useWrite(endpoints.removePhoto);
@@ -37,7 +40,7 @@ export function PhotoField() {
   return (
     <FieldFrame label="Photo" error={problem}>
       <View className="flex-row flex-wrap items-center gap-2">
-        <Avatar name={profile?.displayName ?? ""} photoUrl={photoUrl} size={64} />
+        <Avatar name={typedName} photoUrl={photoUrl} size={64} />
         <Button
           label="Choose photo"
           size="small"

@@ -17,7 +17,9 @@ export function useProfileForm(profile: Profile | undefined, onSaved: () => void
   );
 }
 
-export function ProfileFields({ form }: { form: ReturnType<typeof useProfileForm> }) {
+export type ProfileForm = ReturnType<typeof useProfileForm>;
+
+export function ProfileFields({ form }: { form: ProfileForm }) {
   return (
     <>
       <TextField form={form} name="displayName" label="Name" hint="Your leagues and teams see it." />

@@ -14,7 +14,7 @@ function ProfileForm({ profile }: { profile: Profile }) {
   const leave = useLeaveGuard(form);
   return (
     <FormCard>
-      <PhotoField />
+      <PhotoField form={form} />
       <ProfileFields form={form} />
       <SubmitButton form={form} label="Save profile" />
     </FormCard>

@@ -2,16 +2,18 @@ import { endpoints } from "@flag-league/domain";
 import { router } from "expo-router";
 import { keepSession, request, useApiForm } from "@/api";
 import { Button, SubmitButton, TextField } from "@/components/ui";
+import { useCreationId } from "@/lib/new-id";
 import { useParam } from "@/lib/url-state";
 import { PASSWORD_HINT } from "./CredentialsScreen";
 import { EntryFrame } from "./EntryFrame";
 
-const newPassword = endpoints.resetPassword.body.omit({ token: true });
+const newPassword = endpoints.resetPassword.body.pick({ password: true });
 
 export function ResetPasswordScreen() {
   const token = useParam("token") ?? "missing";
+  const retryKey = useCreationId();
   const form = useApiForm(newPassword, { password: "" }, async ({ password }) => {
-    keepSession(await request(endpoints.resetPassword, { body: { token, password } }));
+    keepSession(await request(endpoints.resetPassword, { body: { token, password, retryKey } }));
     router.replace("/");
   });
   return (

@@ -24,7 +24,7 @@ export function WelcomeScreen() {
       below={<Button label="Sign out" variant="link" onPress={signOut} />}
     >
       <ProfileFields form={form} />
-      <PhotoField />
+      <PhotoField form={form} />
       <SubmitButton form={form} label="Continue" />
     </EntryFrame>
   );

@@ -1,132 +1,61 @@
-import {
-  endpoints,
-  INVITE_DAYS,
-  INVITE_PHRASES,
-  inviteLink,
-  type InviteKind,
-  type SentInvite,
-} from "@flag-league/domain";
+import { endpoints, type InviteStatus, type SentInvite } from "@flag-league/domain";
 import { useState } from "react";
-import { useApiForm, useRead, useWrite, write } from "@/api";
-import {
-  AppText,
-  Badge,
-  BottomSheet,
-  Button,
-  CodeCard,
-  ListCard,
-  ListRow,
-  Loaded,
-  SubmitButton,
-  TextField,
-} from "@/components/ui";
+import { useRead } from "@/api";
+import { Badge, Button, ListCard, ListRow, Loaded, ShowMore } from "@/components/ui";
 import { showShortDay } from "@/lib/dates";
-import { useCreationId } from "@/lib/new-id";
-import { SERVER_ORIGIN } from "@/lib/server-origin";
+import { INVITE_WORDS, InviteSheet, type InviteScope } from "./InviteSheet";
 
-type Scope = { kind: InviteKind; scopeId: string; scopeName: string };
-
-const WORDS: Record<InviteKind, { action: string; field: string }> = {
-  player: { action: "Invite a player", field: "Player’s email" },
-  referee: { action: "Invite a referee", field: "Referee’s email" },
-  team: { action: "Invite a team", field: "Coach’s email" },
+const BADGES: Record<InviteStatus, string> = {
+  open: "Invited",
+  entering: "Accepted",
+  accepted: "Accepted",
+  declined: "Declined",
+  withdrawn: "Withdrawn",
+  expired: "Expired",
 };
 
-const address = endpoints.sendInvite.body.pick({ targetEmail: true });
+const detailOf = ({ playerName, inviterName, status, expiresAt }: SentInvite): string =>
+  [
+    playerName && `For ${playerName}`,
+    `By ${inviterName}`,
+    status === "open" && `Expires ${showShortDay(expiresAt)}`,
+  ]
+    .filter(Boolean)
+    .join(" · ");
 
-function NewInvite({ kind, scopeId, onMade }: Scope & { onMade(invite: SentInvite): void }) {
-  const id = useCreationId();
-  const form = useApiForm(address, { targetEmail: "" }, async ({ targetEmail }) =>
-    onMade(await write(endpoints.sendInvite, { body: { id, kind, scopeId, targetEmail } })),
-  );
-  return (
-    <>
-      <TextField
-        form={form}
-        name="targetEmail"
-        label={WORDS[kind].field}
-        kind="email"
-        autoFocus
-        hint="You get a link and a QR code to share with them yourself."
-      />
-      <SubmitButton form={form} label="Make invite" />
-    </>
-  );
-}
-
-function ShareInvite({
-  invite,
-  scopeName,
-  onWithdrawn,
-}: {
-  invite: SentInvite;
-  scopeName: string;
-  onWithdrawn(): void;
-}) {
-  const withdraw = useWrite(endpoints.withdrawInvite, { done: "Invite withdrawn", onDone: onWithdrawn });
-  const { id, kind, code, targetEmail, status } = invite;
-  const link = inviteLink(SERVER_ORIGIN, code);
-  const message = `You are invited to ${INVITE_PHRASES[kind]} ${scopeName}. Sign up or sign in as ${targetEmail}:`;
-  return (
-    <>
-      <AppText ink="muted">
-        {status === "expired"
-          ? `The invite for ${targetEmail} has expired. Withdraw it and make a new one.`
-          : `Share this with ${targetEmail}. It works once, for that address, within ${INVITE_DAYS} days.`}
-      </AppText>
-      {status === "open" && (
-        <CodeCard label="Invite code" code={code} qrText={link} link={link} message={message} />
-      )}
-      <Button
-        label="Withdraw invite"
-        variant="danger"
-        size="small"
-        busy={withdraw.busy}
-        onPress={() => withdraw.run({ params: { id } })}
-      />
-    </>
-  );
-}
-
-/** The button that makes an invite, and the user's invites that are still out. */
-export function Invites(scope: Scope) {
-  const { kind, scopeId, scopeName } = scope;
+/** The button that makes an invite, and the team's or season's invites that are still out. */
+export function Invites(scope: InviteScope) {
+  const { kind, scopeId } = scope;
   const sent = useRead(endpoints.sentInvites, { query: { kind, scopeId } });
-  const [open, setOpen] = useState<"new" | SentInvite>();
-  const close = () => setOpen(undefined);
+  const [isMaking, setMaking] = useState(false);
+  const [openId, setOpenId] = useState<string>();
+  const opened = sent.data?.invites.find(({ id }) => id === openId);
   return (
     <>
-      <Button label={WORDS[kind].action} icon="add" onPress={() => setOpen("new")} />
+      <Button label={INVITE_WORDS[kind].action} icon="add" onPress={() => setMaking(true)} />
       <Loaded query={sent}>
         {({ invites }) =>
           invites.length > 0 && (
-            <ListCard>
-              {invites.map((invite) => (
-                <ListRow
-                  key={invite.id}
-                  title={invite.targetEmail}
-                  detail={`${invite.status === "open" ? "Expires" : "Expired"} ${showShortDay(invite.expiresAt)}`}
-                  trailing={<Badge label={invite.status === "open" ? "Invited" : "Expired"} />}
-                  onPress={() => setOpen(invite)}
-                />
-              ))}
-            </ListCard>
+            <ShowMore items={invites}>
+              {(shown) => (
+                <ListCard>
+                  {shown.map((invite) => (
+                    <ListRow
+                      key={invite.id}
+                      title={invite.targetEmail}
+                      detail={detailOf(invite)}
+                      trailing={<Badge label={BADGES[invite.status]} />}
+                      onPress={() => setOpenId(invite.id)}
+                    />
+                  ))}
+                </ListCard>
+              )}
+            </ShowMore>
           )
         }
       </Loaded>
-      {open && (
-        <BottomSheet
-          title={open === "new" ? WORDS[kind].action : "Share the invite"}
-          tone={open === "new" ? "light" : "dark"}
-          onClose={close}
-        >
-          {open === "new" ? (
-            <NewInvite {...scope} onMade={setOpen} />
-          ) : (
-            <ShareInvite invite={open} scopeName={scopeName} onWithdrawn={close} />
-          )}
-        </BottomSheet>
-      )}
+      {isMaking && <InviteSheet {...scope} onClose={() => setMaking(false)} />}
+      {opened && <InviteSheet {...scope} invite={opened} onClose={() => setOpenId(undefined)} />}
     </>
   );
 }

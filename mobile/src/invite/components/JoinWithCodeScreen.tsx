@@ -1,4 +1,10 @@
-import { endpoints, inviteCodeField, type TeamSummary } from "@flag-league/domain";
+import {
+  endpoints,
+  inviteCodeField,
+  inviteStep,
+  type ReceivedInvite,
+  type TeamSummary,
+} from "@flag-league/domain";
 import { router } from "expo-router";
 import { useActor, useApiForm, useRead, write } from "@/api";
 import { AppText, FormCard, Loaded, Notice, Page, SelectField, SubmitButton } from "@/components/ui";
@@ -7,13 +13,23 @@ import { toast } from "@/lib/toast";
 import { useParam } from "@/lib/url-state";
 import { CodeField } from "./CodeField";
 
-function JoinForm({ teams }: { teams: TeamSummary[] }) {
+function JoinForm({ teams, invites }: { teams: TeamSummary[]; invites: ReceivedInvite[] }) {
   const id = useCreationId();
   const chosenTeam = useParam("team") ?? (teams.length === 1 ? teams[0]?.id : undefined);
   const defaults = { joinCode: useParam("code") ?? "", teamId: chosenTeam ?? "" };
   const registration = useApiForm(endpoints.registerTeam.body, defaults, async (body) => {
-    const { teamId, leagueName } = await write(endpoints.registerTeam, { body: { ...body, id } });
-    toast("good", `Request sent to ${leagueName}`);
+    const { joinCode, teamId } = body;
+    const early = invites.find((invite) => invite.beforeRegistration && invite.joinCode === joinCode);
+    if (early) {
+      const invite = await write(endpoints.enterInvitedTeam, { params: { id: early.id }, body: { teamId } });
+      toast(
+        "good",
+        invite.status === "entering" ? inviteStep(invite) : `Request sent to ${invite.scopeName}`,
+      );
+    } else {
+      const { leagueName } = await write(endpoints.registerTeam, { body: { ...body, id } });
+      toast("good", `Request sent to ${leagueName}`);
+    }
     router.dismissTo(`/teams/${teamId}`);
   });
 
@@ -54,7 +70,9 @@ export function JoinWithCodeScreen() {
   return (
     <Page title="Join with a code" narrow>
       <Loaded query={useRead(endpoints.home)} fresh>
-        {({ teams }) => <JoinForm teams={teams.filter(({ id }) => coach.includes(id))} />}
+        {({ teams, invites }) => (
+          <JoinForm invites={invites} teams={teams.filter(({ id }) => coach.includes(id))} />
+        )}
       </Loaded>
     </Page>
   );
