@@ -1,6 +1,6 @@
 import * as z from "zod";
 import type { EndpointTable } from "../api/endpoint";
-import { id } from "../api/fields";
+import { done, id, wholeNumber } from "../api/fields";
 
 export const NOTIFICATION_TYPES = [
   "invite",
@@ -29,17 +29,25 @@ export const feedItem = z.object({
   refKind,
   refId: z.string(),
   leagueId: z.string().nullable(),
+  leagueName: z.string().nullable(),
   seasonId: z.string().nullable(),
+  /** Of an item about several games of one day. */
+  matchDayId: z.string().nullable(),
   /** The kickoff that the text speaks of. The app shows it in the device's zone. */
   kickoff: z.string().nullable(),
+  /** The game has been cancelled or moved, so nobody should turn up then. */
+  kickoffIsOff: z.boolean(),
   createdAt: z.string(),
 });
 export type FeedItem = z.output<typeof feedItem>;
 
-const cursor = z
-  .string()
-  .regex(/^\d{1,9}$/, "A cursor is the nextCursor of an earlier page.")
-  .optional();
+const ITEM_ID = /^\d{1,9}$/;
+
+const paging = z.object({
+  cursor: z.string().regex(ITEM_ID, "A cursor is the nextCursor of an earlier page.").optional(),
+  limit: wholeNumber("A limit", 1, 100).default(30),
+});
+export type NewsPaging = z.output<typeof paging>;
 
 const page = z.object({ items: z.array(feedItem), nextCursor: z.string().nullable() });
 export type FeedPage = z.output<typeof page>;
@@ -49,14 +57,27 @@ export const feedEndpoints = {
     method: "GET",
     path: "/feed",
     summary: "A league's results, awards and schedule changes, newest first",
-    query: z.object({ leagueId: id, cursor }),
+    topics: ["feed"],
+    query: paging.extend({ leagueId: id }),
     reply: page,
   },
   notifications: {
     method: "GET",
     path: "/notifications",
     summary: "The user's notifications, newest first",
-    query: z.object({ cursor }),
-    reply: page,
+    topics: ["notifications"],
+    query: paging,
+    reply: page.extend({
+      items: z.array(feedItem.extend({ unread: z.boolean() })),
+      unreadCount: z.number(),
+    }),
+  },
+  readNotifications: {
+    method: "POST",
+    path: "/notifications/read",
+    summary: "Mark a notification and all before it as read",
+    topics: ["notifications"],
+    body: z.object({ through: z.string().regex(ITEM_ID, "Give the id of a notification.") }),
+    reply: done,
   },
 } satisfies EndpointTable;

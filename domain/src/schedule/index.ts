@@ -1,2 +1,3 @@
 export * from "./api";
 export * from "./double-booking";
+export * from "./limits";

@@ -1,36 +1,87 @@
-import type { FeedItem } from "@flag-league/domain";
+import { NEWS_KEPT, type FeedItem, type NotificationType } from "@flag-league/domain";
 import { parsePrefs } from "../account/profile";
 import type { Tx } from "../../platform/database/store";
 import { anyOf } from "../../platform/database/tables";
 import { leagueChanged, userChanged } from "../../platform/live/publish";
 
-/** A text never holds a person's name. It starts after the name of `subjectId`, which is added on reading. */
+/**
+ * A text never holds a person's name. It starts after the name of `subjectId`, which is added on reading. Nor
+ * does it hold a time: the app shows `kickoff` beside it in the reader's zone, and the name of the league.
+ */
 export type News = Pick<FeedItem, "type" | "text" | "refKind" | "refId"> &
-  Partial<Pick<FeedItem, "leagueId" | "seasonId" | "kickoff">> & { subjectId?: string };
+  Partial<Pick<FeedItem, "leagueId" | "seasonId" | "matchDayId" | "kickoff">> & { subjectId?: string };
+
+export type LeagueNews = News & { leagueId: string };
+
+export type Delivery = { userIds: readonly string[]; news: News };
 
 const ROWS_PER_INSERT = 500;
 
-export async function postToFeed(tx: Tx, news: News & { leagueId: string }): Promise<void> {
-  await tx.db
+export async function postToFeed(tx: Tx, news: LeagueNews): Promise<void> {
+  const { db, now } = tx;
+  await db
     .insertInto("feedItems")
-    .values({ ...news, createdAt: tx.now })
+    .values({ ...news, createdAt: now })
     .execute();
+  if (news.type === "scheduleChange") await trimFeed(tx, news);
   leagueChanged(tx, news.leagueId, "feed");
 }
 
-/** Tells each of these users once, unless they have switched the type off. */
-export async function notify(tx: Tx, userIds: readonly string[], news: News): Promise<void> {
+async function trimFeed({ db }: Tx, { leagueId, seasonId, type }: LeagueNews): Promise<void> {
+  const alike = db
+    .selectFrom("feedItems")
+    .select("id")
+    .where((eb) => eb.and({ leagueId, seasonId, type }));
+  const newestToGo = alike.orderBy("id", "desc").limit(1).offset(NEWS_KEPT.feedItems);
+  await db
+    .deleteFrom("feedItems")
+    .where("id", "in", alike.where("id", "<=", newestToGo))
+    .execute();
+}
+
+/** Tells each delivery's users once, unless they have no account or have switched its type off. */
+export async function notifyEach(tx: Tx, deliveries: readonly Delivery[]): Promise<void> {
   const { db, now } = tx;
   const users = await db
     .selectFrom("users")
     .select(["id", "notifyPrefs"])
-    .where("id", "in", anyOf(userIds))
-    .where("deletedAt", "is", null)
+    .where("id", "in", anyOf([...new Set(deliveries.flatMap(({ userIds }) => userIds))]))
+    .where("email", "is not", null)
     .execute();
-  const rows = users
-    .filter(({ notifyPrefs }) => parsePrefs(notifyPrefs)[news.type] !== false)
-    .map(({ id }) => ({ ...news, userId: id, createdAt: now }));
-  for (const { userId } of rows) userChanged(tx, userId, "notifications");
+  const prefs = new Map(users.map(({ id, notifyPrefs }) => [id, parsePrefs(notifyPrefs)]));
+  const rows = deliveries.flatMap(({ userIds, news }) =>
+    [...new Set(userIds)]
+      .filter((userId) => prefs.has(userId) && prefs.get(userId)?.[news.type] !== false)
+      .map((userId) => ({ ...news, userId, unread: 1 as const, createdAt: now })),
+  );
+  for (const userId of new Set(rows.map((row) => row.userId))) userChanged(tx, userId, "notifications");
   while (rows.length > 0)
     await db.insertInto("notifications").values(rows.splice(0, ROWS_PER_INSERT)).execute();
+}
+
+export const notify = (tx: Tx, userIds: readonly string[], news: News): Promise<void> =>
+  notifyEach(tx, [{ userIds, news }]);
+
+/** Drops all but these users' newest notifications of a type that a league's admin can cause without end. */
+export async function trimNotifications(
+  { db }: Tx,
+  userIds: readonly string[],
+  { leagueId, type }: { leagueId: string; type: NotificationType },
+): Promise<void> {
+  const ranked = db
+    .selectFrom("notifications")
+    .select(({ fn }) => [
+      "id",
+      fn
+        .agg<number>("row_number")
+        .over((rows) => rows.partitionBy("userId").orderBy("id", "desc"))
+        .as("place"),
+    ])
+    .where("userId", "in", anyOf(userIds))
+    .where((eb) => eb.and({ leagueId, type }));
+  const surplus = db
+    .selectFrom(ranked.as("ranked"))
+    .select("id")
+    .where("place", ">", NEWS_KEPT.notifications);
+  await db.deleteFrom("notifications").where("id", "in", surplus).execute();
 }

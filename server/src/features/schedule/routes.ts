@@ -1,42 +1,50 @@
 import { endpoints } from "@flag-league/domain";
-import { gameSummaryOf } from "../game/summaries";
 import type { Router } from "../../platform/http/router";
-import { seasonForMember, seasonToChange } from "../season/seasons";
-import { moveFixture, refereeCheckFor, warningsFor } from "./fixtures";
-import { gamesOfSeason, saveMatchDay, scheduleOf } from "./match-days";
-import { storedRevisionOf } from "./revision";
+import { gameSummaryOf } from "../game/summaries";
+import { seasonForAdmin, seasonForMember, seasonToChange } from "../season/seasons";
+import { warningsFor } from "./fixtures";
+import { assignReferee, deleteMatchDay, saveMatchDay } from "./match-days";
+import { dayToEdit, dayToShow, firstGames, wholeSchedule } from "./reading";
+import { gameRevisionOf } from "./revision";
 
 export function scheduleRoutes({ route, store }: Router): void {
   route(endpoints.matchDays, async ({ actor, query }) => {
     await seasonForMember(store.db, actor, query.seasonId);
-    return { matchDays: await scheduleOf(store.db, query.seasonId) };
+    return { matchDays: await wholeSchedule(store.db, query.seasonId) };
+  });
+
+  route(endpoints.schedule, async ({ actor, query }) => {
+    await seasonForMember(store.db, actor, query.seasonId);
+    return dayToShow(store.db, query, query.limit);
+  });
+
+  route(endpoints.seasonGames, async ({ actor, query }) => {
+    await seasonForMember(store.db, actor, query.seasonId);
+    const { games, total } = await firstGames(store.db, query, query.limit);
+    return { games: games.map((game) => ({ ...game, revision: gameRevisionOf(game) })), total };
+  });
+
+  route(endpoints.matchDayToEdit, async ({ actor, query }) => {
+    await seasonForAdmin(store.db, actor, query.seasonId);
+    return dayToEdit(store.db, query);
   });
 
   route(endpoints.saveMatchDay, ({ actor, body }) =>
     store.write(async (tx) => {
       const season = await seasonToChange(tx, actor, body.seasonId);
-      const { fixtures, ...day } = await saveMatchDay(tx, season, body);
-      const games = await gamesOfSeason(tx.db, season.id);
-      const saved = fixtures.flatMap(({ id }) => games.find((game) => game.id === id) ?? []);
-      return {
-        ...day,
-        revision: storedRevisionOf(day, saved),
-        games: saved,
-        warnings: warningsFor(season, games, (game) => game.matchDayId === day.id),
-      };
+      const day = await saveMatchDay(tx, season, body);
+      return { ...day, warnings: await warningsFor(tx.db, season, day.games) };
     }),
+  );
+
+  route(endpoints.deleteMatchDay, ({ actor, params: { id, dayId } }) =>
+    store.write(async (tx) => deleteMatchDay(tx, await seasonToChange(tx, actor, id), dayId)),
   );
 
   route(endpoints.assignReferee, ({ actor, params: { id }, body: { refereeId } }) =>
     store.write(async (tx) => {
-      const { db } = tx;
-      const { seasonId } = await gameSummaryOf(db, id);
-      const season = await seasonToChange(tx, actor, seasonId);
-      await tx.lock("game", id);
-      const game = await gameSummaryOf(db, id);
-      (await refereeCheckFor(db, season))(refereeId, game, "refereeId");
-      await moveFixture(tx, game, { ...game, refereeId });
-      return { warnings: warningsFor(season, await gamesOfSeason(db, seasonId), (other) => other.id === id) };
+      const season = await seasonToChange(tx, actor, (await gameSummaryOf(tx.db, id)).seasonId);
+      return { warnings: await warningsFor(tx.db, season, [await assignReferee(tx, season, id, refereeId)]) };
     }),
   );
 }

@@ -1,5 +1,6 @@
 import type { NotificationType, RefKind } from "@flag-league/domain";
 import type { Generated } from "kysely";
+import type { Flag } from "./flag";
 
 type NewsColumns = {
   id: Generated<number>;
@@ -11,11 +12,12 @@ type NewsColumns = {
   refId: string;
   leagueId: string | null;
   seasonId: string | null;
+  matchDayId: string | null;
   kickoff: string | null;
   createdAt: string;
 };
 
 export type NewsTables = {
   feedItems: NewsColumns;
-  notifications: NewsColumns & { userId: string };
+  notifications: NewsColumns & { userId: string; unread: Generated<Flag> };
 };
