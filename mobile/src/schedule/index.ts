@@ -1,5 +1,6 @@
 export { MatchDayEditorScreen } from "./components/MatchDayEditorScreen";
 export { MatchDaysScreen } from "./components/MatchDaysScreen";
 export { Schedule } from "./components/Schedule";
-export { useSeasonGames } from "./hooks";
+export { MoreGames } from "./components/MoreGames";
+export { useGameCount, useGames, useSeasonGames } from "./hooks";
 export { NO_REFEREE, refereeIdOf, refereeOptions } from "./referee-options";
