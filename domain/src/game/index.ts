@@ -1,10 +1,17 @@
 export * from "./actions";
 export * from "./api";
 export * from "./apply-action";
+export * from "./apply-batch";
 export * from "./check-action";
+export * from "./check-in";
+export { walkOnIdTaken } from "./check-players";
+export * from "./game-event";
+export * from "./history";
+export * from "./joined-players";
 export * from "./lineup";
 export * from "./oddities";
 export * from "./play-changes";
+export * from "./play-log";
 export * from "./play-types";
 export * from "./rating";
 export * from "./sheet";

@@ -1,4 +1,5 @@
 import type { Attendee, Sheet, SquadMember } from "./sheet";
+import { START_WINDOW_MS } from "./states";
 
 const sameSpot = (a: { userId: string; teamId: string }, b: { userId: string; teamId: string }): boolean =>
   a.userId === b.userId && a.teamId === b.teamId;
@@ -19,47 +20,55 @@ export const findInSquads = (
   sheet: Pick<Sheet, "squads">,
   userId: string,
   teamId: string,
-): SquadMember | undefined => sheet.squads.find((member) => sameSpot(member, { userId, teamId }));
+): SquadMember | undefined =>
+  sheet.squads.find((member) => member.userId === userId && member.teamId === teamId);
+
+export const attendeeIn = (
+  sheet: Pick<Sheet, "attendance">,
+  userId: string | undefined,
+): Attendee | undefined => sheet.attendance.find((attendee) => attendee.userId === userId);
+
+const wasOnTeamAt = ({ active, joinedAt, pastSpells = [] }: SquadMember, time: string): boolean =>
+  (active && joinedAt <= time) || pastSpells.some((spell) => spell.joinedAt <= time && time < spell.leftAt);
+
+/** The moment whose rosters a game has: the tap of Start, or kickoff for a sheet that is entered long after. */
+export const rosterTimeOf = ({ startsAt }: Pick<Sheet, "startsAt">, startedAt: string): string =>
+  Date.parse(startedAt) - Date.parse(startsAt) > START_WINDOW_MS ? startsAt : startedAt;
 
 /**
- * The roster of a game that is starting or yet to start: whoever is named so far, and the teams' players
- * who had joined by `joinedBy`. Someone on both teams is listed once, with the team they joined first.
+ * The roster of a game that is starting or yet to start: whoever is named so far, and the teams' players at
+ * `time`, or now. Someone on both teams is listed once, with the team they joined first.
  */
-export function lineupOf(sheet: Pick<Sheet, "attendance" | "squads">, joinedBy?: string): Attendee[] {
-  const lineup = new Map<string, Attendee>();
-  for (const entry of sheet.attendance.filter(({ named }) => named)) {
-    const jersey = findInSquads(sheet, entry.userId, entry.teamId)?.jersey ?? entry.jersey;
-    lineup.set(entry.userId, { ...entry, jersey });
-  }
-  const players = sheet.squads.filter(
-    ({ active, joinedAt }) => active && (!joinedBy || joinedAt <= joinedBy),
-  );
+export function lineupOf(sheet: Pick<Sheet, "attendance" | "squads">, time?: string): Attendee[] {
+  const lineup = new Map(sheet.attendance.filter(({ named }) => named).map((entry) => [entry.userId, entry]));
+  const players = sheet.squads.filter((member) => (time ? wasOnTeamAt(member, time) : member.active));
   for (const member of players.sort((a, b) => Date.parse(a.joinedAt) - Date.parse(b.joinedAt))) {
     if (!lineup.has(member.userId)) lineup.set(member.userId, absentee(member));
   }
   return inJerseyOrder([...lineup.values()]);
 }
 
-/** Puts a player on the game's roster for a team, and marks them if `present` is given. */
-export function withPlayerNamed(sheet: Sheet, userId: string, teamId: string, present?: boolean): Sheet {
-  const entry = sheet.attendance.find((attendee) => attendee.userId === userId);
-  const member = findInSquads(sheet, userId, teamId);
-  const base = entry?.teamId === teamId ? entry : member && absentee(member);
-  // Absent for one side says nothing against being listed for the other.
-  const listedOpposite = entry?.named && entry.teamId !== teamId && present === false;
-  if (!base || listedOpposite) return sheet;
+export type CheckInRow = Attendee & {
+  /** Not on the team when the game's roster was drawn up, so "All present" should pass them over. */
+  joinedSince: boolean;
+  hasLeft: boolean;
+};
 
-  const marked = { ...base, named: true, present: present ?? base.present };
-  if (base === entry && entry.named && entry.present === marked.present) return sheet;
-  const others = sheet.attendance.filter((attendee) => attendee !== entry);
-  return { ...sheet, attendance: inJerseyOrder([...others, marked]) };
-}
-
-/** Whom the referee can check in for a team: the game's roster, and anyone who has joined the team since. */
-export function checkInListOf(sheet: Sheet, teamId: string): Attendee[] {
+/** Whom the referee can check in for a team: the game's roster, and anyone who has come or gone since. */
+export function checkInListOf(sheet: Sheet, teamId: string, now: string): CheckInRow[] {
+  const time = rosterTimeOf(sheet, sheet.startedAt ?? now);
+  const squad = sheet.squads.filter((member) => member.teamId === teamId);
   const listed = sheet.attendance.filter((attendee) => attendee.teamId === teamId);
-  const unlisted = sheet.squads.filter(
-    (member) => member.teamId === teamId && member.active && !listed.some((entry) => sameSpot(entry, member)),
+  const unlisted = squad.filter(
+    (member) =>
+      (member.active || member.pastSpells?.some(({ leftAt }) => leftAt > time)) &&
+      !listed.some((entry) => sameSpot(entry, member)),
   );
-  return inJerseyOrder([...listed, ...unlisted.map(absentee)]);
+  // A team that was typed in after its game had nobody then, and all of its players are expected.
+  const hadPlayers = squad.some((member) => wasOnTeamAt(member, time));
+  return inJerseyOrder([...listed, ...unlisted.map(absentee)]).map((entry) => {
+    const member = squad.find(({ userId }) => userId === entry.userId);
+    const joinedSince = hadPlayers && time < now && member !== undefined && !wasOnTeamAt(member, time);
+    return { ...entry, joinedSince, hasLeft: member?.active === false };
+  });
 }

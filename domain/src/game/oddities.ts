@@ -1,36 +1,66 @@
+import { groupBy } from "../collections";
 import { countOf } from "../words";
-import { sidesOf, type Sheet } from "./sheet";
+import { playersOf } from "./joined-players";
+import { shirtAndName, sidesOf, type Play, type Sheet, type Side } from "./sheet";
 
-/** What a referee should look at again before submitting. None of it stops them. */
-export function odditiesOf(sheet: Sheet): string[] {
-  const plays = sheet.plays.filter((play) => !play.undone);
-  const oddities: string[] = [];
+/** Each says where its fix is: in these plays, or in this team's check-in. */
+export type Oddity = { text: string } & (
+  | { kind: "noPlayer" | "extraPoints"; playClientIds: string[] }
+  | { kind: "walkOn" | "sharedNumber" | "absentWithPlays" | "shortSide"; teamId: string; userIds: string[] }
+);
 
-  const unnamed = plays.filter((play) => play.playerIds.length === 0).length;
-  if (unnamed > 0) oddities.push(`${countOf(unnamed, "play has", "plays have")} no player.`);
-
-  for (const { userId, displayName, jersey, present } of sheet.attendance) {
-    if (!present && plays.some((play) => play.playerIds.includes(userId))) {
-      oddities.push(`#${jersey} ${displayName} has plays but is marked absent, so gets no stats.`);
-    }
+function oddPlays(plays: readonly Play[]): Oddity[] {
+  const idsOf = (keep: (play: Play) => boolean) => plays.filter(keep).map(({ clientId }) => clientId);
+  const unnamed = idsOf(({ playerIds }) => playerIds.length === 0);
+  const tries = idsOf(({ type }) => type === "xp1" || type === "xp2");
+  const touchdowns = idsOf(({ type }) => type === "td").length;
+  const oddities: Oddity[] = [];
+  if (unnamed.length > 0) {
+    const text = `${countOf(unnamed.length, "play has", "plays have")} no player.`;
+    oddities.push({ kind: "noPlayer", text, playClientIds: unnamed });
   }
-
-  for (const { teamId, name } of sidesOf(sheet)) {
-    const types = plays.filter((play) => play.teamId === teamId).map((play) => play.type);
-    const tries = types.filter((type) => type === "xp1" || type === "xp2").length;
-    const touchdowns = types.filter((type) => type === "td").length;
-    if (tries > touchdowns) {
-      oddities.push(`${name} has ${countOf(tries, "extra point")} but ${countOf(touchdowns, "touchdown")}.`);
-    }
+  // Over the whole game, since a defence can return a try.
+  if (tries.length > touchdowns) {
+    const text = `The game has ${countOf(tries.length, "extra point")} but ${countOf(touchdowns, "touchdown")}.`;
+    oddities.push({ kind: "extraPoints", text, playClientIds: tries });
   }
   return oddities;
 }
 
-/** A warning for each team with fewer players checked in than the league asks for. */
-export const shortSidesOf = (sheet: Sheet): string[] =>
-  sidesOf(sheet).flatMap(({ teamId, name }) => {
-    const present = sheet.attendance.filter((entry) => entry.teamId === teamId && entry.present).length;
-    return present < sheet.minPlayers
-      ? `${name} has ${present} checked in; the minimum is ${sheet.minPlayers}.`
-      : [];
-  });
+function oddCheckIn(sheet: Sheet, { teamId, name }: Side, withPlays: ReadonlySet<unknown>): Oddity[] {
+  const players = sheet.attendance.filter((entry) => entry.teamId === teamId);
+  const present = players.filter((entry) => entry.present);
+  const oddities: Oddity[] = [];
+  if (present.length < sheet.minPlayers) {
+    const text = `${name} has ${present.length} checked in; the minimum is ${sheet.minPlayers}.`;
+    oddities.push({ kind: "shortSide", text, teamId, userIds: [] });
+  }
+  for (const [jersey, wearers] of groupBy(present, (entry) => entry.jersey)) {
+    if (wearers.length === 1) continue;
+    const text = `${name} has ${wearers.length} players in #${jersey}.`;
+    oddities.push({ kind: "sharedNumber", text, teamId, userIds: wearers.map(({ userId }) => userId) });
+  }
+  for (const player of players) {
+    const [who, about, hasPlays] = [
+      shirtAndName(player),
+      { teamId, userIds: [player.userId] },
+      withPlays.has(player.userId),
+    ];
+    if (hasPlays && !player.present)
+      oddities.push({
+        kind: "absentWithPlays",
+        text: `${who} has plays but is marked absent, so gets no stats.`,
+        ...about,
+      });
+    if (player.walkOn && (player.present || hasPlays))
+      oddities.push({ kind: "walkOn", text: `${who} is a walk-on for ${name}.`, ...about });
+  }
+  return oddities;
+}
+
+/** What a referee should look at again before submitting, and an admin before confirming. None of it stops them. */
+export function odditiesOf(sheet: Sheet): Oddity[] {
+  const plays = sheet.plays.filter((play) => !play.undone);
+  const withPlays = new Set(plays.flatMap(playersOf));
+  return [...oddPlays(plays), ...sidesOf(sheet).flatMap((side) => oddCheckIn(sheet, side, withPlays))];
+}

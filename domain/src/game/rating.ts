@@ -2,7 +2,16 @@ import * as z from "zod";
 import { sumOf } from "../collections";
 import { countOf } from "../words";
 
-export const STAT_NAMES = ["td", "xp", "int", "flagPulls", "sacks", "completions"] as const;
+export const STAT_NAMES = [
+  "td",
+  "xp",
+  "int",
+  "flagPulls",
+  "sacks",
+  "completions",
+  "catches",
+  "tdPasses",
+] as const;
 export type StatName = (typeof STAT_NAMES)[number];
 export type StatCounts = Record<StatName, number>;
 
@@ -16,6 +25,14 @@ export const STAT_RULES: Record<
   flagPulls: { weight: 1, short: "FP", one: "flag pull", many: "flag pulls", title: "Flag pulls" },
   sacks: { weight: 3, short: "SK", one: "sack", many: "sacks", title: "Sacks" },
   completions: { weight: 0.5, short: "CMP", one: "completion", many: "completions", title: "Completions" },
+  catches: { weight: 0, short: "REC", one: "catch", many: "catches", title: "Catches" },
+  tdPasses: {
+    weight: 0,
+    short: "TDP",
+    one: "touchdown pass",
+    many: "touchdown passes",
+    title: "Touchdown passes",
+  },
 };
 
 export const ratedStats = z.object({
@@ -25,6 +42,8 @@ export const ratedStats = z.object({
   flagPulls: z.number(),
   sacks: z.number(),
   completions: z.number(),
+  catches: z.number(),
+  tdPasses: z.number(),
   rating: z.number(),
 });
 export type RatedStats = z.output<typeof ratedStats>;
@@ -36,6 +55,8 @@ export const NO_STATS: RatedStats = {
   flagPulls: 0,
   sacks: 0,
   completions: 0,
+  catches: 0,
+  tdPasses: 0,
   rating: 0,
 };
 
@@ -50,7 +71,7 @@ export function addUpStats(lines: readonly StatCounts[]): RatedStats {
 
 /** The rating's arithmetic, such as "2 TD × 6 + 1 interception × 4 = 16". */
 export function explainRating(counts: StatCounts): string {
-  const terms = STAT_NAMES.filter((name) => counts[name] > 0).map((name) => {
+  const terms = STAT_NAMES.filter((name) => counts[name] * STAT_RULES[name].weight > 0).map((name) => {
     const { one, many, weight } = STAT_RULES[name];
     return `${countOf(counts[name], one, many)} × ${weight}`;
   });

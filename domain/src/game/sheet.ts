@@ -7,10 +7,17 @@ import { gameState } from "./states";
 export const play = z.object({
   id: z.string(),
   clientId: z.string(),
+  /** The order of arrival, which is not always game order. */
   seq: z.number(),
   type: playType,
   teamId: z.string(),
   playerIds: z.array(z.string()),
+  /** Only while the first player is unknown. Read both through `playersOf`. */
+  secondPlayerId: z.string().optional(),
+  /** The two ids as they were sent, where either has since been joined to another player. */
+  recordedAs: z.array(z.string().nullable()).optional(),
+  /** The play that this one was put in ahead of. */
+  before: z.string().optional(),
   points: z.number(),
   undone: z.boolean(),
   createdBy: z.string(),
@@ -19,22 +26,36 @@ export const play = z.object({
 });
 export type Play = z.output<typeof play>;
 
-const teamMember = z.object({
-  userId: z.string(),
-  teamId: z.string(),
-  displayName: z.string(),
-  jersey: z.number(),
-});
+const shirt = z.object({ userId: z.string(), teamId: z.string(), jersey: z.number() });
 
-const attendee = teamMember.extend({
+const checkIn = shirt.extend({
   present: z.boolean(),
   /** Named in a check-in or a play, and so on the game's roster whatever becomes of the team's. */
   named: z.boolean(),
+  /** When `present` and `jersey` were last set. Of two devices' marks, the later tap wins. */
+  markedAt: z.string().optional(),
+  numberedAt: z.string().optional(),
+  walkOn: z.boolean().optional(),
+});
+export type CheckIn = z.output<typeof checkIn>;
+
+const attendee = checkIn.extend({
+  displayName: z.string(),
+  /** What was recorded under each id, where another has been joined to this player. It lets a join be undone. */
+  records: z.array(checkIn).optional(),
 });
 export type Attendee = z.output<typeof attendee>;
 
-const squadMember = teamMember.extend({ active: z.boolean(), joinedAt: z.string() });
+const squadMember = shirt.extend({
+  displayName: z.string(),
+  active: z.boolean(),
+  joinedAt: z.string(),
+  pastSpells: z.array(z.object({ joinedAt: z.string(), leftAt: z.string() })).optional(),
+});
 export type SquadMember = z.output<typeof squadMember>;
+
+const alias = z.object({ userId: z.string(), sameAs: z.string(), since: z.string() });
+export type Alias = z.output<typeof alias>;
 
 export const gameSummary = z.object({
   id: z.string(),
@@ -64,6 +85,16 @@ export const sheet = gameSummary.extend({
   seasonStatus: seasonStage,
   minPlayers: z.number(),
   forfeitWinnerId: z.string().nullable(),
+  /** Stands for every change so far, so two sheets of one version differ in it. */
+  lastChangeId: z.string(),
+  /** Stands for what changes with no new version: names, rosters, joined players and the season's settings. */
+  rosterStamp: z.string(),
+  resets: z.number(),
+  /** The teams that the referee reported as not having come. */
+  noShowTeamIds: z.array(z.string()),
+  /** Ids that an offline phone may still name, and the players that they now count for. */
+  aliases: z.array(alias),
+  /** In game order. */
   plays: z.array(play),
   /** The game's roster, one entry a player. Before Start, the teams' present rosters. */
   attendance: z.array(attendee),
@@ -85,3 +116,9 @@ export const fixtureTitle = (game: Pick<GameSummary, "homeTeamName" | "awayTeamN
 
 export const scoreLine = (game: GameSummary): string =>
   `${game.homeTeamName} ${game.homeScore}–${game.awayScore} ${game.awayTeamName}`;
+
+export const unnamedWalkOn = (jersey: number): string => `#${jersey}`;
+
+/** "#7 Ana Díaz", or "#23" for a walk-on with no name. */
+export const shirtAndName = ({ jersey, displayName }: Pick<Attendee, "jersey" | "displayName">): string =>
+  displayName === unnamedWalkOn(jersey) ? displayName : `#${jersey} ${displayName}`;

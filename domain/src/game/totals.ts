@@ -1,7 +1,8 @@
 import { sumOf } from "../collections";
-import { PLAY_RULES } from "./play-types";
+import { playersOf } from "./joined-players";
+import { statsEarnedBy } from "./play-types";
 import type { Play, Sheet } from "./sheet";
-import { STAT_RULES } from "./rating";
+import { NO_STATS, STAT_RULES } from "./rating";
 
 const pointsRecordedFor = (plays: readonly Play[], teamId: string): number =>
   sumOf(plays, (play) => (play.teamId === teamId && !play.undone ? play.points : 0));
@@ -11,21 +12,25 @@ function scoreOf(sheet: Sheet, teamId: string): number {
   return pointsRecordedFor(sheet.plays, teamId);
 }
 
-function statsOf({ state, attendance, plays }: Sheet): Sheet["stats"] {
+type CountedPlay = Pick<Play, "type" | "playerIds" | "secondPlayerId" | "undone" | "createdAt">;
+
+/** As much of a game as a box score needs. It may hold only some players, and the plays that name them. */
+export type CountedGame = Pick<Sheet, "state" | "attendance"> & { plays: readonly CountedPlay[] };
+
+export function statsOf({ state, attendance, plays }: CountedGame): Sheet["stats"] {
   if (state === "forfeit" || state === "cancelled") return [];
-  const lines = new Map<string, Sheet["stats"][number]>();
-  for (const { userId, present } of attendance) {
-    if (present)
-      lines.set(userId, { userId, td: 0, xp: 0, int: 0, flagPulls: 0, sacks: 0, completions: 0, rating: 0 });
-  }
-  for (const { type, playerIds, undone } of plays) {
-    if (undone) continue;
-    playerIds.forEach((userId, position) => {
-      const line = lines.get(userId);
-      const stat = PLAY_RULES[type].parts[position]?.stat;
-      if (!line || !stat) return;
-      line[stat] += 1;
-      line.rating += STAT_RULES[stat].weight;
+  const lines = new Map<string | undefined, Sheet["stats"][number]>();
+  for (const { userId, present } of attendance) if (present) lines.set(userId, { userId, ...NO_STATS });
+  for (const play of plays) {
+    if (play.undone) continue;
+    const players = playersOf(play);
+    statsEarnedBy(play.type, players[1] !== undefined).forEach((earned, position) => {
+      const line = lines.get(players[position]);
+      if (!line) return;
+      for (const stat of earned) {
+        line[stat] += 1;
+        line.rating += STAT_RULES[stat].weight;
+      }
     });
   }
   return [...lines.values()];
@@ -40,13 +45,12 @@ export const withTotals = (sheet: Sheet): Sheet => ({
 });
 
 /** When each player's earliest standing play was tapped, which breaks a tie for an award. */
-export function firstPlayTimes(plays: readonly Play[]): Map<string, string> {
+export function firstPlayTimes(plays: readonly CountedPlay[]): Map<string, string> {
   const times = new Map<string, string>();
-  for (const { playerIds, createdAt, undone } of plays) {
-    if (undone) continue;
-    for (const userId of playerIds) {
-      const earliest = times.get(userId);
-      if (earliest === undefined || createdAt < earliest) times.set(userId, createdAt);
+  for (const play of plays) {
+    for (const userId of playersOf(play)) {
+      if (userId && !play.undone && play.createdAt <= (times.get(userId) ?? play.createdAt))
+        times.set(userId, play.createdAt);
     }
   }
   return times;

@@ -34,7 +34,7 @@ async function loadAssignments(
   { queue, changeQueue }: RecorderStore,
   userId: string,
 ): Promise<GameSummary[]> {
-  const { games, sheets } = await request(endpoints.assignedGames, {}, userId);
+  const { games, sheets } = await request(endpoints.assignedGames, { query: {} }, userId);
   for (const sheet of sheets) changeQueue(sheet.id, () => queue.offerSheet(sheet));
   for (const gameId of queue.gameIds().filter((id) => !sheets.some((sheet) => sheet.id === id))) {
     const state = queue.recording(gameId)?.sheet.state;

@@ -1,4 +1,4 @@
-import { afterAction, playChanges, VERSION_CONFLICT, type Receipt, type Sheet } from "@flag-league/domain";
+import { afterActions, playChanges, VERSION_CONFLICT, type Receipt, type Sheet } from "@flag-league/domain";
 import { RequestError } from "@/api/request-error";
 import type { QueuedAction, QueueStorage } from "./queue-storage";
 import { isStillHead, type Conflict, type Head } from "./recording";
@@ -12,7 +12,7 @@ type Sender = { storage: QueueStorage; api: RecorderApi; userId: string };
 
 /** The sheet is stored before the action is deleted. Killed in between, the action is sent again and known. */
 function acknowledge({ storage, userId }: Sender, { action, sheet }: Head, receipt: Receipt): void {
-  if (sheet.version < receipt.version) storage.putSheet(afterAction(sheet, action, userId));
+  if (sheet.version < receipt.version) storage.putSheet(afterActions(sheet, [action], userId));
   storage.removeAction(sheet.id, action.clientId);
 }
 

@@ -1,17 +1,21 @@
 import {
-  applyAction,
-  conflict,
+  applyBatch,
   forbidden,
   notFound,
-  Refusal,
-  refuseActor,
+  playIn,
   type Action,
   type Actor,
   type Receipt,
   type Sheet,
 } from "@flag-league/domain";
 
-export type AcceptedAction = { gameId: string; userId: string; action: Action; version: number };
+export type AcceptedAction = {
+  gameId: string;
+  userId: string;
+  action: Action;
+  version: number;
+  changeId: string;
+};
 
 export type StandInGames = ReturnType<typeof createStandInGames>;
 
@@ -43,26 +47,29 @@ export function createStandInGames(now: () => string) {
       return stored(gameId);
     },
 
-    act(actor: Actor, gameId: string, action: Action & { version: number }): Receipt {
-      const receipt = (version: number) => ({
-        version,
-        play: stored(gameId).plays.find(({ clientId }) => clientId === action.clientId),
-      });
-      const earlier = accepted.find(
-        (entry) => entry.gameId === gameId && entry.action.clientId === action.clientId,
+    act(actor: Actor, gameId: string, { version, ...action }: Action & { version: number }): Receipt {
+      const ofGame = accepted.filter((entry) => entry.gameId === gameId);
+      const context = {
+        actor,
+        now: now(),
+        stored: new Map(ofGame.map((entry) => [entry.action.clientId, entry])),
+      };
+      const { sheet, steps, refusal, ...made } = applyBatch(
+        stored(gameId),
+        { version, actions: [action] },
+        context,
       );
-      if (earlier?.userId === actor.userId) return receipt(earlier.version);
-      if (earlier)
-        throw (
-          refuseActor(stored(gameId), action.kind, actor) ??
-          conflict("client_id_taken", "That clientId is used.")
-        );
-
-      const next = applyAction(stored(gameId), action, actor, now());
-      if (next instanceof Refusal) throw next;
-      sheets.set(gameId, next);
-      accepted.push({ gameId, userId: actor.userId, action, version: next.version });
-      return receipt(next.version);
+      if (refusal) throw refusal;
+      sheets.set(gameId, sheet);
+      for (const { after } of steps)
+        accepted.push({
+          gameId,
+          userId: actor.userId,
+          action,
+          version: after.version,
+          changeId: after.lastChangeId,
+        });
+      return { version: made.version, lastChangeId: made.lastChangeId, play: playIn(sheet, action.clientId) };
     },
   };
 }

@@ -73,6 +73,7 @@ export function createStandIn({
     const assigned = games.all().filter(({ refereeId }) => refereeId === userId);
     return {
       games: assigned,
+      toStore: assigned.filter(({ state }) => isRecordable(state)),
       sheets: assigned.filter(({ state }) => isRecordable(state)),
     };
   });

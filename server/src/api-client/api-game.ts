@@ -1,6 +1,7 @@
 import {
   actionEndpoints,
   endpoints,
+  type Action,
   type Intent,
   type PlayType,
   type Receipt,
@@ -10,6 +11,13 @@ import { newId } from "../platform/ids";
 import type { ApiUser } from "./api-user";
 
 export type ScriptedPlay = [type: PlayType, teamId: string, ...playerIds: string[]];
+
+export const intentOf = ([type, teamId, ...playerIds]: ScriptedPlay): Intent => ({
+  kind: "play",
+  type,
+  teamId,
+  playerIds,
+});
 
 /** Drives one game through the API, keeping its version and tapping a second after the last tap. */
 export class ApiGameDriver {
@@ -25,16 +33,26 @@ export class ApiGameDriver {
     return new ApiGameDriver(user, id, version, Date.parse(startsAt));
   }
 
-  /** The endpoint and input of an action, for sending it more than once or by other means. */
-  prepare({ kind, ...fields }: Intent) {
+  stamp(intent: Intent): Action {
     this.lastTap += 1000;
-    const body = {
-      clientId: newId(),
-      version: this.version,
-      at: new Date(this.lastTap).toISOString(),
-      ...fields,
-    };
-    return [actionEndpoints[kind], { params: { id: this.id }, body }] as const;
+    return { clientId: newId(), at: new Date(this.lastTap).toISOString(), ...intent };
+  }
+
+  /** The endpoint and input of an action, for sending it more than once or by other means. */
+  prepare(intent: Intent) {
+    const { kind, ...fields } = this.stamp(intent);
+    return [
+      actionEndpoints[kind],
+      { params: { id: this.id }, body: { version: this.version, ...fields } },
+    ] as const;
+  }
+
+  /** Sends them as one batch, all of which has to be accepted. */
+  async actAll(intents: readonly Intent[], user = this.user): Promise<void> {
+    const body = { version: this.version, actions: intents.map((intent) => this.stamp(intent)) };
+    const { version, refusal } = await user.call(endpoints.gameActions, { params: { id: this.id }, body });
+    this.version = version;
+    if (refusal) throw new Error(refusal.message);
   }
 
   async act(intent: Intent, user = this.user): Promise<Receipt> {
@@ -44,8 +62,8 @@ export class ApiGameDriver {
     return receipt;
   }
 
-  play(...[type, teamId, ...playerIds]: ScriptedPlay): Promise<Receipt> {
-    return this.act({ kind: "play", type, teamId, playerIds });
+  play(...play: ScriptedPlay): Promise<Receipt> {
+    return this.act(intentOf(play));
   }
 
   sheet(): Promise<Sheet> {
@@ -60,15 +78,13 @@ export class ApiGameDriver {
       teamId,
       present: !absent.includes(userId),
     }));
-    await this.act({ kind: "attendance", marks });
-    await this.act({ kind: "start" });
+    await this.actAll([{ kind: "attendance", marks }, { kind: "start" }]);
     return this;
   }
 
   /** Records these plays and submits; an admin, if given, confirms. */
   async finish(plays: readonly ScriptedPlay[], admin?: ApiUser): Promise<this> {
-    for (const play of plays) await this.play(...play);
-    await this.act({ kind: "submit" });
+    await this.actAll([...plays.map(intentOf), { kind: "submit" }]);
     if (admin) await this.act({ kind: "confirm" }, admin);
     return this;
   }

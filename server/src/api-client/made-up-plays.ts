@@ -19,7 +19,7 @@ export function madeUpPlays(
   while (plays.length < count) {
     const { id, playerIds } = pick(random, sides);
     const type = pick(random, LIKELY_PLAYS);
-    const named = new Set(PLAY_RULES[type].parts.map(() => pick(random, playerIds)));
+    const named = new Set(PLAY_RULES[type].roles.map(() => pick(random, playerIds)));
     plays.push([type, id, ...named]);
     if (type === "td" && random() < 0.6)
       plays.push([pick(random, ["xp1", "xp1", "xp2"] as const), id, pick(random, playerIds)]);

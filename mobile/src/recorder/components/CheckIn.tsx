@@ -1,7 +1,7 @@
 import {
   checkInListOf,
   refuseAction,
-  shortSidesOf,
+  odditiesOf,
   sidesOf,
   type Attendee,
   type Side,
@@ -44,7 +44,7 @@ function PlayerToggle({ side, player, onPress }: { side: Side; player: Attendee;
 }
 
 function TeamColumn({ side, recording: { sheet }, act }: ViewProps & { side: Side }) {
-  const players = checkInListOf(sheet, side.teamId);
+  const players = checkInListOf(sheet, side.teamId, new Date().toISOString());
   const mark = (marked: Attendee[], present: boolean) =>
     act({ kind: "attendance", marks: marked.map(({ userId, teamId }) => ({ userId, teamId, present })) });
   // Someone on both teams stays with the side that they are checked in for.
@@ -85,7 +85,10 @@ export function CheckIn({ then, ...props }: ViewProps & { then: RecorderView }) 
   function warnThenStart(): void {
     const refusal = refuseAction(sheet, { kind: "start", clientId: "", at: new Date().toISOString() }, actor);
     if (refusal && isOnline) return setRefused(refusal.message);
-    const warnings = [...shortSidesOf(sheet), ...(refusal ? [refusal.message, START_UNCHECKED] : [])];
+    const warnings = [
+      ...odditiesOf(sheet).flatMap(({ kind, text }) => (kind === "shortSide" ? text : [])),
+      ...(refusal ? [refusal.message, START_UNCHECKED] : []),
+    ];
     if (warnings.length === 0) start();
     else askFirst({ title: "Before you start", text: warnings.join(" "), yes: "Start anyway", onYes: start });
   }

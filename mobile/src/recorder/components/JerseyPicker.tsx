@@ -53,7 +53,7 @@ export function JerseyPicker({
     picking.name === "newPlay" ? [picking.type, 0] : [play?.type ?? "td", picking.position];
   const back = picking.name === "credit" ? { name: picking.from } : PAD;
   const sides = sidesOf(sheet).filter(({ teamId }) => picking.name === "newPlay" || teamId === play?.teamId);
-  const { label, parts } = PLAY_RULES[type];
+  const { label, roles } = PLAY_RULES[type];
 
   function choose(teamId: string, userId?: string): void {
     // A second player cannot stand without a first.
@@ -82,7 +82,7 @@ export function JerseyPicker({
           maxFontSizeMultiplier={1.2}
           className="flex-1"
         >
-          {label}: {parts[position]?.role}?
+          {label}: {roles[position]}?
         </AppText>
         <Button
           label="Cancel"

@@ -6,11 +6,11 @@ import { PlayText } from "@/game";
 import { PAD, type ViewProps } from "../views";
 
 function PlayEdits({ play, act, show, guard }: ViewProps & { play: Play }) {
-  const parts = PLAY_RULES[play.type].parts.slice(0, play.playerIds.length + 1);
+  const parts = PLAY_RULES[play.type].roles.slice(0, play.playerIds.length + 1);
   const small = { size: "tight", variant: "quiet", className: "flex-1" } as const;
   return (
     <View className="flex-row gap-1 px-2 pb-2">
-      {parts.map(({ role }, position) => (
+      {parts.map((role, position) => (
         <Button
           {...small}
           key={role}

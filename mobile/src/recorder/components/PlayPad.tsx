@@ -42,7 +42,7 @@ function PlayButton({ type, onPress }: { type: PlayType; onPress: ReturnType<Vie
 
 export function PlayPad({ recording: { sheet }, show, guard }: ViewProps) {
   const last = lastPlayOf(sheet);
-  const missing = last && PLAY_RULES[last.type].parts[last.playerIds.length];
+  const missing = last && PLAY_RULES[last.type].roles[last.playerIds.length];
   const small = { size: "tight", variant: "quiet" } as const;
   return (
     <View className="flex-1 gap-1">
@@ -51,7 +51,7 @@ export function PlayPad({ recording: { sheet }, show, guard }: ViewProps) {
         {missing && (
           <Button
             {...small}
-            label={`Add ${missing.role}`}
+            label={`Add ${missing}`}
             icon="add"
             onPress={guard(() =>
               show({

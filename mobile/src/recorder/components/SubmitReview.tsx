@@ -5,7 +5,7 @@ import { BoxScore } from "@/game";
 import { PAD, type ViewProps } from "../views";
 
 export function SubmitReview({ recording: { sheet }, act, show, guard }: ViewProps) {
-  const oddities = odditiesOf(sheet);
+  const oddities = odditiesOf(sheet).map(({ text }) => text);
   return (
     <View className="flex-1 gap-2">
       <AppText variant="heading" role="heading" aria-level={1} className="px-2 pt-1">

@@ -1,75 +1,116 @@
-import { inJerseyOrder, lineupOf, playIdOf, withTotals, type Play, type Sheet } from "@flag-league/domain";
+import { hash } from "node:crypto";
+import {
+  attendeesOf,
+  groupBy,
+  inGameOrder,
+  inJerseyOrder,
+  lineupOf,
+  withTotals,
+  type Alias,
+  type Sheet,
+} from "@flag-league/domain";
 import type { Db } from "../../platform/database/tables";
 import { found } from "../../platform/http/access";
+import { checkInOfRow, playOfRow } from "./rows";
 import { selectGames } from "./summaries";
 
-async function playsOf(db: Db, gameId: string): Promise<Play[]> {
-  const rows = await db.selectFrom("plays").selectAll().where("gameId", "=", gameId).orderBy("seq").execute();
-  return rows.map((row) => ({
-    id: playIdOf(gameId, row.clientId),
-    clientId: row.clientId,
-    seq: row.seq,
-    type: row.type,
-    teamId: row.teamId,
-    playerIds: [row.firstPlayerId, row.secondPlayerId].filter((userId) => userId !== null),
-    points: row.points,
-    undone: row.undone === 1,
-    createdBy: row.createdBy,
-    createdAt: row.createdAt,
-  }));
-}
+type Joinable = { userId: string; sameAs: string | null; sameAsSince: string | null };
 
-async function attendanceOf(db: Db, gameId: string): Promise<Sheet["attendance"]> {
-  const rows = await db
-    .selectFrom("gamePlayers")
-    .innerJoin("users", "users.id", "gamePlayers.userId")
-    .select(["userId", "teamId", "displayName", "jersey", "present", "named"])
-    .where("gameId", "=", gameId)
-    .execute();
-  return inJerseyOrder(
-    rows.map(({ userId, teamId, displayName, jersey, present, named }) => ({
-      userId,
-      teamId,
-      displayName,
-      jersey,
-      present: present === 1,
-      named: named === 1,
-    })),
+export const aliasesAmong = (people: readonly Joinable[]): Alias[] =>
+  people.flatMap(({ userId, sameAs, sameAsSince }) =>
+    sameAs ? { userId, sameAs, since: sameAsSince ?? "" } : [],
   );
-}
 
 async function squadsOf(db: Db, teamIds: string[]): Promise<Sheet["squads"]> {
-  const rows = await db
+  const entries = await db
     .selectFrom("rosterEntries")
     .innerJoin("users", "users.id", "rosterEntries.userId")
     .select(["userId", "teamId", "displayName", "jersey", "status", "joinedAt"])
     .where("teamId", "in", teamIds)
+    .where("sameAs", "is", null)
     .orderBy("joinedAt")
     .orderBy("teamId")
     .orderBy("jersey")
+    .orderBy("userId")
     .execute();
-  return rows.map((row) => Object.assign(row, { active: row.status === "active" }));
+  const spells = await db
+    .selectFrom("pastSpells")
+    .selectAll()
+    .where("teamId", "in", teamIds)
+    .orderBy("leftAt")
+    .execute();
+  const spellsOf = groupBy(spells, ({ teamId, userId }) => `${teamId} ${userId}`);
+  return entries.map(({ userId, teamId, displayName, jersey, status, joinedAt }) => ({
+    userId,
+    teamId,
+    displayName,
+    jersey,
+    active: status === "active",
+    joinedAt,
+    pastSpells: spellsOf
+      .get(`${teamId} ${userId}`)
+      ?.map((spell) => ({ joinedAt: spell.joinedAt, leftAt: spell.leftAt })),
+  }));
+}
+
+/** Whom the squads leave out: the game's walk-ons, and every id that has been joined to one of the teams' players. */
+function othersIn(db: Db, gameId: string, teamIds: string[]) {
+  const people = db.selectFrom("users").select(["id as userId", "displayName", "sameAs", "sameAsSince"]);
+  const playerIds = db.selectFrom("rosterEntries").select("userId").where("teamId", "in", teamIds);
+  return people
+    .where("walkOnGameId", "=", gameId)
+    .unionAll(people.where("sameAs", "in", playerIds).where("walkOnGameId", "is", null))
+    .orderBy("userId")
+    .execute();
 }
 
 /** Call it in a snapshot or with the game locked, so that the plays belong to the version. */
 export async function loadSheet(db: Db, id: string): Promise<Sheet> {
   const game = found(
     await selectGames(db)
-      .select(["seasons.status as seasonStatus", "minPlayers", "forfeitWinnerId"])
+      .select(["seasons.status as seasonStatus", "leagueMinPlayers as minPlayers", "forfeitWinnerId"])
+      .select(["lastChangeId", "resets", "noShowTeamIds"])
       .where("games.id", "=", id)
       .executeTakeFirst(),
     "game",
   );
-  const stored = {
-    attendance: await attendanceOf(db, id),
-    squads: await squadsOf(db, [game.homeTeamId, game.awayTeamId]),
-  };
+  const teamIds = [game.homeTeamId, game.awayTeamId];
+  const [squads, others] = [await squadsOf(db, teamIds), await othersIn(db, id, teamIds)];
+  const aliases = aliasesAmong(others);
+  const names = new Map([...squads, ...others].map(({ userId, displayName }) => [userId, displayName]));
+
+  // A team taken off the fixture keeps its check-in until Start, in case that was the mistake.
+  const checkIns = await db
+    .selectFrom("checkIns")
+    .selectAll()
+    .where("gameId", "=", id)
+    .where("teamId", "in", teamIds)
+    .execute();
+  const attendance = attendeesOf(checkIns.map(checkInOfRow), aliases, (userId) => names.get(userId) ?? "");
   const started = game.startedAt !== null;
+  const plays = started
+    ? await db.selectFrom("plays").selectAll().where("gameId", "=", id).orderBy("seq").execute()
+    : [];
+
+  const { leagueName, homeTeamName, awayTeamName, refereeName, matchDayNumber, seasonStatus, minPlayers } =
+    game;
+  const unversioned = [
+    leagueName,
+    homeTeamName,
+    awayTeamName,
+    refereeName,
+    matchDayNumber,
+    seasonStatus,
+    minPlayers,
+  ];
   return withTotals({
     ...game,
-    plays: started ? await playsOf(db, id) : [],
-    attendance: started ? stored.attendance : lineupOf(stored),
-    squads: stored.squads,
+    rosterStamp: hash("sha256", JSON.stringify([unversioned, squads, aliases]), "base64url").slice(0, 12),
+    noShowTeamIds: JSON.parse(game.noShowTeamIds) as string[],
+    aliases,
+    plays: inGameOrder(plays.map((row) => playOfRow(row, aliases))),
+    attendance: started ? inJerseyOrder(attendance) : lineupOf({ attendance, squads }),
+    squads,
     stats: [],
   });
 }

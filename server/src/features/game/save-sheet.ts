@@ -1,132 +1,92 @@
-import {
-  firstPlayTimes,
-  isSettled,
-  NO_STATS,
-  STAT_NAMES,
-  type Attendee,
-  type Play,
-  type Sheet,
-} from "@flag-league/domain";
+import { checkInsOf, isSettled, unnamedWalkOn, type Sheet } from "@flag-league/domain";
 import type { Tx } from "../../platform/database/store";
-import { flag, type Db, type Tables } from "../../platform/database/tables";
+import { flag } from "../../platform/database/tables";
+import { putRows } from "./put-rows";
+import { checkInRowsOf, lineRowsOf, rowOfPlay } from "./rows";
 
-type PlayerRow = Tables["gamePlayers"];
-
-const PLAYER_COLUMNS = [
-  "teamId",
-  "jersey",
-  "present",
-  "named",
-  ...STAT_NAMES,
-  "rating",
-  "firstPlayAt",
-] as const;
-const PLAY_COLUMNS = [
-  "clientId",
-  "type",
-  "teamId",
-  "firstPlayerId",
-  "secondPlayerId",
-  "points",
-  "undone",
-  "createdBy",
-  "createdAt",
-] as const;
-
-const only = <Row, Column extends keyof Row>(row: Row, columns: readonly Column[]) =>
-  Object.fromEntries(columns.map((column) => [column, row[column]])) as Pick<Row, Column>;
-
-const putPlayer = (db: Db, row: PlayerRow) =>
-  db
-    .insertInto("gamePlayers")
-    .values(only(row, ["gameId", "userId", ...PLAYER_COLUMNS]))
-    .onConflict((clash) => clash.columns(["gameId", "userId"]).doUpdateSet(only(row, PLAYER_COLUMNS)))
-    .execute();
-
-const putPlay = (db: Db, row: Tables["plays"]) =>
-  db
-    .insertInto("plays")
-    .values(only(row, ["gameId", "seq", ...PLAY_COLUMNS]))
-    .onConflict((clash) =>
-      clash.columns(["gameId", "seq"]).doUpdateSet(only(row, ["firstPlayerId", "secondPlayerId", "undone"])),
-    )
-    .execute();
-
-const putScore = (db: Db, game: Sheet) =>
-  db
-    .updateTable("games")
-    .set(only(game, ["version", "homeScore", "awayScore"]))
-    .where("id", "=", game.id)
-    .execute();
-
-function savePlay(db: Db, gameId: string, play: Play): Promise<unknown> {
-  const { seq, clientId, type, teamId, points, createdBy, createdAt } = play;
-  const [firstPlayerId = null, secondPlayerId = null] = play.playerIds;
-  return putPlay(db, {
-    gameId,
-    seq,
-    clientId,
-    type,
-    teamId,
-    firstPlayerId,
-    secondPlayerId,
-    points,
-    undone: flag(play.undone),
-    createdBy,
-    createdAt,
+function changedRows<Row extends object>(
+  before: readonly Row[],
+  after: readonly Row[],
+  key: keyof Row,
+): Row[] {
+  const stored = new Map(before.map((row) => [row[key], row]));
+  const columns = Object.keys(after[0] ?? {}) as (keyof Row)[];
+  return after.filter((row) => {
+    const old = stored.get(row[key]);
+    return !old || columns.some((column) => old[column] !== row[column]);
   });
 }
 
-async function savePlayers(db: Db, sheet: Sheet, players: readonly Attendee[]): Promise<void> {
-  const firstPlays = firstPlayTimes(sheet.plays);
-  // Until Start, only those who were checked in or out are stored; the rest are read from the rosters.
-  for (const { userId, teamId, jersey, present, named } of players.filter(
-    (player) => player.named || sheet.startedAt !== null,
-  )) {
-    const { td, xp, int, flagPulls, sacks, completions, rating } =
-      sheet.stats.find((line) => line.userId === userId) ?? NO_STATS;
-    const firstPlayAt = firstPlays.get(userId) ?? null;
-    await putPlayer(db, {
-      gameId: sheet.id,
-      userId,
-      teamId,
-      jersey,
-      present: flag(present),
-      named: flag(named),
-      td,
-      xp,
-      int,
-      flagPulls,
-      sacks,
-      completions,
-      rating,
-      firstPlayAt,
-    });
-  }
-}
+/** A walk-on is a player like any other, and so has a row of their own. */
+const walkOnRowsOf = ({ id, attendance, aliases }: Sheet) =>
+  attendance
+    .filter((player) => player.walkOn || player.records)
+    .flatMap((player) =>
+      checkInsOf(player)
+        .filter(({ walkOn }) => walkOn)
+        .map(({ userId, jersey }) => {
+          const { sameAs = null, since = null } = aliases.find((alias) => alias.userId === userId) ?? {};
+          const displayName = sameAs ? unnamedWalkOn(jersey) : player.displayName;
+          return { id: userId, displayName, walkOnGameId: id, sameAs, sameAsSince: since };
+        }),
+    );
 
-/** Writes what differs between two versions of a sheet. What an action leaves alone is the same object in both. */
+/** Writes the rows that differ between two versions of a sheet. */
 export async function saveSheet({ db, now }: Tx, before: Sheet, after: Sheet): Promise<void> {
-  const involved = new Set<string>();
-  for (const play of after.plays.filter((candidate, index) => candidate !== before.plays[index])) {
-    await savePlay(db, after.id, play);
-    for (const userId of [...play.playerIds, ...(before.plays[play.seq - 1]?.playerIds ?? [])])
-      involved.add(userId);
+  const { id, state, startedAt, version, lastChangeId, homeScore, awayScore, forfeitWinnerId, resets } =
+    after;
+  // Start draws up the roster and a reset clears it. Otherwise rows only come or change.
+  const isRedrawn = startedAt !== before.startedAt || resets !== before.resets;
+  if (isRedrawn) {
+    for (const table of ["plays", "checkIns", "gamePlayers"] as const)
+      await db.deleteFrom(table).where("gameId", "=", id).execute();
   }
+  const changed = <Row extends object>(rowsOf: (sheet: Sheet) => Row[], key: keyof Row) =>
+    changedRows(isRedrawn ? [] : rowsOf(before), rowsOf(after), key);
 
-  const { id, state, startedAt, forfeitWinnerId } = after;
-  const stateChanged = state !== before.state;
-  const isAffected = (player: Attendee) =>
-    stateChanged || involved.has(player.userId) || !before.attendance.includes(player);
-  await savePlayers(db, after, after.attendance.filter(isAffected));
-  await putScore(db, after);
+  for (const walkOn of changed(walkOnRowsOf, "id")) {
+    const { numUpdatedRows } = await db
+      .updateTable("users")
+      .set((eb) => ({
+        displayName: walkOn.sameAs ? eb.ref("displayName") : walkOn.displayName,
+        sameAs: walkOn.sameAs,
+        sameAsSince: walkOn.sameAsSince,
+      }))
+      .where("id", "=", walkOn.id)
+      .where("walkOnGameId", "=", id)
+      .executeTakeFirst();
+    if (!numUpdatedRows)
+      await db
+        .insertInto("users")
+        .values({ ...walkOn, gender: "other", createdAt: now })
+        .execute();
+  }
+  await putRows(
+    db,
+    "plays",
+    changed(({ plays }) => plays.map((play) => rowOfPlay(id, play)), "seq"),
+  );
+  await putRows(db, "checkIns", changed(checkInRowsOf, "userId"));
+  await putRows(
+    db,
+    "gamePlayers",
+    changed((sheet) => (sheet.startedAt ? lineRowsOf(id, sheet, sheet.stats) : []), "userId"),
+  );
 
-  if (!stateChanged) return;
-  const submittedAt = state === "submitted" ? now : null;
-  const counting = isSettled(state) && { countsForAwards: flag(state === "final") };
+  const noShowTeamIds = JSON.stringify(after.noShowTeamIds);
+  const isMovedOn = isRedrawn || state !== before.state || forfeitWinnerId !== before.forfeitWinnerId;
+  // A reopened game goes on counting for awards until it is settled again, or reset.
+  const counting = (isSettled(state) || isRedrawn) && { countsForAwards: flag(state === "final") };
   await db
     .updateTable("games")
-    .set({ state, startedAt, forfeitWinnerId, submittedAt, ...counting })
+    .set({
+      version,
+      lastChangeId,
+      homeScore,
+      awayScore,
+      noShowTeamIds,
+      ...(isMovedOn && { state, startedAt, forfeitWinnerId, resets, ...counting }),
+    })
     .where("id", "=", id)
     .execute();
 }

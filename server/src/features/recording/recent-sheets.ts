@@ -1,28 +1,34 @@
-import type { Action, Sheet } from "@flag-league/domain";
+import { attendeeIn, idsNamedIn, type Action, type Sheet } from "@flag-league/domain";
 import { LRUCache } from "lru-cache";
-import type { Store } from "../../platform/database/store";
 
 export type RecentSheets = ReturnType<typeof createRecentSheets>;
 
-/** Names and rosters change without a new version, so a kept sheet serves only a play by players already on it. */
-const needsOnlyTheLog = ({ attendance }: Sheet, action: Action): boolean =>
+/** What the database says of a game, read under its lock. */
+type Stamp = { version: number; lastChangeId: string; joins: number };
+
+/** Names and rosters change without a new version, so a kept sheet serves only plays by players already on it. */
+const needsOnlyTheLog = (sheet: Sheet, action: Action): boolean =>
   action.kind === "play" &&
-  action.playerIds.every((userId) =>
-    attendance.some((player) => player.userId === userId && player.teamId === action.teamId),
-  );
+  idsNamedIn(action).every((userId) => attendeeIn(sheet, userId)?.teamId === action.teamId);
 
 /** The sheets of live games as this process last committed them, which spares a play from reading its whole game. */
-export function createRecentSheets(store: Store) {
-  const sheets = new LRUCache<string, Sheet>({ max: 200, ttl: 10 * 60_000 });
-  store.onChange(({ kind }) => kind === "gap" && sheets.clear());
+export function createRecentSheets() {
+  const sheets = new LRUCache<string, { sheet: Sheet; joins: number }>({ max: 200, ttl: 10 * 60_000 });
   return {
-    /** `version` is the database's, read under the game's lock. */
-    get(gameId: string, version: number, action: Action): Sheet | undefined {
-      const sheet = sheets.get(gameId);
-      return sheet?.version === version && needsOnlyTheLog(sheet, action) ? sheet : undefined;
+    get(
+      gameId: string,
+      { version, lastChangeId, joins }: Stamp,
+      actions: readonly Action[],
+    ): Sheet | undefined {
+      const kept = sheets.get(gameId);
+      const isCurrent =
+        kept?.joins === joins && kept.sheet.version === version && kept.sheet.lastChangeId === lastChangeId;
+      return isCurrent && actions.every((action) => needsOnlyTheLog(kept.sheet, action))
+        ? kept.sheet
+        : undefined;
     },
     /** Only for a sheet that has been committed. */
-    keep: (sheet: Sheet): void =>
-      void (sheet.state === "live" ? sheets.set(sheet.id, sheet) : sheets.delete(sheet.id)),
+    keep: (sheet: Sheet, joins: number): void =>
+      void (sheet.state === "live" ? sheets.set(sheet.id, { sheet, joins }) : sheets.delete(sheet.id)),
   };
 }

@@ -1,32 +1,22 @@
-import { actionEndpoints, endpoints, mayRecord, type ActionKind, type Actor } from "@flag-league/domain";
-import type { Db } from "../../platform/database/tables";
+import {
+  ACTION_KINDS,
+  actionEndpoints,
+  endpoints,
+  forbidden,
+  mayRecord,
+  playIn,
+  type Action,
+  type Actor,
+  type Batch,
+} from "@flag-league/domain";
 import { requireSeasonReader } from "../../platform/http/access";
 import type { Router } from "../../platform/http/router";
-import { DAY_MS, shifted } from "../../platform/time";
+import { historyOf } from "../game/history";
 import { loadSheet } from "../game/load-sheet";
+import { gameSummaryOf } from "../game/summaries";
+import { assignmentsOf } from "./assignments";
 import { createRecentSheets } from "./recent-sheets";
-import { recordAction, type SentAction } from "./record-action";
-import { selectGames } from "../game/summaries";
-
-/** A phone's store is small, so it keeps the sheets of this many next games. */
-const SHEETS_KEPT_OFFLINE = 30;
-
-async function assignmentsOf(db: Db, actor: Actor, now: string) {
-  const assigned = await selectGames(db)
-    .where("refereeId", "=", actor.userId)
-    .where("seasons.status", "<>", "closed")
-    .execute();
-  const games = assigned.filter((game) => mayRecord(game, actor));
-  const yesterday = shifted(now, -DAY_MS);
-  const next = [
-    ...games.filter(({ state }) => state === "live"),
-    ...games.filter(({ state, startsAt }) => state === "scheduled" && startsAt >= yesterday),
-    ...games.filter(({ state, startsAt }) => state === "scheduled" && startsAt < yesterday).reverse(),
-  ];
-  const sheets = [];
-  for (const { id } of next.slice(0, SHEETS_KEPT_OFFLINE)) sheets.push(await loadSheet(db, id));
-  return { games, sheets };
-}
+import { recordActions } from "./record-action";
 
 export function recordingRoutes({ route, store }: Router): void {
   route(endpoints.game, async ({ actor, params }) => {
@@ -35,19 +25,42 @@ export function recordingRoutes({ route, store }: Router): void {
     return sheet;
   });
 
-  route(endpoints.assignedGames, ({ actor }) =>
-    store.snapshot((db) => assignmentsOf(db, actor, store.now())),
+  route(endpoints.gameHistory, async ({ actor, params }) => {
+    if (!mayRecord(await gameSummaryOf(store.db, params.id), actor))
+      throw forbidden("Only this game's referee and the league's admins can see its history.");
+    return { actions: await historyOf(store.db, params.id) };
+  });
+
+  route(endpoints.assignedGames, ({ actor, query }) =>
+    store.snapshot((db) => assignmentsOf(db, actor, store.now(), query.sheets?.split(","))),
   );
 
-  const recent = createRecentSheets(store);
-  for (const kind of Object.keys(actionEndpoints) as ActionKind[]) {
-    route(actionEndpoints[kind], async ({ actor, params, body }) => {
-      const action = { kind, ...body } as SentAction;
-      const { sheet, version } = await store.write((tx) =>
-        recordAction(tx, { gameId: params.id, action, actor }, recent),
-      );
-      recent.keep(sheet);
-      return { version, play: sheet.plays.findLast(({ clientId }) => clientId === body.clientId) };
+  const recent = createRecentSheets();
+  async function record(actor: Actor, gameId: string, batch: Batch) {
+    const result = await store.write((tx) => recordActions(tx, { gameId, batch, actor }, recent));
+    recent.keep(result.sheet, result.joins);
+    return result;
+  }
+
+  route(endpoints.gameActions, async ({ actor, params, body }) => {
+    const { accepted, version, lastChangeId, refusal } = await record(actor, params.id, body);
+    return {
+      accepted,
+      version,
+      lastChangeId,
+      refusal: refusal && { status: refusal.status, ...refusal.toBody() },
+    };
+  });
+
+  for (const kind of ACTION_KINDS) {
+    route(actionEndpoints[kind], async ({ actor, params, body: { version: seen, after, ...fields } }) => {
+      const actions = [{ kind, ...fields } as Action];
+      const { sheet, version, lastChangeId } = await record(actor, params.id, {
+        version: seen,
+        after,
+        actions,
+      });
+      return { version, lastChangeId, play: playIn(sheet, fields.clientId) };
     });
   }
 }

@@ -6,6 +6,7 @@ export const people = (db: Kysely<unknown>): Promise<void> =>
     db,
     `
     alter table users add column "sameAs" text references users;
+    alter table users add column "sameAsSince" text;
     alter table users add column "listedTeamId" text;
     alter table users add column "walkOnGameId" text;
     create index users_same_as on users ("sameAs") where "sameAs" is not null;

@@ -23,6 +23,7 @@ export type AccountTables = {
     deletedAt: string | null;
     /** The player that this record turned out to be. That one's own `sameAs` is always null. */
     sameAs: string | null;
+    sameAsSince: string | null;
     /** The team that listed them, or the game that they walked on to, for a player with no account. */
     listedTeamId: string | null;
     walkOnGameId: string | null;

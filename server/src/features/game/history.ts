@@ -1,0 +1,55 @@
+import type { BatchStep, HistoryEntry, StoredAction } from "@flag-league/domain";
+import type { Tx } from "../../platform/database/store";
+import type { Db } from "../../platform/database/tables";
+import { putRows } from "./put-rows";
+
+export async function storedActions(
+  db: Db,
+  gameId: string,
+  clientIds: string[],
+): Promise<Map<string, StoredAction>> {
+  const rows = await db
+    .selectFrom("gameActions")
+    .select(["clientId", "userId", "version", "changeId"])
+    .where("gameId", "=", gameId)
+    .where("clientId", "in", clientIds)
+    .execute();
+  return new Map(rows.map((row) => [row.clientId, row]));
+}
+
+export const addToHistory = ({ db, now }: Tx, userId: string, steps: readonly BatchStep[]): Promise<void> =>
+  putRows(
+    db,
+    "gameActions",
+    steps.map(({ action: { kind, clientId, at, ...fields }, after }) => ({
+      gameId: after.id,
+      clientId,
+      userId,
+      version: after.version,
+      changeId: after.lastChangeId,
+      kind,
+      fields: JSON.stringify(fields),
+      at,
+      receivedAt: now,
+    })),
+  );
+
+export async function historyOf(db: Db, gameId: string): Promise<HistoryEntry[]> {
+  const rows = await db
+    .selectFrom("gameActions")
+    .leftJoin("users", "users.id", "gameActions.userId")
+    .select([
+      "kind",
+      "clientId",
+      "userId",
+      "displayName as userName",
+      "version",
+      "at",
+      "receivedAt",
+      "fields",
+    ])
+    .where("gameId", "=", gameId)
+    .orderBy("version")
+    .execute();
+  return rows.map(({ fields, ...entry }) => ({ ...(JSON.parse(fields) as object), ...entry }));
+}
