@@ -1,6 +1,6 @@
 import type { Endpoint, InputOf, ReplyOf } from "@flag-league/domain";
 import { useIsFocused } from "@react-navigation/native";
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
 import { toast } from "@/lib/toast";
 import { queryClient } from "./query-cache";
 import { reloadChanged, reloadEverything } from "./reload";
@@ -17,13 +17,18 @@ export const readAhead = (endpoint: Endpoint): void =>
 export function useRead<E extends Endpoint>(
   endpoint: E,
   input?: InputOf<E>,
-  options: { enabled?: boolean } = {},
+  options: {
+    enabled?: boolean;
+    /** Keeps the last reply up while one for other input loads. */
+    keepPrevious?: boolean;
+  } = {},
 ) {
   return useQuery<ReplyOf<E>>({
     queryKey: queryKeyOf(endpoint, input),
     queryFn: () => request(endpoint, input),
     subscribed: useIsFocused(),
     enabled: options.enabled,
+    placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });
 }
 

@@ -29,3 +29,10 @@ export const reloadChanged = (changes: readonly Change[]): Promise<void> =>
     const read = endpoint && { endpoint, input: input as object, reply: state.data };
     return read !== undefined && changes.some((change) => isOutdatedBy(read, change));
   });
+
+/** A game that starts or ends moves between lists. A game's own page follows its events instead. */
+export const reloadGameLists = (): Promise<void> =>
+  reload(
+    ({ queryKey: [path] }) =>
+      Boolean(READS.get(path)?.topics?.includes("schedule")) && !String(path).startsWith(endpoints.game.path),
+  );

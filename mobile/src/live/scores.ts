@@ -16,6 +16,10 @@ export function noteGameEvent(event: GameEvent): void {
 export const goesBackwards = ({ gameId, version }: GameEvent): boolean =>
   version < (useLatestEvents.getState()[gameId]?.version ?? 0);
 
+/** With no earlier event to go by, a live game is taken to have been live: most events are plays. */
+export const changesState = ({ gameId, state }: GameEvent): boolean =>
+  state !== (useLatestEvents.getState()[gameId]?.state ?? "live");
+
 export function noteStreamStart(): void {
   useLatestEvents.setState({}, true);
   startListeners.forEach((listener) => listener());

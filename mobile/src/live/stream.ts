@@ -13,12 +13,13 @@ import {
   queryClient,
   reloadChanged,
   reloadEverything,
+  reloadGameLists,
   renewAccess,
   setOnline,
 } from "@/api";
 import { backOffMs, batched } from "@/lib/pacing";
 import { SERVER_ORIGIN } from "@/lib/server-origin";
-import { goesBackwards, noteGameEvent, noteStreamStart } from "./scores";
+import { changesState, goesBackwards, noteGameEvent, noteStreamStart } from "./scores";
 
 const SILENCE_LIMIT_MS = 2.5 * HEARTBEAT_MS;
 
@@ -27,6 +28,7 @@ const EVENTS_PER_STREAM = 5000;
 
 const changes: Change[] = [];
 const reloadChangedSoon = batched(() => void reloadChanged(changes.splice(0)), 300);
+const reloadGameListsSoon = batched(() => void reloadGameLists(), 300);
 const reloadPlayerStatsSoon = batched(
   () => void queryClient.invalidateQueries({ queryKey: [endpoints.playerStats.path] }),
   1500,
@@ -98,6 +100,7 @@ export function openLiveStream(): () => void {
       expectMore();
       const event = JSON.parse(data ?? "") as LiveEvents["game"];
       if (goesBackwards(event)) catchUp();
+      if (changesState(event)) reloadGameListsSoon();
       noteGameEvent(event);
       reloadPlayerStatsSoon();
     });

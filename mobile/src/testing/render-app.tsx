@@ -9,6 +9,8 @@ import { createStandIn } from "./stand-in";
 const SEASON = {
   id: "season",
   leagueId: "league",
+  leagueName: "Valley League",
+  leagueCategory: "mixed",
   name: "Season 1",
   status: "active",
   startDate: "2027-01-01",
@@ -46,6 +48,7 @@ export function freshServer() {
     leagues: [],
     teams: [],
     games: [],
+    gamesByRole: { admin: [], coach: [], player: [] },
     invites: [],
     feed: [],
   }));
@@ -54,10 +57,12 @@ export function freshServer() {
   server.on(endpoints.profile, () => {
     throw notFound("profile");
   });
-  server.on(endpoints.notifications, () => ({ items: [], nextCursor: null }));
+  server.on(endpoints.notifications, () => ({ items: [], nextCursor: null, unreadCount: 0 }));
+  server.on(endpoints.leagues, () => ({ leagues: [], mayCreate: true }));
   server.on(endpoints.league, () => LEAGUE);
   server.on(endpoints.season, () => ({
     ...SEASON,
+    formerTeams: [],
     teams: ["Hawks", "Owls"].map((name) => ({ id: name.toLowerCase(), name })),
   }));
   globalThis.fetch = jest.fn(server.fetch);

@@ -1,6 +1,6 @@
 import type { BottomTabBarButtonProps } from "@react-navigation/bottom-tabs";
 import { Tabs } from "expo-router";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View, type GestureResponderEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useActor } from "@/api";
 import { Icon, Stripes, Touchable, type TouchableProps } from "@/components/ui";
@@ -25,7 +25,14 @@ function TabBarGround() {
   );
 }
 
-const tabButton = (props: BottomTabBarButtonProps) => <Touchable {...(props as TouchableProps)} />;
+function tabButton({ onPress, ...props }: BottomTabBarButtonProps) {
+  function press(event: GestureResponderEvent): void {
+    // In a browser a tab is a link, which would load the whole app again.
+    event?.preventDefault();
+    onPress?.(event);
+  }
+  return <Touchable {...(props as TouchableProps)} onPress={press} />;
+}
 
 export function RoleTabs() {
   const { roles } = useActor();

@@ -1,4 +1,4 @@
-import { Redirect, Stack, usePathname, useUnstableGlobalHref } from "expo-router";
+import { Redirect, Stack, usePathname, useUnstableGlobalHref, type Href } from "expo-router";
 import { useEffect, useState } from "react";
 import { withNextPath } from "@/account";
 import { useSession } from "@/api";
@@ -17,11 +17,11 @@ function BackgroundWork() {
 }
 
 /** A link carries on to its page after sign-in. Someone who has just signed out starts again at Home. */
-function SendToEntry({ path, keepPlace }: { path: string; keepPlace: boolean }) {
+function SendToEntry({ path, keepPlace }: { path: "/sign-in" | "/welcome"; keepPlace: boolean }) {
   const href = useUnstableGlobalHref();
   const [next] = useState(keepPlace ? href : "/");
   const isNewcomer = path === "/sign-in" && next.startsWith("/invite");
-  return <Redirect href={withNextPath(isNewcomer ? "/sign-up" : path, next)} />;
+  return <Redirect href={withNextPath(isNewcomer ? "/sign-up" : path, next as Href)} />;
 }
 
 export function SignedInArea() {
