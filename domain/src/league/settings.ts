@@ -81,7 +81,7 @@ export function mergeSettings(
     const now = showSetting(stored, name);
     if (now === showSetting(began, name) || now === showSetting(wanted, name)) continue;
     const message = `This was changed to “${now}” while you were editing. Save again to replace that.`;
-    throw conflict("setting_changed", message, { field: name });
+    throw conflict("setting_changed", message, { field: name === "pointsRules" ? "pointsRules.win" : name });
   }
   const merged = { ...stored, ...Object.fromEntries(edited.map((name) => [name, wanted[name]])) };
   if (merged.minPlayers > merged.rosterMax)

@@ -1,16 +1,41 @@
 import { endpoints } from "@flag-league/domain";
-import { request, useApiForm } from "@/api";
+import { useRef } from "react";
+import { isTemporary, request, RequestError, useApiForm } from "@/api";
 import { AppText, FormCard, Page, SubmitButton, TextField } from "@/components/ui";
 import { toast } from "@/lib/toast";
 import { goBack } from "@/lib/url-state";
 import { PASSWORD_HINT } from "./CredentialsScreen";
 
+/** A try that got no reply may have worked, which makes its new password the current one. */
+function usePasswordChange() {
+  const unanswered = useRef<string[]>([]);
+  return async ({
+    currentPassword: typed,
+    newPassword,
+  }: {
+    currentPassword: string;
+    newPassword: string;
+  }) => {
+    const possible = [...new Set([typed, ...unanswered.current])];
+    for (const currentPassword of possible) {
+      try {
+        return await request(endpoints.changePassword, { body: { currentPassword, newPassword } });
+      } catch (error) {
+        if (isTemporary(error)) unanswered.current.unshift(newPassword);
+        const isWrong = error instanceof RequestError && error.code === "wrong_password";
+        if (!isWrong || currentPassword === possible.at(-1)) throw error;
+      }
+    }
+  };
+}
+
 export function PasswordScreen() {
+  const changePassword = usePasswordChange();
   const form = useApiForm(
     endpoints.changePassword.body,
     { currentPassword: "", newPassword: "" },
     async (body) => {
-      await request(endpoints.changePassword, { body });
+      await changePassword(body);
       toast("good", "Password changed");
       goBack("/account");
     },

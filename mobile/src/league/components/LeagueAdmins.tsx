@@ -1,6 +1,7 @@
 import { endpoints, type League, type Person } from "@flag-league/domain";
-import { useState } from "react";
-import { useRead, useWrite } from "@/api";
+import { router } from "expo-router";
+import { useState, type ComponentProps } from "react";
+import { useActor, useRead, useWrite } from "@/api";
 import {
   askFirst,
   Avatar,
@@ -14,12 +15,12 @@ import {
   ShowMore,
 } from "@/components/ui";
 
-const rowOf = (person: Person, onPress?: () => void) => (
+const rowOf = (person: Person, controls: Pick<ComponentProps<typeof ListRow>, "onPress" | "action">) => (
   <ListRow
     key={person.userId}
     leading={<Avatar name={person.displayName} photoUrl={person.photoUrl} />}
     title={person.displayName}
-    onPress={onPress}
+    {...controls}
   />
 );
 
@@ -30,15 +31,51 @@ function MemberChoice({ leagueId, onChoose }: { leagueId: string; onChoose(membe
         const others = members.filter(({ isAdmin }) => !isAdmin);
         if (others.length === 0)
           return (
-            <Notice text="Only a member can become an admin: a referee, or a coach or player of an approved team." />
+            <Notice text="Only a member with an account can become an admin: a referee, or a coach or player of an approved team." />
           );
         return (
           <ShowMore items={others}>
-            {(shown) => <ListCard>{shown.map((member) => rowOf(member, () => onChoose(member)))}</ListCard>}
+            {(shown) => (
+              <ListCard>{shown.map((member) => rowOf(member, { onPress: () => onChoose(member) }))}</ListCard>
+            )}
           </ShowMore>
         );
       }}
     </Loaded>
+  );
+}
+
+function RemoveAdminButton({
+  leagueId,
+  admin: { userId, displayName },
+}: {
+  leagueId: string;
+  admin: Person;
+}) {
+  const isSelf = useActor().userId === userId;
+  const remove = useWrite(endpoints.removeAdmin, {
+    done: isSelf ? "You are no longer an admin" : "Admin removed",
+    onDone: () => isSelf && router.dismissTo("/"),
+  });
+  const ask = () =>
+    askFirst({
+      title: isSelf ? "Step down as an admin?" : `Remove ${displayName} as an admin?`,
+      text: isSelf
+        ? "You keep your other roles, and your open invites stop working. Only another admin can undo this."
+        : "They keep their other roles, and their open invites stop working.",
+      yes: isSelf ? "Step down" : "Remove admin",
+      destructive: true,
+      onYes: () => remove.run({ params: { id: leagueId, userId } }),
+    });
+  return (
+    <Button
+      label={`Remove ${displayName}`}
+      icon="trash"
+      size="round"
+      variant="danger"
+      busy={remove.busy}
+      onPress={ask}
+    />
   );
 }
 
@@ -49,14 +86,18 @@ export function LeagueAdmins({ league: { id, admins } }: { league: League }) {
     setChoosing(false);
     askFirst({
       title: `Make ${displayName} an admin?`,
-      text: "They can then do all that you can in this league. It cannot be taken back.",
+      text: "They can then do all that you can in this league, which includes removing you.",
       yes: "Make admin",
       onYes: () => addAdmin.run({ params: { id }, body: { userId } }),
     });
   }
   return (
     <Section title="Admins">
-      <ListCard>{admins.map((admin) => rowOf(admin))}</ListCard>
+      <ListCard>
+        {admins.map((admin) =>
+          rowOf(admin, { action: admins.length > 1 && <RemoveAdminButton leagueId={id} admin={admin} /> }),
+        )}
+      </ListCard>
       <Button
         label="Add an admin"
         icon="add"

@@ -1,43 +1,11 @@
-import {
-  CATEGORY_LABELS,
-  endpoints,
-  LEAGUE_DEFAULTS,
-  type League,
-  type LeagueSettings,
-} from "@flag-league/domain";
+import { CATEGORY_LABELS } from "@flag-league/domain";
 import { View } from "react-native";
-import { useApiForm } from "@/api";
-import {
-  AppText,
-  ChoiceField,
-  FormCard,
-  optionsOf,
-  SubmitButton,
-  TextField,
-  useLeaveGuard,
-} from "@/components/ui";
+import { AppText, ChoiceField, FormCard, optionsOf, SubmitButton, TextField } from "@/components/ui";
+import type { useLeagueForm } from "../use-league-form";
 
-type LeagueFormProps = {
-  league?: League;
-  action: string;
-  /** Saves, and returns where to go then. */
-  save(settings: LeagueSettings): Promise<() => void>;
-};
+type LeagueFormProps = { form: ReturnType<typeof useLeagueForm>; action: string };
 
-export function LeagueForm({ league, action, save }: LeagueFormProps) {
-  const { name, category, rosterMax, minPlayers, gameMinutes, pointsRules } = league ?? {
-    ...LEAGUE_DEFAULTS,
-    name: "",
-    category: "mixed" as const,
-  };
-  const form = useApiForm(
-    endpoints.createLeague.body,
-    { name, category, rosterMax, minPlayers, gameMinutes, pointsRules },
-    async (settings) => {
-      leave(await save(settings));
-    },
-  );
-  const leave = useLeaveGuard(form);
+export function LeagueForm({ form, action }: LeagueFormProps) {
   const figure = { form, kind: "number", className: "flex-1" } as const;
   return (
     <FormCard>
@@ -64,7 +32,7 @@ export function LeagueForm({ league, action, save }: LeagueFormProps) {
           <TextField {...figure} name="pointsRules.loss" label="Loss" />
         </View>
         <AppText variant="caption" ink="muted">
-          A season keeps the points that it starts with.
+          A season keeps the category and points that it starts with.
         </AppText>
       </View>
       <SubmitButton form={form} label={action} />

@@ -1,26 +1,23 @@
-import { endpoints, type LeagueSettings } from "@flag-league/domain";
-import { write } from "@/api";
+import type { League } from "@flag-league/domain";
 import { EmptyState, Loaded, Page } from "@/components/ui";
-import { toast } from "@/lib/toast";
-import { goBack } from "@/lib/url-state";
 import { useLeague } from "../hooks";
+import { useSettingsForm } from "../use-league-form";
 import { LeagueAdmins } from "./LeagueAdmins";
 import { LeagueForm } from "./LeagueForm";
 
+function SettingsForm({ league }: { league: League }) {
+  return <LeagueForm form={useSettingsForm(league)} action="Save league" />;
+}
+
 export function LeagueSettingsScreen({ leagueId }: { leagueId: string }) {
   const league = useLeague(leagueId);
-  async function save(body: LeagueSettings) {
-    await write(endpoints.saveLeague, { params: { id: leagueId }, body });
-    toast("good", "League saved");
-    return () => goBack(`/leagues/${leagueId}`);
-  }
   return (
     <Page title="League settings" subtitle={league.data?.name} narrow>
       <Loaded query={league} fresh>
         {(loaded) =>
           loaded.joinCode ? (
             <>
-              <LeagueForm league={loaded} action="Save league" save={save} />
+              <SettingsForm league={loaded} />
               <LeagueAdmins league={loaded} />
             </>
           ) : (

@@ -17,7 +17,7 @@ export function AdminSeasonGate({
   const league = useLeague(season.data?.leagueId);
   // The server sends the join code to admins alone, so this is right even before a new role reaches the token.
   if (season.data && league.data?.joinCode) {
-    const subtitle = `${league.data.name} · ${season.data.name}`;
+    const subtitle = `${season.data.leagueName} · ${season.data.name}`;
     return (
       <Screen
         season={season.data}

@@ -1,7 +1,17 @@
 import { countOf, endpoints, type Registration, type RegistrationStatus } from "@flag-league/domain";
 import { View } from "react-native";
 import { useWrite } from "@/api";
-import { Button, Crest, EmptyState, ListCard, ListRow, Loaded, Page, Section } from "@/components/ui";
+import {
+  askFirst,
+  Button,
+  Crest,
+  EmptyState,
+  ListCard,
+  ListRow,
+  Loaded,
+  Page,
+  Section,
+} from "@/components/ui";
 import { Invites } from "@/invite";
 import type { AdminSeason } from "@/lib/admin-season";
 import { useRegistrations } from "../hooks";
@@ -15,8 +25,19 @@ const GROUPS: [RegistrationStatus, string][] = [
 
 function RegistrationRow({ registration, isClosed }: { registration: Registration; isClosed: boolean }) {
   const decide = useWrite(endpoints.decideRegistration);
-  const { id, status, teamName, playerCount, requestedByName, hasFixture } = registration;
-  const canDecide = !isClosed && !hasFixture && status !== "withdrawn";
+  const { id, status, teamName, playerCount, requestedByName, needsCoach } = registration;
+  const canDecide = !isClosed && status !== "withdrawn";
+  function choose(decision: "approved" | "rejected"): void {
+    const onYes = () => decide.run({ params: { id }, body: { status: decision } });
+    if (status !== "approved") return onYes();
+    askFirst({
+      title: `Take ${teamName} out of the season?`,
+      text: "Its coaches and players can no longer see the season. Any results stay in the table, marked withdrawn.",
+      yes: "Reject team",
+      destructive: true,
+      onYes,
+    });
+  }
   const button = (decision: "approved" | "rejected", label: string) => (
     <Button
       label={label}
@@ -25,22 +46,23 @@ function RegistrationRow({ registration, isClosed }: { registration: Registratio
       variant={decision === "approved" ? "primary" : "danger"}
       className="grow"
       busy={decide.busyWith?.body.status === decision}
-      onPress={() => decide.run({ params: { id }, body: { status: decision } })}
+      onPress={() => choose(decision)}
     />
   );
-  const secondThought = status === "approved" ? button("rejected", "Reject") : button("approved", "Approve");
+  const approve = !needsCoach && button("approved", "Approve");
+  const secondThought = status === "approved" ? button("rejected", "Reject") : approve;
   return (
     <>
       <ListRow
         leading={<Crest name={teamName} />}
         title={teamName}
-        detail={`${countOf(playerCount, "player")} · ${requestedByName}`}
+        detail={`${countOf(playerCount, "player")} · ${needsCoach ? "Its coach deleted their account" : requestedByName}`}
         action={canDecide && status !== "pending" && secondThought}
       />
       {canDecide && status === "pending" && (
         <View className="flex-row gap-2 px-4 pb-4">
           {button("rejected", "Reject")}
-          {button("approved", "Approve")}
+          {approve}
         </View>
       )}
     </>
@@ -63,7 +85,7 @@ export function RegistrationsScreen({ season, league, subtitle, isClosed }: Admi
               const group = registrations.filter((registration) => registration.status === status);
               const note =
                 status === "approved" && !isClosed
-                  ? "A decision can be changed until the team has a fixture."
+                  ? "A decision can be changed whenever all the team’s games are final, forfeit or cancelled."
                   : undefined;
               return (
                 group.length > 0 && (
