@@ -94,7 +94,7 @@ test("a season through the screens alone, from an empty server into the next sea
   const referee = await invite(admin, "Invite a referee", "Remy Referee");
   await see(referee, "No games assigned");
   await press(admin, "Back");
-  await press(admin, "Start season");
+  for (const name of ["Start season", "Start now"]) await press(admin, name);
   await expectStatus("Active");
 
   await openSection("Match days");
@@ -161,7 +161,7 @@ test("a season through the screens alone, from an empty server into the next sea
   for (const team of ["Hawks", "Owls"]) await press(admin, `Approve ${team}`);
   await see(admin, "Approved · 2");
   await press(admin, "Back");
-  await press(admin, "Start season");
+  for (const name of ["Start season", "Start now"]) await press(admin, name);
   await expectStatus("Active");
 
   await press(max, "Back");

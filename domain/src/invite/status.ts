@@ -17,6 +17,6 @@ export function inviteStep({ status, teamName }: Pick<ReceivedInvite, "status" |
     accepted: "You have accepted this invite",
     declined: "You have declined this invite",
     withdrawn: "This invite was withdrawn",
-    expired: "This invite has expired",
+    expired: "This invite has expired. Ask for a new one",
   }[status];
 }

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { conflict, type Refusal } from "../refusal";
+import { conflict, type Refusal, type RefusalDetails } from "../refusal";
 import { countOf } from "../words";
 
 export const SEASONS_PER_LEAGUE = 200;
@@ -18,20 +18,25 @@ type SeasonFacts = {
   unsettledGames: { id: string }[];
 };
 
+export function refuseStarting(approvedTeams: number): Refusal | undefined {
+  if (approvedTeams >= 2) return undefined;
+  return conflict("too_few_teams", "At least 2 approved teams are needed to start the season.");
+}
+
+export function refuseClosing(unsettledGames: number, details?: RefusalDetails): Refusal | undefined {
+  if (unsettledGames === 0) return undefined;
+  const message = `${countOf(unsettledGames, "game")} must be final, forfeit or cancelled before the season closes.`;
+  return conflict("games_unsettled", message, details);
+}
+
 export function refuseStageChange(season: SeasonFacts, target: SeasonStage): Refusal | undefined {
   if (season.status === "closed") return seasonClosed();
   if (target !== nextStage(season.status)) {
     return conflict("wrong_status", `A season moves from ${season.status} to ${nextStage(season.status)}.`);
   }
-  if (target === "active" && season.approvedTeams < 2) {
-    return conflict("too_few_teams", "At least 2 approved teams are needed to start the season.");
-  }
-  const unsettled = season.unsettledGames;
-  if (target === "closed" && unsettled.length > 0) {
-    const message = `${countOf(unsettled.length, "game")} must be final, forfeit or cancelled before the season closes.`;
-    return conflict("games_unsettled", message, { games: unsettled.map(({ id }) => ({ id })) });
-  }
-  return undefined;
+  const games = season.unsettledGames.map(({ id }) => ({ id }));
+  if (target === "closed") return refuseClosing(games.length, { games });
+  return target === "active" ? refuseStarting(season.approvedTeams) : undefined;
 }
 
 export const STAGE_LABELS: Record<SeasonStage, string> = {

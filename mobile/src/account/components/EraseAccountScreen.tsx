@@ -1,18 +1,38 @@
 import { endpoints, FORMER_PLAYER } from "@flag-league/domain";
-import { dropSession, request, useApiForm } from "@/api";
+import { useCallback, useEffect, useRef } from "react";
+import { currentSession, dropSession, isTemporary, request, useApiForm, useSession } from "@/api";
 import { AppText, FormCard, Page, SubmitButton, TextField } from "@/components/ui";
 import { toast } from "@/lib/toast";
 import { useRecorder } from "@/queue";
 import { UnsentGames } from "@/sync";
 
-export function EraseAccountScreen() {
+/** Deleting ends the sign-in. So if that ends after a try that got no reply, the try worked. */
+function useErasure() {
   const { queue } = useRecorder();
-  const form = useApiForm(endpoints.eraseAccount.body, { password: "" }, async (body) => {
-    await request(endpoints.eraseAccount, { body });
+  const isUnanswered = useRef(false);
+  const finish = useCallback(() => {
     queue.gameIds().forEach(queue.forget);
-    dropSession();
     toast("good", "Your account has been deleted");
-  });
+  }, [queue]);
+  useEffect(
+    () => useSession.subscribe(({ session }) => !session && isUnanswered.current && finish()),
+    [finish],
+  );
+
+  return async (body: { password: string }): Promise<void> => {
+    try {
+      await request(endpoints.eraseAccount, { body });
+    } catch (error) {
+      isUnanswered.current ||= isTemporary(error);
+      if (currentSession() || !isUnanswered.current) throw error;
+    }
+    finish();
+    dropSession();
+  };
+}
+
+export function EraseAccountScreen() {
+  const form = useApiForm(endpoints.eraseAccount.body, { password: "" }, useErasure());
   return (
     <Page title="Delete account" narrow>
       <UnsentGames />

@@ -4,22 +4,33 @@ import { Badge, Button, Chips, ListCard, ListRow, Page, Section } from "@/compon
 import { FixtureList } from "@/game";
 import { JoinCode } from "@/league";
 import type { AdminSeason } from "@/lib/admin-season";
-import { useSeasonGames } from "@/schedule";
+import { MoreGames, useGameCount, useGames } from "@/schedule";
 import { useRegistrations } from "../hooks";
 import { SeasonStatusCard } from "./SeasonStatusCard";
 
+function ResultsToConfirm({ seasonId }: { seasonId: string }) {
+  const { query, showMore } = useGames({ seasonId, states: ["submitted"] }, 5);
+  if (!query.data?.total) return null;
+  return (
+    <Section title="Results to confirm" note="A sheet becomes final by itself 24 hours after it arrives.">
+      <FixtureList games={query.data.games} step={Infinity} />
+      <MoreGames {...query.data} onPress={showMore} />
+    </Section>
+  );
+}
+
 export function DashboardScreen(props: AdminSeason) {
   const { season, league, isClosed } = props;
-  const games = useSeasonGames(season.id);
-  const submitted = games.filter(({ state }) => state === "submitted");
+  const gameCount = useGameCount({ seasonId: season.id });
   const pending =
     useRegistrations(season.id).data?.registrations.filter(({ status }) => status === "pending").length ?? 0;
-  const open = (page: string) => () => router.push(`/seasons/${season.id}/${page}`);
+  const open = (page: "registrations" | "match-days" | "referees" | "awards" | "reports") => () =>
+    router.push(`/seasons/${season.id}/${page}`);
   const seasons = league.seasons.map(({ id, name }) => ({ value: id, label: name }));
 
   return (
     <Page
-      title={league.name}
+      title={season.leagueName}
       subtitle={season.name}
       action={
         <Button
@@ -43,11 +54,7 @@ export function DashboardScreen(props: AdminSeason) {
       }
     >
       <SeasonStatusCard key={season.id} {...props} />
-      {submitted.length > 0 && (
-        <Section title="Results to confirm">
-          <FixtureList games={submitted} step={5} />
-        </Section>
-      )}
+      <ResultsToConfirm seasonId={season.id} />
       <ListCard>
         <ListRow
           icon="team"
@@ -59,7 +66,7 @@ export function DashboardScreen(props: AdminSeason) {
         <ListRow
           icon="calendar"
           title="Match days"
-          detail={countOf(games.length, "game")}
+          detail={gameCount === undefined ? "Dates and fixtures" : countOf(gameCount, "game")}
           onPress={open("match-days")}
         />
         <ListRow icon="referee" title="Referees" detail="Invite and assign" onPress={open("referees")} />

@@ -1,58 +1,23 @@
-import {
-  isRecordable,
-  countOf,
-  endpoints,
-  fixtureTitle,
-  type GameSummary,
-  type Person,
-} from "@flag-league/domain";
-import { useState } from "react";
+import { countOf, endpoints, type Person } from "@flag-league/domain";
 import { useWrite } from "@/api";
 import {
   askFirst,
   Avatar,
   Button,
   EmptyState,
-  FormCard,
   ListCard,
   ListRow,
   Loaded,
-  Notice,
   Page,
   Section,
-  Select,
-  ShowMore,
 } from "@/components/ui";
 import { Invites } from "@/invite";
 import type { AdminSeason } from "@/lib/admin-season";
-import { showDayAndTime } from "@/lib/dates";
-import { NO_REFEREE, refereeIdOf, refereeOptions, useSeasonGames } from "@/schedule";
 import { useReferees } from "../hooks";
-
-function Assignment({ game, officials }: { game: GameSummary; officials: Person[] }) {
-  const [warnings, setWarnings] = useState<string[]>([]);
-  const assign = useWrite(endpoints.assignReferee, {
-    onDone: (reply) => setWarnings([...new Set(reply.warnings.map(({ message }) => message))]),
-  });
-  return (
-    <>
-      <Select
-        label={fixtureTitle(game)}
-        hint={`${showDayAndTime(game.startsAt)} · ${game.field}`}
-        options={refereeOptions(officials, game)}
-        value={(assign.busyWith?.body ?? game).refereeId ?? NO_REFEREE}
-        onChange={(value) => assign.run({ params: { id: game.id }, body: { refereeId: refereeIdOf(value) } })}
-      />
-      {warnings.map((warning) => (
-        <Notice key={warning} kind="warning" text={warning} />
-      ))}
-    </>
-  );
-}
+import { Assignments } from "./Assignments";
 
 export function RefereesScreen({ season, league, subtitle, isClosed }: AdminSeason) {
   const referees = useReferees(season.id);
-  const openGames = useSeasonGames(season.id).filter(({ state }) => isRecordable(state));
   const remove = useWrite(endpoints.removeReferee, { done: "Referee removed" });
   const officials = [...(referees.data?.referees ?? []), ...league.admins];
   const askToRemove = ({ userId, displayName }: Person) =>
@@ -78,7 +43,7 @@ export function RefereesScreen({ season, league, subtitle, isClosed }: AdminSeas
                     key={referee.userId}
                     leading={<Avatar name={referee.displayName} photoUrl={referee.photoUrl} />}
                     title={referee.displayName}
-                    detail={`${countOf(referee.openGames, "game")} to record`}
+                    detail={isClosed ? undefined : `${countOf(referee.openGames, "game")} to record`}
                     action={
                       !isClosed && (
                         <Button
@@ -98,18 +63,8 @@ export function RefereesScreen({ season, league, subtitle, isClosed }: AdminSeas
         </Loaded>
         {!isClosed && <Invites kind="referee" scopeId={season.id} scopeName={league.name} />}
       </Section>
-      {openGames.length > 0 && (
-        <Section title="Assign to fixtures">
-          <ShowMore items={openGames} step={10}>
-            {(shown) => (
-              <FormCard>
-                {shown.map((game) => (
-                  <Assignment key={game.id} game={game} officials={officials} />
-                ))}
-              </FormCard>
-            )}
-          </ShowMore>
-        </Section>
+      {!isClosed && (
+        <Assignments gameMinutes={league.gameMinutes} seasonId={season.id} officials={officials} />
       )}
     </Page>
   );

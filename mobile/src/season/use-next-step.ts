@@ -1,0 +1,66 @@
+import {
+  countOf,
+  endpoints,
+  nextStage,
+  refuseClosing,
+  refuseStarting,
+  showSetting,
+  UNSETTLED_STATES,
+  type Season,
+  type SeasonStage,
+} from "@flag-league/domain";
+import { useState } from "react";
+import { reloadChanged, request, useTask, useWrite } from "@/api";
+import { askFirst } from "@/components/ui";
+
+/** What to ask before a step that is for good, from what the server says now. A blocked step has no question. */
+type Question = Omit<Parameters<typeof askFirst>[0], "onYes"> | undefined;
+
+async function startQuestion({ id }: Season): Promise<Question> {
+  const {
+    name,
+    teams,
+    leagueCategory: category,
+    pointsRules,
+  } = await request(endpoints.season, { params: { id } });
+  if (refuseStarting(teams.length)) return undefined;
+  const kept = `category (${showSetting({ category }, "category")}) and table points (${showSetting({ pointsRules }, "pointsRules")})`;
+  return {
+    title: `Start ${name} with ${countOf(teams.length, "team")}?`,
+    text: `This cannot be undone. No other team can ask to join, though you can still answer those that have asked. The season keeps its ${kept}.`,
+    yes: "Start now",
+  };
+}
+
+async function closeQuestion({ id: seasonId, name }: Season): Promise<Question> {
+  const query = { seasonId, states: UNSETTLED_STATES.join(), limit: 0 };
+  if (refuseClosing((await request(endpoints.seasonGames, { query })).total)) return undefined;
+  const { slots } = await request(endpoints.awardSlots, { query: { seasonId } });
+  const open = slots.filter(({ status }) => status === "open").length;
+  const warnings =
+    open > 0
+      ? [`${countOf(open, "MVP award has", "MVP awards have")} not been given, and cannot be afterwards.`]
+      : [];
+  return {
+    title: `Close ${name}?`,
+    text: [...warnings, "A closed season is read-only for good."].join(" "),
+    yes: "Close for good",
+    destructive: true,
+  };
+}
+
+export function useNextStep(season: Season) {
+  const { id, status } = season;
+  const [blockedAt, setBlockedAt] = useState<SeasonStage>();
+  const move = useWrite(endpoints.moveSeason);
+  const onYes = () => move.run({ params: { id }, body: { status: nextStage(status) ?? status } });
+  const prepare = useTask(async () => {
+    if (status === "draft") return onYes();
+    const question = await (status === "registration" ? startQuestion : closeQuestion)(season);
+    setBlockedAt(question ? undefined : status);
+    if (question) askFirst({ ...question, onYes });
+    // The screen may not have heard of what blocks it.
+    else await reloadChanged([{ topic: "registrations" }, { topic: "schedule" }]);
+  });
+  return { take: () => prepare.run(), busy: prepare.busy || move.busy, wasBlocked: blockedAt === status };
+}
