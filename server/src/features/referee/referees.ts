@@ -4,7 +4,7 @@ import { rolesChanged } from "../account/roles";
 import type { Tx } from "../../platform/database/store";
 import type { Db } from "../../platform/database/tables";
 import { seasonChanged } from "../../platform/live/publish";
-import { gameSummaryOf, publishGame } from "../game/summaries";
+import { fixtureEdited, gameSummaryOf, publishGame } from "../game/summaries";
 import { announceRole } from "../league/admins";
 import { seasonsOf, type SeasonRow } from "../season/seasons";
 
@@ -48,7 +48,7 @@ async function unassignUnstartedGames(tx: Tx, season: SeasonRow, refereeId: stri
   );
   const unassigned = await tx.db
     .updateTable("games")
-    .set((eb) => ({ refereeId: null, version: eb("version", "+", 1) }))
+    .set({ refereeId: null, ...fixtureEdited() })
     .where("id", "in", unstarted)
     .returning("id")
     .execute();
