@@ -10,7 +10,7 @@ import {
 import type { Tx } from "../../platform/database/store";
 import { teamChanged } from "../../platform/live/publish";
 import { notify, postToFeed } from "../feed/news";
-import { announce, newsOfGame } from "../game/game-news";
+import { announce, newsOfCancellation, newsOfGame } from "../game/game-news";
 import { adminsOf } from "../league/members";
 import { coachesOf } from "../roster/teams";
 
@@ -25,15 +25,13 @@ export async function announceStep(tx: Tx, { action, after: game }: BatchStep): 
         game,
       ]);
     }
-    case "cancel": {
-      const text = `${fixtureTitle(game)} on match day ${game.matchDayNumber} was cancelled.`;
-      return announce(tx, newsOfGame(game, "scheduleChange", text), [game]);
-    }
+    case "cancel":
+      return announce(tx, newsOfCancellation(game), [game]);
     case "reopen":
     case "reset": {
       const text = `${fixtureTitle(game)} was ${action.kind === "reset" ? "reset to 0–0" : "reopened"}: ${action.reason}`;
       if (game.state === "live") return postToFeed(tx, newsOfGame(game, "result", text));
-      return announce(tx, { ...newsOfGame(game, "scheduleChange", text), kickoff: game.startsAt }, [game]);
+      return announce(tx, newsOfGame(game, "scheduleChange", text), [game]);
     }
     default:
   }
