@@ -1,6 +1,6 @@
 /** Past these the oldest make way, since it is the newest that says when and where to play. */
 export const NEWS_KEPT = {
-  /** Of schedule changes, and again of results, for one person in one league. */
+  /** Of each type, for one person from one league. */
   notifications: 50,
   /** Schedule changes in one season's feed. */
   feedItems: 1000,

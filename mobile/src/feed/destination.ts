@@ -1,21 +1,24 @@
-import type { FeedItem } from "@flag-league/domain";
+import { NO_ROLES, type FeedItem, type Roles } from "@flag-league/domain";
+import { router, type Href } from "expo-router";
+import { currentSession } from "@/api";
 
-/** The screen that an item is about. */
-export function destinationOf({ type, refKind, refId, leagueId, seasonId }: Partial<FeedItem>): string {
+/** The screen that an item is about, or Home if it tells of a place that is now closed to its reader. */
+export function destinationOf(item: Partial<FeedItem>, roles: Roles): Href {
+  const { type, refKind, refId = "", leagueId, seasonId, matchDayId } = item;
+  if (refKind === undefined) return "/notifications";
+  if (refKind === "game") return `/games/${refId}`;
+  if (refKind === "invite") return `/invite?id=${refId}`;
+  if (refKind === "team") return [...roles.coach, ...roles.player].includes(refId) ? `/teams/${refId}` : "/";
+
+  if (!leagueId || !roles.member.includes(leagueId)) return "/";
+  if (refKind === "award") return `/leagues/${leagueId}?season=${seasonId}&tab=awards`;
   if (type === "registrationRequest") return `/seasons/${refId}/registrations`;
-  switch (refKind) {
-    case "game":
-      return `/games/${refId}`;
-    case "team":
-      return `/teams/${refId}`;
-    case "league":
-      return `/leagues/${refId}`;
-    case "invite":
-      return `/invite?id=${refId}`;
-    case "award":
-    case "season":
-      return `/leagues/${leagueId}?season=${seasonId}&tab=${refKind === "award" ? "awards" : "schedule"}`;
-    default:
-      return "/notifications";
-  }
+  if (type === "scheduleChange")
+    return `/leagues/${leagueId}?season=${seasonId}&tab=schedule&day=${matchDayId ?? ""}`;
+  return refKind === "season" && roles.admin.includes(leagueId)
+    ? `/seasons/${refId}`
+    : `/leagues/${leagueId}`;
 }
+
+export const openNews = (item: Partial<FeedItem>): void =>
+  router.push(destinationOf(item, currentSession()?.roles ?? NO_ROLES));

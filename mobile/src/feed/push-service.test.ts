@@ -9,10 +9,10 @@ beforeEach(() => {
   server = freshServer();
   keepSession(server.sessionOf(NEWCOMER.userId));
   items = [];
-  server.on(endpoints.notifications, () => ({ items, nextCursor: null }));
+  server.on(endpoints.notifications, () => ({ items, nextCursor: null, unreadCount: items.length }));
 });
 
-const arrive = (text) =>
+const arrive = (text, unread = true) =>
   items.unshift({
     id: String(items.length + 1),
     type: "result",
@@ -21,13 +21,17 @@ const arrive = (text) =>
     refId: "game",
     leagueId: null,
     seasonId: null,
+    leagueName: null,
+    matchDayId: null,
     kickoff: null,
+    kickoffIsOff: false,
+    unread,
     createdAt: "",
   });
 
 async function listenFor(milliseconds, service = createLocalPushService(NEWCOMER.userId)) {
-  const serverVersions = [];
-  const stop = service.onMessage(({ text }) => serverVersions.push(text));
+  const heard = [];
+  const stop = service.onMessage(({ text }) => heard.push(text));
   await jest.advanceTimersByTimeAsync(milliseconds);
   stop();
   return heard;
@@ -37,6 +41,7 @@ test("each new notification is handed on once, oldest first, across restarts", a
   arrive("From before this device");
   expect(await listenFor(100)).toEqual([]);
   arrive("First");
+  arrive("Read on another device", false);
   arrive("Second");
   expect([await listenFor(60_000), await listenFor(60_000)]).toEqual([["First", "Second"], []]);
 });

@@ -1,8 +1,9 @@
 import { endpoints, type FeedItem } from "@flag-league/domain";
-import { QueryObserver } from "@tanstack/react-query";
-import { queryClient, queryKeyOf, request } from "@/api";
+import { InfiniteQueryObserver } from "@tanstack/react-query";
+import { queryClient, request } from "@/api";
 import { deviceStore } from "@/lib/device-store";
 import { newId } from "@/lib/new-id";
+import { notificationPages } from "./pages";
 
 export type PushMessage = Pick<FeedItem, "text"> & Partial<FeedItem>;
 export type LocalReminder = { at: Date; text: string };
@@ -23,12 +24,19 @@ export function createLocalPushService(userId: string): PushService {
   let reminders: LocalReminder[] = [];
 
   /** The mark is on the device, so that neither a reload nor a second tab shows one twice. */
-  function takeUnseen(items: FeedItem[]): PushMessage[] {
+  function takeUnseen(items: (FeedItem & { unread: boolean })[]): PushMessage[] {
     const mark = deviceStore.get(markKey);
     const newest = Number(items[0]?.id ?? 0);
-    if (mark === null || newest > Number(mark)) deviceStore.set(markKey, String(newest));
+    try {
+      if (mark === null || newest > Number(mark)) deviceStore.set(markKey, String(newest));
+    } catch {
+      // With no room for the mark they would be shown at every poll. The bell still counts them.
+      return [];
+    }
     // What came before this device's first look is in the list, and is no news.
-    return mark === null ? [] : items.filter(({ id }) => Number(id) > Number(mark)).reverse();
+    return mark === null
+      ? []
+      : items.filter(({ id, unread }) => unread && Number(id) > Number(mark)).reverse();
   }
 
   function takeDueReminders(): LocalReminder[] {
@@ -51,17 +59,16 @@ export function createLocalPushService(userId: string): PushService {
     },
 
     onMessage(handler) {
-      const poll = new QueryObserver(queryClient, {
-        queryKey: queryKeyOf(endpoints.notifications, { poll: userId }),
-        queryFn: async () => {
-          const { items } = await request(endpoints.notifications, { query: {} }, userId);
-          [...takeUnseen(items), ...takeDueReminders()].forEach(handler);
-          return null;
-        },
+      const poll = new InfiniteQueryObserver(queryClient, {
+        ...notificationPages(userId),
         refetchInterval: POLL_MS,
         staleTime: 0,
       });
-      return poll.subscribe(() => undefined);
+      return poll.subscribe(({ data, isSuccess, isFetching }) => {
+        if (isFetching) return;
+        const unseen = isSuccess ? takeUnseen(data.pages[0]?.items ?? []) : [];
+        [...unseen, ...takeDueReminders()].forEach(handler);
+      });
     },
 
     schedule: (localReminder) => void reminders.push(localReminder),

@@ -1,24 +1,21 @@
-import type { FeedItem, NotificationType } from "@flag-league/domain";
-import { router } from "expo-router";
-import { Button, EmptyState, ListCard, ListRow, Loaded, type IconName } from "@/components/ui";
-import { showDayAndTime } from "@/lib/dates";
-import { destinationOf } from "../destination";
-import { useNewsPages } from "../hooks";
+import type { FeedItem } from "@flag-league/domain";
+import { Badge, ListCard, ListRow } from "@/components/ui";
+import { showDayAndTime, showShortDay } from "@/lib/dates";
+import { openNews } from "../destination";
+import { NEWS_TYPES } from "../news-types";
+import { inOneLine, kickoffLine } from "../wording";
 
-export const NEWS_TYPES: Record<NotificationType, { icon: IconName; label: string }> = {
-  invite: { icon: "invite", label: "Invites" },
-  registrationRequest: { icon: "team", label: "Registration requests" },
-  registrationDecision: { icon: "done", label: "Registration decisions" },
-  reminder: { icon: "clock", label: "Game reminders" },
-  result: { icon: "referee", label: "Final results" },
-  award: { icon: "award", label: "Awards" },
-  scheduleChange: { icon: "calendar", label: "Schedule changes" },
-  sheet: { icon: "list", label: "Game sheets and no-shows" },
-  rosterRequest: { icon: "people", label: "Requests to join and walk-ons" },
-  role: { icon: "key", label: "Changes to my roles" },
-};
+/** Beside a kickoff, a second time of day could be taken for it. */
+function detailOf(item: FeedItem): string {
+  const { leagueName, createdAt } = item;
+  return item.kickoff
+    ? `${kickoffLine(item)}\n${inOneLine(leagueName, `Posted ${showShortDay(createdAt)}`)}`
+    : inOneLine(leagueName, `Posted ${showDayAndTime(createdAt)}`);
+}
 
-export function NewsList({ items }: { items: readonly FeedItem[] }) {
+export type NewsListProps = { items: readonly FeedItem[]; unreadIds?: readonly string[] };
+
+export function NewsList({ items, unreadIds }: NewsListProps) {
   return (
     <ListCard>
       {items.map((item) => (
@@ -26,38 +23,11 @@ export function NewsList({ items }: { items: readonly FeedItem[] }) {
           key={item.id}
           icon={NEWS_TYPES[item.type].icon}
           title={item.text}
-          detail={item.kickoff ? `Kickoff ${showDayAndTime(item.kickoff)}` : showDayAndTime(item.createdAt)}
-          onPress={() => router.push(destinationOf(item))}
+          detail={detailOf(item)}
+          trailing={unreadIds?.includes(item.id) && <Badge label="New" ink="gold" />}
+          onPress={() => openNews(item)}
         />
       ))}
     </ListCard>
-  );
-}
-
-export function PagedNews({ leagueId }: { leagueId?: string }) {
-  const news = useNewsPages(leagueId);
-  const text = leagueId
-    ? "Results, awards and schedule changes appear here."
-    : "Invites, reminders and results for you appear here.";
-  return (
-    <Loaded query={news}>
-      {({ pages }) => {
-        const items = pages.flatMap((page) => page.items);
-        if (items.length === 0) return <EmptyState icon="bell" title="Nothing yet" text={text} />;
-        return (
-          <>
-            <NewsList items={items} />
-            {news.hasNextPage && (
-              <Button
-                label="Show older"
-                variant="quiet"
-                busy={news.isFetchingNextPage}
-                onPress={() => void news.fetchNextPage()}
-              />
-            )}
-          </>
-        );
-      }}
-    </Loaded>
   );
 }

@@ -2,7 +2,7 @@ import { endpoints, NOTIFICATION_TYPES, type NotificationType } from "@flag-leag
 import { View } from "react-native";
 import { queryClient, queryKeyOf, request, useRead, useTask } from "@/api";
 import { Choosable, ListCard, ListRow, Loaded, Page, Section } from "@/components/ui";
-import { NEWS_TYPES } from "./NewsList";
+import { NEWS_TYPES } from "../news-types";
 
 function TypeSwitch({ type, saved }: { type: NotificationType; saved: boolean }) {
   const save = useTask(

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { Button, Page } from "@/components/ui";
-import { PagedNews } from "./NewsList";
+import { useNotificationReading } from "../use-notifications";
+import { NewsPages } from "./NewsPages";
 
 export function NotificationsScreen() {
   const settings = (
@@ -14,7 +15,10 @@ export function NotificationsScreen() {
   );
   return (
     <Page title="Notifications" action={settings}>
-      <PagedNews />
+      <NewsPages
+        {...useNotificationReading()}
+        emptyText="Invites, reminders and results for you appear here."
+      />
     </Page>
   );
 }

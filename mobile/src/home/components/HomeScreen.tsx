@@ -1,10 +1,9 @@
-import { INVITE_PHRASES, type Endpoints, type ReplyOf } from "@flag-league/domain";
+import { INVITE_PHRASES, inviteStep, type Endpoints, type ReplyOf } from "@flag-league/domain";
 import { router } from "expo-router";
 import { View } from "react-native";
 import {
   AppText,
   Backdrop,
-  Button,
   COLUMN,
   ListCard,
   ListRow,
@@ -14,7 +13,7 @@ import {
   Section,
   Wordmark,
 } from "@/components/ui";
-import { NewsList } from "@/feed";
+import { Bell, NewsList } from "@/feed";
 import { FixtureList } from "@/game";
 import { UnsentGames } from "@/sync";
 import { ToneContext } from "@/theme";
@@ -28,13 +27,13 @@ function HomeSections({ leagues, teams, games, invites, feed }: ReplyOf<Endpoint
       {invites.length > 0 && (
         <Section title="Invites">
           <ListCard>
-            {invites.map(({ id, kind, inviterName, scopeName }) => (
+            {invites.map((invite) => (
               <ListRow
-                key={id}
+                key={invite.id}
                 icon="invite"
-                title={`${inviterName} invited you to ${INVITE_PHRASES[kind]} ${scopeName}`}
-                detail="Enter or scan the code that they shared"
-                onPress={() => router.push("/invite")}
+                title={`${invite.inviterName} invited you to ${INVITE_PHRASES[invite.kind]} ${invite.scopeName}`}
+                detail={inviteStep(invite)}
+                onPress={() => router.push(`/invite?id=${invite.id}`)}
               />
             ))}
           </ListCard>
@@ -79,13 +78,7 @@ export function HomeScreen() {
       <View className={`${COLUMN} gap-1 pb-5 pt-3`}>
         <View className="flex-row items-center justify-between">
           <Wordmark />
-          <Button
-            label="Notifications"
-            icon="bell"
-            size="round"
-            variant="quiet"
-            onPress={() => router.push("/notifications")}
-          />
+          <Bell />
         </View>
         <AppText variant="display" role="heading" aria-level={1} numberOfLines={1}>
           {home.data ? `Hello, ${home.data.displayName.split(" ")[0]}` : "Hello"}

@@ -1,5 +1,5 @@
 import { countOf, STAGE_LABELS, type LeagueSummary, type TeamSummary } from "@flag-league/domain";
-import { router } from "expo-router";
+import { router, type Href } from "expo-router";
 import { Crest, ListCard, ListRow } from "@/components/ui";
 
 export function LeagueList({
@@ -7,7 +7,7 @@ export function LeagueList({
   pathOf,
 }: {
   leagues: LeagueSummary[];
-  pathOf(league: LeagueSummary): string;
+  pathOf(league: LeagueSummary): Href;
 }) {
   return (
     <ListCard>

@@ -1,4 +1,4 @@
-import { sidesOf, type GameSummary } from "@flag-league/domain";
+import type { GameSummary } from "@flag-league/domain";
 import { router } from "expo-router";
 import { View } from "react-native";
 import { useActor } from "@/api";
@@ -20,7 +20,7 @@ export function AdminScreen() {
   return (
     <Page title="Your leagues">
       <Loaded query={useHome()}>
-        {({ leagues, games }) => (
+        {({ leagues, gamesByRole }) => (
           <>
             <View className="gap-2">
               <LeagueList
@@ -34,7 +34,7 @@ export function AdminScreen() {
                 onPress={() => router.push("/leagues/new")}
               />
             </View>
-            <NextGames games={games.filter(({ leagueId }) => admin.includes(leagueId))} />
+            <NextGames games={gamesByRole.admin} />
           </>
         )}
       </Loaded>
@@ -48,7 +48,7 @@ export function TeamsScreen({ role }: { role: "coach" | "player" }) {
   return (
     <Page title={role === "coach" ? "Teams you coach" : "Your teams"}>
       <Loaded query={useHome()}>
-        {({ teams, games }) => (
+        {({ teams, gamesByRole }) => (
           <>
             <View className="gap-2">
               <TeamList teams={teams.filter(({ id }) => teamIds.includes(id))} />
@@ -73,9 +73,7 @@ export function TeamsScreen({ role }: { role: "coach" | "player" }) {
                 </ListCard>
               )}
             </View>
-            <NextGames
-              games={games.filter((game) => sidesOf(game).some(({ teamId }) => teamIds.includes(teamId)))}
-            />
+            <NextGames games={gamesByRole[role]} />
           </>
         )}
       </Loaded>

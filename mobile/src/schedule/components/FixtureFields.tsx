@@ -1,4 +1,5 @@
-import { fixtureTitle, type GameSummary, type MatchDayPlan } from "@flag-league/domain";
+import { fixtureTitle, type GameSummary, type MatchDayPlan, type Person } from "@flag-league/domain";
+import { useState } from "react";
 import { View } from "react-native";
 import type { ApiForm } from "@/api";
 import {
@@ -12,77 +13,135 @@ import {
   type Option,
 } from "@/components/ui";
 import { STATE_LABELS } from "@/game";
-import type { MatchDayDraft } from "../match-day-draft";
+import { isUnstarted, type MatchDayDraft } from "../match-day-draft";
+import { refereeOptions } from "../referee-options";
 
-type FixtureFieldsProps = {
+export type FixtureFieldsProps = {
   form: ApiForm<MatchDayDraft, MatchDayPlan>;
   index: number;
   /** The game as stored, unless the fixture is new. */
   game?: GameSummary;
-  options: { teams: Option[]; fields: Option[]; referees: Option[] };
+  choices: { teams: Option[]; fields: Option[]; officials: readonly Person[] };
+  isOnDay: boolean;
   warnings: string[];
   onRemove(): void;
 };
 
-export function FixtureFields({ form, index, game, options, warnings, onRemove }: FixtureFieldsProps) {
-  const isPlayed = game !== undefined && game.state !== "scheduled";
-  const title = `Fixture ${index + 1}`;
-  const half = { form, className: "md:flex-1" };
+const COLUMNS = {
+  homeTeamId: { label: "Home team", width: "flex-1" },
+  awayTeamId: { label: "Away team", width: "flex-1" },
+  date: { label: "Kickoff date", width: "w-[164px]" },
+  startsAt: { label: "Kickoff", width: "w-[140px]" },
+  field: { label: "Field", width: "w-[132px]" },
+  refereeId: { label: "Referee", width: "w-[184px]" },
+};
+
+/** A fixture's controls, for a card or for a row under headings. */
+function partsOf({ form, index, game, choices, warnings, onRemove }: FixtureFieldsProps, inRow: boolean) {
+  const bound = (column: keyof typeof COLUMNS) => ({
+    form,
+    name: `fixtures.${index}.${column}` as const,
+    label: COLUMNS[column].label,
+    hideLabel: inRow,
+    className: inRow ? COLUMNS[column].width : "sm:flex-1",
+  });
+  const started = isUnstarted(game) ? undefined : game;
+  return {
+    group: { role: "group", "aria-label": `Fixture ${index + 1}` } as const,
+    fixedTeams: started && fixtureTitle(started),
+    state: started && <Badge label={STATE_LABELS[started.state]} />,
+    teams: (
+      <>
+        <SelectField {...bound("homeTeamId")} options={choices.teams} />
+        <SelectField {...bound("awayTeamId")} options={choices.teams} />
+      </>
+    ),
+    date: <MomentField {...bound("date")} mode="date" />,
+    slot: (
+      <>
+        <MomentField {...bound("startsAt")} mode="time" />
+        <SelectField {...bound("field")} options={choices.fields} typeYourOwn="Type a field’s name" />
+        <SelectField {...bound("refereeId")} options={refereeOptions(choices.officials, game)} />
+      </>
+    ),
+    remove: !started && (
+      <Button
+        label={`Remove fixture ${index + 1}`}
+        icon="trash"
+        size="round"
+        variant="danger"
+        onPress={onRemove}
+      />
+    ),
+    notices: warnings.map((warning) => <Notice key={warning} kind="warning" text={warning} />),
+  };
+}
+
+/** It has a date of its own on show whenever that is not the match day's. */
+export function FixtureCard(props: FixtureFieldsProps) {
+  const { group, fixedTeams, state, teams, date, slot, remove, notices } = partsOf(props, false);
+  const [showsDate, setShowsDate] = useState(!props.isOnDay);
+  if (!showsDate && !props.isOnDay) setShowsDate(true);
   return (
-    <View role="group" aria-label={title}>
+    <View {...group}>
       <FormCard>
-        <View className="min-h-12 flex-row items-center gap-3">
+        <View className="min-h-12 flex-row items-center gap-2">
           <AppText variant="heading" className="flex-1">
-            {isPlayed ? fixtureTitle(game) : title}
+            {fixedTeams ?? group["aria-label"]}
           </AppText>
-          {isPlayed ? (
-            <Badge label={STATE_LABELS[game.state]} />
-          ) : (
+          {state}
+          {!showsDate && (
             <Button
-              label={`Remove fixture ${index + 1}`}
-              icon="trash"
+              label={`Another date for fixture ${props.index + 1}`}
+              icon="calendar"
               size="round"
-              variant="danger"
-              onPress={onRemove}
+              variant="quiet"
+              onPress={() => setShowsDate(true)}
             />
           )}
+          {remove}
         </View>
-        {!isPlayed && (
-          <View className="gap-4 md:flex-row">
-            <SelectField
-              {...half}
-              name={`fixtures.${index}.homeTeamId`}
-              label="Home team"
-              options={options.teams}
-            />
-            <SelectField
-              {...half}
-              name={`fixtures.${index}.awayTeamId`}
-              label="Away team"
-              options={options.teams}
-            />
-          </View>
-        )}
-        <View className="gap-4 md:flex-row">
-          <MomentField {...half} name={`fixtures.${index}.startsAt`} label="Kickoff" mode="time" />
-          <SelectField
-            {...half}
-            name={`fixtures.${index}.field`}
-            label="Field"
-            options={options.fields}
-            typeYourOwn="Type a field’s name"
-          />
-          <SelectField
-            {...half}
-            name={`fixtures.${index}.refereeId`}
-            label="Referee"
-            options={options.referees}
-          />
-        </View>
-        {warnings.map((warning) => (
-          <Notice key={warning} kind="warning" text={warning} />
-        ))}
+        {!fixedTeams && <View className="gap-4 sm:flex-row">{teams}</View>}
+        {showsDate && <View className="sm:flex-row">{date}</View>}
+        <View className="gap-4 sm:flex-row">{slot}</View>
+        {notices}
       </FormCard>
+    </View>
+  );
+}
+
+export function FixtureHeadings() {
+  return (
+    <View aria-hidden className="flex-row gap-2 pr-14">
+      {Object.values(COLUMNS).map(({ label, width }) => (
+        <AppText key={label} variant="label" ink="muted" className={width}>
+          {label}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+export function FixtureTableRow(props: FixtureFieldsProps) {
+  const { group, fixedTeams, state, teams, date, slot, remove, notices } = partsOf(props, true);
+  return (
+    <View {...group} className="gap-2">
+      <View className="flex-row items-start gap-2">
+        {fixedTeams ? (
+          <View className="min-h-14 flex-1 flex-row items-center gap-2 px-1">
+            <AppText variant="row" className="flex-1">
+              {fixedTeams}
+            </AppText>
+            {state}
+          </View>
+        ) : (
+          teams
+        )}
+        {date}
+        {slot}
+        <View className="w-12 pt-1">{remove}</View>
+      </View>
+      {notices}
     </View>
   );
 }

@@ -1,50 +1,69 @@
-import { isSettled, type ScheduledDay } from "@flag-league/domain";
-import type { ReactNode } from "react";
-import { Chips, EmptyState, Loaded, Notice, Section } from "@/components/ui";
+import { endpoints, type Endpoints, type NumberedDay, type ReplyOf } from "@flag-league/domain";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { isDenial, useRead } from "@/api";
+import { EmptyState, Loaded, Notice, Section } from "@/components/ui";
 import { FixtureList } from "@/game";
 import { showPlainDate } from "@/lib/dates";
-import { useUrlChoice } from "@/lib/url-state";
-import { useMatchDays } from "../hooks";
+import { useParam } from "@/lib/url-state";
+import { useGameLimit, useTopRowsFirst } from "../hooks";
+import { DayChips } from "./DayChips";
+import { MoreGames } from "./MoreGames";
 
-type ScheduleProps = { seasonId: string; emptyText?: string; actionFor?(day: ScheduledDay): ReactNode };
+const GAMES_AT_FIRST = 12;
+const GAMES_ON_SCREEN = 5;
 
-function Days({ days, actionFor }: Pick<ScheduleProps, "actionFor"> & { days: ScheduledDay[] }) {
-  const options = days.map(({ id, number }) => ({ value: id, label: `Day ${number}` }));
-  const current = days.find(({ games }) => games.some(({ state }) => !isSettled(state))) ?? days.at(-1);
-  const [dayId, setDayId] = useUrlChoice("day", options, current?.id);
-  const day = days.find(({ id }) => id === dayId);
+export type ShownDay = NonNullable<ReplyOf<Endpoints["schedule"]>["day"]>;
+
+type ScheduleProps = { seasonId: string; emptyText?: string; actionFor?(day: ShownDay): ReactNode };
+
+function Games({ day, onMore }: { day: ShownDay; onMore(): void }) {
+  const games = useTopRowsFirst(day.games, GAMES_ON_SCREEN);
+  if (day.total === 0) return <Notice text="This match day has no fixtures yet." />;
   return (
     <>
-      <Chips label="Match day" options={options} value={dayId} onChange={setDayId} scrolls />
-      {day && (
-        <Section title={`Match day ${day.number} · ${showPlainDate(day.date)}`}>
-          {day.games.length > 0 ? (
-            <FixtureList games={day.games} />
-          ) : (
-            <Notice text="This match day has no fixtures yet." />
-          )}
-          {actionFor?.(day)}
-        </Section>
-      )}
+      <FixtureList games={games} step={Infinity} />
+      <MoreGames {...day} onPress={onMore} />
     </>
   );
 }
 
-/** One match day at a time, starting at the first that has a game to come. */
-export function Schedule({
+function SeasonSchedule({
   seasonId,
   emptyText = "They appear when an admin sets them.",
   actionFor,
 }: ScheduleProps) {
+  const matchDayId = useParam("day");
+  const { limit, showMore } = useGameLimit(GAMES_AT_FIRST);
+  const schedule = useRead(
+    endpoints.schedule,
+    { query: { seasonId, matchDayId, limit } },
+    { keepPrevious: true },
+  );
+  // The chips outlast a day that fails to load, or there would be no way back to one that did.
+  const [days, setDays] = useState<NumberedDay[]>(schedule.data?.matchDays ?? []);
+  if (schedule.data && schedule.data.matchDays !== days) setDays(schedule.data.matchDays);
+  const chosen = days.find(({ id }) => id === matchDayId) ?? schedule.data?.day;
   return (
-    <Loaded query={useMatchDays(seasonId)}>
-      {({ matchDays }) =>
-        matchDays.length > 0 ? (
-          <Days days={matchDays} actionFor={actionFor} />
-        ) : (
-          <EmptyState icon="calendar" title="No match days yet" text={emptyText} />
-        )
-      }
-    </Loaded>
+    <>
+      {days.length > 0 && !isDenial(schedule.error) && (
+        <DayChips days={days} value={chosen?.id} onChange={(day) => router.setParams({ day })} />
+      )}
+      <Loaded query={schedule}>
+        {({ day }) =>
+          day ? (
+            <Section title={`Match day ${day.number} · ${showPlainDate(day.date)}`}>
+              <Games key={day.id} day={day} onMore={showMore} />
+              {actionFor?.(day)}
+            </Section>
+          ) : (
+            <EmptyState icon="calendar" title="No match days yet" text={emptyText} />
+          )
+        }
+      </Loaded>
+    </>
   );
 }
+
+/** One match day at a time: the one in the address, or else the first that has a game to come. */
+export const Schedule = (props: ScheduleProps) => <SeasonSchedule key={props.seasonId} {...props} />;

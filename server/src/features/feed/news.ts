@@ -1,4 +1,4 @@
-import { NEWS_KEPT, type FeedItem, type NotificationType } from "@flag-league/domain";
+import { NEWS_KEPT, type FeedItem } from "@flag-league/domain";
 import { parsePrefs } from "../account/profile";
 import type { Tx } from "../../platform/database/store";
 import { anyOf } from "../../platform/database/tables";
@@ -54,31 +54,33 @@ export async function notifyEach(tx: Tx, deliveries: readonly Delivery[]): Promi
       .filter((userId) => prefs.has(userId) && prefs.get(userId)?.[news.type] !== false)
       .map((userId) => ({ ...news, userId, unread: 1 as const, createdAt: now })),
   );
-  for (const userId of new Set(rows.map((row) => row.userId))) userChanged(tx, userId, "notifications");
-  while (rows.length > 0)
-    await db.insertInto("notifications").values(rows.splice(0, ROWS_PER_INSERT)).execute();
+  if (rows.length === 0) return;
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT)
+    await db
+      .insertInto("notifications")
+      .values(rows.slice(start, start + ROWS_PER_INSERT))
+      .execute();
+  const told = [...new Set(rows.map(({ userId }) => userId))];
+  await trimNotifications(tx, told, [...new Set(rows.map(({ type }) => type))]);
+  for (const userId of told) userChanged(tx, userId, "notifications");
 }
 
 export const notify = (tx: Tx, userIds: readonly string[], news: News): Promise<void> =>
   notifyEach(tx, [{ userIds, news }]);
 
-/** Drops all but these users' newest notifications of a type that a league's admin can cause without end. */
-export async function trimNotifications(
-  { db }: Tx,
-  userIds: readonly string[],
-  { leagueId, type }: { leagueId: string; type: NotificationType },
-): Promise<void> {
+/** Counted by league and type, so that a flood of one kind pushes out no other. */
+async function trimNotifications({ db }: Tx, userIds: string[], types: News["type"][]): Promise<void> {
   const ranked = db
     .selectFrom("notifications")
     .select(({ fn }) => [
       "id",
       fn
         .agg<number>("row_number")
-        .over((rows) => rows.partitionBy("userId").orderBy("id", "desc"))
+        .over((rows) => rows.partitionBy(["userId", "leagueId", "type"]).orderBy("id", "desc"))
         .as("place"),
     ])
-    .where("userId", "in", anyOf(userIds))
-    .where((eb) => eb.and({ leagueId, type }));
+    .where("userId", "in", userIds)
+    .where("type", "in", types);
   const surplus = db
     .selectFrom(ranked.as("ranked"))
     .select("id")

@@ -1,7 +1,7 @@
 import { fixtureTitle, groupBy, type GameSummary, type NotificationType } from "@flag-league/domain";
 import type { Tx } from "../../platform/database/store";
 import { anyOf, type Db } from "../../platform/database/tables";
-import { notify, postToFeed, trimNotifications, type LeagueNews } from "../feed/news";
+import { notify, postToFeed, type LeagueNews } from "../feed/news";
 
 export const newsOfGame = (game: GameSummary, type: NotificationType, text: string): LeagueNews => ({
   type,
@@ -68,8 +68,6 @@ export const peopleOfGames = async ({ db }: Tx, games: readonly Participants[]):
 
 /** Posts to the feed, and notifies the players, coaches and referees of these games. */
 export async function announce(tx: Tx, news: LeagueNews, games: readonly Participants[]): Promise<void> {
-  const userIds = await peopleOfGames(tx, games);
   await postToFeed(tx, news);
-  await notify(tx, userIds, news);
-  await trimNotifications(tx, userIds, news);
+  await notify(tx, await peopleOfGames(tx, games), news);
 }

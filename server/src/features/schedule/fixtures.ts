@@ -12,6 +12,7 @@ import {
 } from "@flag-league/domain";
 import type { Tx } from "../../platform/database/store";
 import type { Db } from "../../platform/database/tables";
+import { fixtureEdited } from "../game/summaries";
 import { adminsOf } from "../league/members";
 import { refereesOf } from "../referee/referees";
 import type { SeasonRow } from "../season/seasons";
@@ -64,18 +65,11 @@ export async function moveFixture(
       startsAt,
       field: placement.field,
       refereeId,
-      version: before.version + 1,
+      ...fixtureEdited(),
     })
     .$if(startsAt !== before.startsAt || teamsChanged, (update) => update.set({ reminded: 0 }))
     .where("id", "=", before.id)
     .execute();
-  if (teamsChanged) {
-    await db
-      .deleteFrom("gamePlayers")
-      .where("gameId", "=", before.id)
-      .where("teamId", "not in", [homeTeamId, awayTeamId])
-      .execute();
-  }
   return true;
 }
 

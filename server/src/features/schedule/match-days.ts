@@ -42,13 +42,13 @@ async function lockStored({ db, lock }: Tx, plan: IdentifiedPlan): Promise<Store
   return { day, games };
 }
 
-async function cancelLeftOut(tx: Tx, plan: IdentifiedPlan, stored: Stored): Promise<void> {
+async function cancelLeftOut(tx: Tx, plan: IdentifiedPlan, stored: Stored, adminId: string): Promise<void> {
   for (const game of stored.games.values()) {
     if (game.state === "cancelled" || plan.fixtures.some(({ id }) => id === game.id)) continue;
     if (game.state !== "scheduled") {
       throw conflict("fixture_played", `${fixtureTitle(game)} is ${game.state}, so it cannot be left out.`);
     }
-    await actForLeague(tx, game.id, { kind: "cancel" });
+    await actForLeague(tx, game.id, { kind: "cancel" }, adminId);
   }
 }
 
@@ -78,7 +78,12 @@ async function tellOfChanges(tx: Tx, season: SeasonRow, day: NumberedDay, change
 }
 
 /** Returns the day with its games in the order of the plan's fixtures. */
-export async function saveMatchDay(tx: Tx, season: SeasonRow, sent: MatchDayPlan): Promise<ScheduledDay> {
+export async function saveMatchDay(
+  tx: Tx,
+  season: SeasonRow,
+  sent: MatchDayPlan,
+  adminId: string,
+): Promise<ScheduledDay> {
   const { seasonId, number, date, id = newId() } = sent;
   const day = { id, seasonId, number, date };
   const fixtures = sent.fixtures.map((fixture) => ({ ...fixture, id: fixture.id ?? newId() }));
@@ -91,7 +96,7 @@ export async function saveMatchDay(tx: Tx, season: SeasonRow, sent: MatchDayPlan
     .values(day)
     .onConflict((clash) => clash.column("id").doUpdateSet({ number, date }))
     .execute();
-  await cancelLeftOut(tx, plan, stored);
+  await cancelLeftOut(tx, plan, stored, adminId);
   const changedIds = await saveFixtures(tx, plan, stored);
   const saved = await gamesById(tx.db, idsOf(fixtures));
   const games = fixtures.flatMap((fixture) => saved.get(fixture.id) ?? []);

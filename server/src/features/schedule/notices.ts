@@ -1,6 +1,6 @@
 import { groupBy, isRecordable, type NumberedDay } from "@flag-league/domain";
 import type { Tx } from "../../platform/database/store";
-import { notifyEach, postToFeed, trimNotifications, type LeagueNews } from "../feed/news";
+import { notifyEach, postToFeed, type LeagueNews } from "../feed/news";
 import { audiencesOf } from "../game/game-news";
 import {
   dateInWords,
@@ -80,5 +80,4 @@ export async function announceChanges(tx: Tx, day: Day, changes: readonly Fixtur
     tx,
     [...byPerson].flatMap(([userId, own]) => ownNews(day, own).map((news) => ({ userIds: [userId], news }))),
   );
-  await trimNotifications(tx, [...byPerson.keys()], { leagueId: day.leagueId, type: "scheduleChange" });
 }

@@ -32,7 +32,7 @@ export function scheduleRoutes({ route, store }: Router): void {
   route(endpoints.saveMatchDay, ({ actor, body }) =>
     store.write(async (tx) => {
       const season = await seasonToChange(tx, actor, body.seasonId);
-      const day = await saveMatchDay(tx, season, body);
+      const day = await saveMatchDay(tx, season, body, actor.userId);
       return { ...day, warnings: await warningsFor(tx.db, season, day.games) };
     }),
   );

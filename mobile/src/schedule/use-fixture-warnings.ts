@@ -1,0 +1,59 @@
+import {
+  BOOKED_STATES,
+  endpoints,
+  findDoubleBookings,
+  LIMITS,
+  namesIn,
+  overlapSpanOf,
+  type GameSummary,
+} from "@flag-league/domain";
+import { useRead } from "@/api";
+import type { Option } from "@/components/ui";
+import { showPlainDate } from "@/lib/dates";
+import { bookingOf, isUnstarted, type FixtureDraft } from "./match-day-draft";
+import { isWholeDate, today } from "./plain-dates";
+import type { EditedDay } from "./use-match-day-form";
+
+type Shown = {
+  date: string;
+  fixtures: readonly FixtureDraft[];
+  games: ReadonlyMap<string, GameSummary>;
+  /** The teams and referees. */
+  people: readonly Option[];
+};
+
+/** Gives each fixture's warnings. They follow from what the editor shows, so each ends with its cause. */
+export function useFixtureWarnings({ seasonId, dayId, gameMinutes }: EditedDay, shown: Shown) {
+  const { fixtures, games } = shown;
+  const bookings = fixtures
+    .filter(({ id }) => BOOKED_STATES.includes(games.get(id)?.state ?? "scheduled"))
+    .map(bookingOf)
+    .filter(({ startsAt }) => startsAt);
+  const span = bookings.length > 0 ? overlapSpanOf(bookings, gameMinutes) : undefined;
+  const query = {
+    seasonId,
+    exceptDayId: dayId,
+    states: BOOKED_STATES.join(),
+    limit: LIMITS.fixturesPerMatchDay,
+    ...span,
+  };
+  // A year that is half typed is out of the server's range.
+  const enabled = span !== undefined && endpoints.seasonGames.query.safeParse(query).success;
+  const near = useRead(endpoints.seasonGames, { query }, { enabled, keepPrevious: true }).data?.games ?? [];
+  const others = near.filter(({ id }) => !fixtures.some((fixture) => fixture.id === id));
+
+  const names = new Map(namesIn([...games.values(), ...others]));
+  for (const { value, label } of shown.people) names.set(value, label);
+  const clashes = findDoubleBookings(bookings, others, gameMinutes, (id) => names.get(id) ?? "?");
+
+  return ({ id, date }: FixtureDraft): string[] => {
+    const warnings = new Set(
+      clashes.filter(({ gameIds }) => gameIds.includes(id)).map(({ message }) => message),
+    );
+    if (isUnstarted(games.get(id)) && date !== shown.date && [date, shown.date].every(isWholeDate)) {
+      const remark = date < today() ? "which is in the past" : "not on the match day’s date";
+      warnings.add(`This game is on ${showPlainDate(date)}, ${remark}.`);
+    }
+    return [...warnings];
+  };
+}
