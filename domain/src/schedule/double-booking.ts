@@ -1,5 +1,6 @@
 import { addMinutes } from "date-fns/addMinutes";
 import { areIntervalsOverlapping } from "date-fns/areIntervalsOverlapping";
+import { nameKey } from "../account/names";
 import type { GameSummary } from "../game/sheet";
 import type { GameState } from "../game/states";
 
@@ -30,13 +31,6 @@ export const namesIn = (games: readonly GameSummary[]) =>
     [game.refereeId, game.refereeName],
   ]);
 
-/** The same for two spellings of one field's name. */
-export const fieldKeyOf = (field: string): string =>
-  field
-    .normalize("NFKD")
-    .replace(/[\s\u0300-\u036f]/g, "")
-    .toLowerCase();
-
 /** The kickoffs between which another game could overlap one of these, of which there is at least one. */
 export function overlapSpanOf(fixtures: readonly Booking[], gameMinutes: number) {
   const kickoffs = fixtures.map(({ startsAt }) => Date.parse(startsAt));
@@ -59,7 +53,7 @@ export function findDoubleBookings(
   const slots = [...fixtures, ...others].map((game) => {
     const start = new Date(game.startsAt);
     const end = addMinutes(start, gameMinutes);
-    return { game, start, end, booked: bookedIn(game), field: fieldKeyOf(game.field) };
+    return { game, start, end, booked: bookedIn(game), field: nameKey(game.field) };
   });
   const titleOf = ({ homeTeamId, awayTeamId }: Booking) => `${nameOf(homeTeamId)} v ${nameOf(awayTeamId)}`;
   const warnings: BookingWarning[] = [];

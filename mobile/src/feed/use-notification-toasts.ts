@@ -1,4 +1,4 @@
-import { router, usePathname } from "expo-router";
+import { usePathname } from "expo-router";
 import { useEffect, useState } from "react";
 import { useActor } from "@/api";
 import { toast } from "@/lib/toast";

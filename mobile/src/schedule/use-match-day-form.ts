@@ -6,7 +6,7 @@ import {
   type ScheduledDay,
 } from "@flag-league/domain";
 import { router, type Href } from "expo-router";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useFieldArray } from "react-hook-form";
 import { request, RequestError, useApiForm, write } from "@/api";
 import { useLeaveGuard } from "@/components/ui";
@@ -19,6 +19,7 @@ import {
   draftOfNewDay,
   isUnstarted,
   matchDayForm,
+  type MatchDayDraft,
 } from "./match-day-draft";
 import { nextSlot } from "./next-slot";
 import { isWholeDate } from "./plain-dates";
@@ -72,25 +73,17 @@ export function useMatchDayForm({ seasonId, dayId, day, officials, gameMinutes }
     throw error;
   }
 
-  const moveUnstarted = useEffectEvent((from: string, to: string) =>
-    getValues("fixtures").forEach(({ id, date }, index) => {
+  const lastDate = useRef(opening.date);
+  function followDate({ values: { date: to, fixtures } }: { values: MatchDayDraft }): void {
+    const from = lastDate.current;
+    if (to === from || !isWholeDate(to)) return;
+    lastDate.current = to;
+    for (const [index, { id, date }] of fixtures.entries())
       if (isUnstarted(games.get(id))) setValue(`fixtures.${index}.date`, dateAfterMove(date, from, to));
-    }),
+  }
+  useEffect(() =>
+    subscribe({ name: "date", exact: true, formState: { values: true }, callback: followDate }),
   );
-  useEffect(() => {
-    let last = opening.date;
-    return subscribe({
-      name: "date",
-      exact: true,
-      formState: { values: true },
-      callback({ values: { date } }) {
-        const from = last;
-        if (date === from || !isWholeDate(date)) return;
-        last = date;
-        moveUnstarted(from, date);
-      },
-    });
-  }, [subscribe, opening]);
 
   function addFixture(homeTeamId = "", awayTeamId = ""): void {
     const { date, fixtures } = getValues();

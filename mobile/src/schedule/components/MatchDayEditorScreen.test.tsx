@@ -11,9 +11,10 @@ async function pickMoment(label, moment) {
 
 test("the phone's pickers set a fixture's date, time and teams", async () => {
   const server = freshServer();
-  const save = jest.fn(({ body }) => ({ ...body, games: [], warnings: [] }));
+  const save = jest.fn(({ body }) => ({ ...body, revision: "saved", games: [], warnings: [] }));
   server.on(endpoints.saveMatchDay, save);
-  server.on(endpoints.matchDays, () => ({ matchDays: [] }));
+  server.on(endpoints.matchDayToEdit, () => ({ matchDays: [], day: null, fields: [] }));
+  server.on(endpoints.seasonGames, () => ({ games: [], total: 0 }));
   server.on(endpoints.referees, () => ({ referees: [] }));
   await renderApp(server, ADMIN, "/seasons/season/match-day");
 
