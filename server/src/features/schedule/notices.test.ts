@@ -1,6 +1,8 @@
 import { endpoints, NEWS_KEPT } from "@flag-league/domain";
 import { beforeEach, expect, test } from "vitest";
 import { ApiGameDriver } from "../../api-client/api-game";
+import { notices } from "../../platform/database/migrations/007-notices";
+import { runStatements } from "../../platform/database/migrations/statements";
 import { notificationsOf, smallLeague } from "../../testing/small-league";
 import { useTestServer } from "../../testing/test-server";
 
@@ -108,4 +110,35 @@ test("a save makes one notice of many changes, and saves without end leave only 
   expect(items.slice(NEWS_KEPT.notifications)).toMatchObject([{ type: "registrationDecision" }]);
   const feed = server.store.db.selectFrom("feedItems").select("id").where("leagueId", "=", leagueId);
   expect(await feed.execute()).toHaveLength(NEWS_KEPT.feedItems);
+});
+
+test("notices stored by 0.1.0 get their reader's kickoff, their match day, and dates in words", async () => {
+  const [early, late] = [fixture("a", hawks, owls, 9), fixture("b", bears, owls, 14)];
+  const day = await save([early, late]);
+  await server.store.write(async ({ db, now }) => {
+    await runStatements(
+      db,
+      `delete from notifications; drop index notifications_kept; alter table notifications drop column unread;
+      alter table notifications drop column "matchDayId"; alter table "feedItems" drop column "matchDayId"`,
+    );
+    const old = {
+      type: "scheduleChange",
+      refKind: "season",
+      refId: seasonId,
+      seasonId,
+      leagueId: league.leagueId,
+    };
+    const rows = [
+      { text: "Bears v Owls was cancelled.", refKind: "game", refId: late.id },
+      { text: "Match day 4 is now on 2027-02-11." },
+      { text: "Match day 4 has 2 new games.", kickoff: at(9) },
+    ].map((row) => ({ ...old, userId: bears.coach.id, createdAt: now, ...row }));
+    await db.insertInto("notifications").values(rows).execute();
+    await notices(db);
+  });
+  expect(await noticesOf(bears.coach)).toMatchObject([
+    { kickoff: at(14), matchDayId: day.id, leagueName: "Valley League", unread: false },
+    { text: expect.stringMatching(/is now on Thursday,? 11 February 2027\.$/), matchDayId: day.id },
+    { kickoff: at(14), matchDayId: null },
+  ]);
 });
