@@ -1,2 +1,3 @@
 export { RecorderProvider } from "./components/RecorderProvider";
 export { useAssignedGames, useRecorder } from "./hooks";
+export { gameToReopen } from "./open-game";
