@@ -73,6 +73,20 @@ export const gameEndpoints = {
     params: idParams,
     reply: z.object({ actions: z.array(historyEntry) }),
   },
+  gameReceipts: {
+    method: "GET",
+    path: "/games/:id/receipts",
+    summary: "A game's sheet with the clientIds of the caller's own actions in it, read at one moment",
+    params: idParams,
+    query: z.object({
+      unless: z
+        .string()
+        .max(200)
+        .optional()
+        .describe("version.lastChangeId.rosterStamp of a sheet that need not be sent again"),
+    }),
+    reply: z.object({ changed: z.object({ sheet, clientIds: z.array(z.string()) }).optional() }),
+  },
   assignedGames: {
     method: "GET",
     path: "/assignments",

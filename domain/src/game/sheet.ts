@@ -122,3 +122,11 @@ export const unnamedWalkOn = (jersey: number): string => `#${jersey}`;
 /** "#7 Ana Díaz", or "#23" for a walk-on with no name. */
 export const shirtAndName = ({ jersey, displayName }: Pick<Attendee, "jersey" | "displayName">): string =>
   displayName === unnamedWalkOn(jersey) ? displayName : `#${jersey} ${displayName}`;
+
+/** The same for two copies of a sheet only if nothing in them differs. */
+export const stampOf = ({
+  version,
+  lastChangeId,
+  rosterStamp,
+}: Pick<Sheet, "version" | "lastChangeId" | "rosterStamp">): string =>
+  `${version}.${lastChangeId}.${rosterStamp}`;

@@ -53,3 +53,13 @@ export async function historyOf(db: Db, gameId: string): Promise<HistoryEntry[]>
     .execute();
   return rows.map(({ fields, ...entry }) => ({ ...(JSON.parse(fields) as object), ...entry }));
 }
+
+export async function clientIdsSentBy(db: Db, gameId: string, userId: string): Promise<string[]> {
+  const own = await db
+    .selectFrom("gameActions")
+    .select("clientId")
+    .where("gameId", "=", gameId)
+    .where("userId", "=", userId)
+    .execute();
+  return own.map(({ clientId }) => clientId);
+}

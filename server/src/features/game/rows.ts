@@ -90,10 +90,26 @@ export function lineRowsOf(
 ): Tables["gamePlayers"][] {
   const firstPlays = firstPlayTimes(game.plays);
   const lines = new Map(stats.map((line) => [line.userId, line]));
-  return game.attendance.map(({ userId, teamId, jersey, present }) =>
-    Object.assign(
-      { gameId, userId, teamId, jersey, present: flag(present), firstPlayAt: firstPlays.get(userId) ?? null },
-      lines.get(userId) ?? NO_STATS,
-    ),
-  );
+  return game.attendance.map(({ userId, teamId, jersey, present }) => {
+    const { td, xp, int, flagPulls, sacks, completions, catches, tdPasses, rating } =
+      lines.get(userId) ?? NO_STATS;
+    const firstPlayAt = firstPlays.get(userId) ?? null;
+    return {
+      gameId,
+      userId,
+      teamId,
+      jersey,
+      present: flag(present),
+      firstPlayAt,
+      td,
+      xp,
+      int,
+      flagPulls,
+      sacks,
+      completions,
+      catches,
+      tdPasses,
+      rating,
+    };
+  });
 }

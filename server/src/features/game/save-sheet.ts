@@ -31,8 +31,45 @@ const walkOnRowsOf = ({ id, attendance, aliases }: Sheet) =>
         }),
     );
 
+async function saveWalkOn({ db, now }: Tx, walkOn: ReturnType<typeof walkOnRowsOf>[number]): Promise<void> {
+  const { id, walkOnGameId, displayName, sameAs, sameAsSince } = walkOn;
+  const { numUpdatedRows } = await db
+    .updateTable("users")
+    .set(sameAs ? { sameAs, sameAsSince } : { displayName })
+    .where("id", "=", id)
+    .where("walkOnGameId", "=", walkOnGameId)
+    .executeTakeFirst();
+  if (!numUpdatedRows)
+    await db
+      .insertInto("users")
+      .values({ ...walkOn, gender: "other", createdAt: now })
+      .execute();
+}
+
+async function saveRows(tx: Tx, before: Sheet, after: Sheet): Promise<void> {
+  const [{ db }, { id }] = [tx, after];
+  const changed = <Row extends object>(rowsOf: (sheet: Sheet) => Row[], key: keyof Row) =>
+    changedRows(rowsOf(before), rowsOf(after), key);
+
+  // A sheet is never changed in place, so what is the same object in both needs no comparing.
+  if (after.attendance !== before.attendance) {
+    for (const walkOn of changed(walkOnRowsOf, "id")) await saveWalkOn(tx, walkOn);
+    await putRows(db, "checkIns", changed(checkInRowsOf, "userId"));
+  }
+  const untouched = new Set(before.plays);
+  const plays = after.plays.filter((play) => !untouched.has(play)).map((play) => rowOfPlay(id, play));
+  await putRows(db, "plays", plays);
+  if (after.startedAt !== null)
+    await putRows(
+      db,
+      "gamePlayers",
+      changed((sheet) => lineRowsOf(id, sheet, sheet.stats), "userId"),
+    );
+}
+
 /** Writes the rows that differ between two versions of a sheet. */
-export async function saveSheet({ db, now }: Tx, before: Sheet, after: Sheet): Promise<void> {
+export async function saveSheet(tx: Tx, before: Sheet, after: Sheet): Promise<void> {
+  const { db } = tx;
   const { id, state, startedAt, version, lastChangeId, homeScore, awayScore, forfeitWinnerId, resets } =
     after;
   // Start draws up the roster and a reset clears it. Otherwise rows only come or change.
@@ -41,37 +78,7 @@ export async function saveSheet({ db, now }: Tx, before: Sheet, after: Sheet): P
     for (const table of ["plays", "checkIns", "gamePlayers"] as const)
       await db.deleteFrom(table).where("gameId", "=", id).execute();
   }
-  const changed = <Row extends object>(rowsOf: (sheet: Sheet) => Row[], key: keyof Row) =>
-    changedRows(isRedrawn ? [] : rowsOf(before), rowsOf(after), key);
-
-  for (const walkOn of changed(walkOnRowsOf, "id")) {
-    const { numUpdatedRows } = await db
-      .updateTable("users")
-      .set((eb) => ({
-        displayName: walkOn.sameAs ? eb.ref("displayName") : walkOn.displayName,
-        sameAs: walkOn.sameAs,
-        sameAsSince: walkOn.sameAsSince,
-      }))
-      .where("id", "=", walkOn.id)
-      .where("walkOnGameId", "=", id)
-      .executeTakeFirst();
-    if (!numUpdatedRows)
-      await db
-        .insertInto("users")
-        .values({ ...walkOn, gender: "other", createdAt: now })
-        .execute();
-  }
-  await putRows(
-    db,
-    "plays",
-    changed(({ plays }) => plays.map((play) => rowOfPlay(id, play)), "seq"),
-  );
-  await putRows(db, "checkIns", changed(checkInRowsOf, "userId"));
-  await putRows(
-    db,
-    "gamePlayers",
-    changed((sheet) => (sheet.startedAt ? lineRowsOf(id, sheet, sheet.stats) : []), "userId"),
-  );
+  await saveRows(tx, isRedrawn ? { ...before, plays: [], attendance: [] } : before, after);
 
   const noShowTeamIds = JSON.stringify(after.noShowTeamIds);
   const isMovedOn = isRedrawn || state !== before.state || forfeitWinnerId !== before.forfeitWinnerId;

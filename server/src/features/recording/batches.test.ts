@@ -1,4 +1,4 @@
-import { afterGameEvent, endpoints, GAME_LIMITS } from "@flag-league/domain";
+import { afterGameEvent, endpoints, GAME_LIMITS, stampOf } from "@flag-league/domain";
 import { beforeAll, expect, test } from "vitest";
 import { intentOf } from "../../api-client/api-game";
 import { listenAs } from "../../testing/event-stream";
@@ -130,4 +130,19 @@ test("a phone can ask for no sheets or some, and can tell when a roster has chan
     body: { jersey: 70 },
   });
   expect(await stamp()).not.toBe(sheet.rosterStamp);
+});
+
+test("a phone learns which of its own actions a sheet holds, unless it has that sheet already", async () => {
+  const game = await league.liveGame();
+  await game.act(touchdown(), admin);
+  const read = (unless) =>
+    referee.call(endpoints.gameReceipts, { params: { id: game.id }, query: { unless } });
+  const { sheet, clientIds } = (await read()).changed;
+  expect(clientIds.sort()).toEqual(
+    (await historyOf(game))
+      .slice(0, 2)
+      .map(({ clientId }) => clientId)
+      .sort(),
+  );
+  expect(await read(stampOf(sheet))).toEqual({});
 });

@@ -5,13 +5,14 @@ import {
   forbidden,
   mayRecord,
   playIn,
+  stampOf,
   type Action,
   type Actor,
   type Batch,
 } from "@flag-league/domain";
 import { requireSeasonReader } from "../../platform/http/access";
 import type { Router } from "../../platform/http/router";
-import { historyOf } from "../game/history";
+import { clientIdsSentBy, historyOf } from "../game/history";
 import { loadSheet } from "../game/load-sheet";
 import { gameSummaryOf } from "../game/summaries";
 import { assignmentsOf } from "./assignments";
@@ -30,6 +31,15 @@ export function recordingRoutes({ route, store }: Router): void {
       throw forbidden("Only this game's referee and the league's admins can see its history.");
     return { actions: await historyOf(store.db, params.id) };
   });
+
+  route(endpoints.gameReceipts, ({ actor, params, query }) =>
+    store.snapshot(async (db) => {
+      const sheet = await loadSheet(db, params.id);
+      requireSeasonReader(actor, sheet);
+      if (stampOf(sheet) === query.unless) return {};
+      return { changed: { sheet, clientIds: await clientIdsSentBy(db, sheet.id, actor.userId) } };
+    }),
+  );
 
   route(endpoints.assignedGames, ({ actor, query }) =>
     store.snapshot((db) => assignmentsOf(db, actor, store.now(), query.sheets?.split(","))),

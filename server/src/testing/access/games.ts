@@ -5,6 +5,7 @@ export const GAMES = [
   [endpoints.assignedGames, SIGNED_IN, nothing],
   [endpoints.game, MEMBERS, () => ({ params: { id: world.game.id } })],
   [endpoints.attendance, RECORDERS, action({ marks: [] })],
+  [endpoints.gameReceipts, MEMBERS, () => ({ params: { id: world.game.id } })],
   [endpoints.gameHistory, RECORDERS, () => ({ params: { id: world.game.id } })],
   [
     endpoints.gameActions,
