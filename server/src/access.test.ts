@@ -1,12 +1,7 @@
-import { API_BASE_PATH, endpoints, pathOf } from "@flag-league/domain";
+import { API_BASE_PATH, endpoints } from "@flag-league/domain";
 import { beforeAll, expect, test } from "vitest";
 import { buildTeam } from "./api-client/api-league";
-import { ACCOUNTS } from "./testing/access/accounts";
-import { AWARDS } from "./testing/access/awards";
-import { GAMES } from "./testing/access/games";
-import { LEAGUES } from "./testing/access/leagues";
-import { SCHEDULE } from "./testing/access/schedule";
-import { TEAMS } from "./testing/access/teams";
+import { callAs, ENTRIES } from "./testing/access/entries";
 import { callers, MEMBERS, world } from "./testing/access/cast";
 import { uploadPhoto } from "./testing/photo";
 import { by, newUser, smallLeague } from "./testing/small-league";
@@ -67,21 +62,12 @@ beforeAll(async () => {
   });
 });
 
-/** Who may make each call. The inputs are valid, and change nothing that a later entry depends on. */
-const ACCESS = [...ACCOUNTS, ...TEAMS, ...SCHEDULE, ...GAMES, ...AWARDS, ...LEAGUES].map(
-  ([endpoint, allowed, input]) => [`${endpoint.method} ${endpoint.path}`, allowed, endpoint, input],
-);
-
-async function callAs(user, endpoint, input) {
-  const headers = {
-    "content-type": "application/json",
-    ...(user && { authorization: `Bearer ${await user.refresh()}` }),
-  };
-  const request = { method: endpoint.method, headers, body: input.body && JSON.stringify(input.body) };
-  const reply = await fetch(server.origin + API_BASE_PATH + pathOf(endpoint, input), request);
-  const isStream = reply.headers.get("content-type") === "text/event-stream";
-  return { status: reply.status, text: isStream ? ((await reply.body.cancel()) ?? "") : await reply.text() };
-}
+const ACCESS = ENTRIES.map(([endpoint, allowed, input]) => [
+  `${endpoint.method} ${endpoint.path}`,
+  allowed,
+  endpoint,
+  input,
+]);
 
 /** What must not be in a reply to this role, whatever the route. */
 const secretsFrom = (role, endpoint) => [
@@ -100,7 +86,7 @@ test("every registered route has an entry", () => {
 test.each(ACCESS)("%s is for %j", async (_, allowed, endpoint, input) => {
   const refused = Object.keys(callers).filter((role) => !allowed.includes(role));
   for (const role of [...refused, ...allowed]) {
-    const { status, text } = await callAs(callers[role], endpoint, input());
+    const { status, text } = await callAs(server, callers[role], endpoint, input());
     const expected = allowed.includes(role) ? [200, 400, 404, 409] : [role === "signedOut" ? 401 : 403];
     expect(
       endpoint.method === "GET" && allowed.includes(role) ? [200] : expected,

@@ -20,14 +20,12 @@ import { changeInvite, holdsInvitedRole, inviteChanged, lockInvite } from "./sco
 const INVITES_ON_HOME = 20;
 const BESIDE_CODE = { field: "code" };
 
-export async function receivedInvites(
-  db: Db,
-  _userId: string,
-  email: string,
-  now: string,
-): Promise<ReceivedInvite[]> {
+export const receivedInvites = (db: Db, userId: string, _email: string, now: string) =>
+  invitesOf(db, userId, now);
+
+export async function invitesOf(db: Db, userId: string, now: string): Promise<ReceivedInvite[]> {
   const unanswered = selectInvites(db)
-    .where("targetEmail", "=", email)
+    .where("addressee.id", "=", userId)
     .where("outcome", "is", null)
     .limit(INVITES_ON_HOME);
   return (await readInvites(unanswered, now)).filter(isUnderWay);
