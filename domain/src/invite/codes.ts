@@ -21,7 +21,7 @@ function cleanCode(typed: string): string {
     .replace(/1/g, "I");
 }
 
-const codeField = (length: number, message: string) =>
+export const codeField = (length: number, message: string) =>
   z
     .string(message)
     .max(500, { error: message, abort: true })
