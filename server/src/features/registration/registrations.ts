@@ -14,7 +14,7 @@ export async function registrationsWhere(
   db: Db,
   column: "id" | "seasonId" | "teamId",
   value: string,
-): Promise<(Registration & { requestedBy: string })[]> {
+): Promise<(Registration & { requestedBy: string; seasonNumber: number })[]> {
   const rows = await db
     .selectFrom("registrations")
     .innerJoin("teams", "teams.id", "registrations.teamId")
@@ -24,6 +24,7 @@ export async function registrationsWhere(
     .select((eb) => [
       "seasons.name as seasonName",
       "seasons.status as seasonStatus",
+      "seasons.number as seasonNumber",
       "leagueId",
       "leagueName",
       "users.displayName as requestedByName",
