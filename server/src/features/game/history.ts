@@ -17,6 +17,9 @@ export async function storedActions(
   return new Map(rows.map((row) => [row.clientId, row]));
 }
 
+/** A walk-on's name is kept only with the player, so that erasing it there leaves none here. */
+const blankNames = (key: string, value: unknown): unknown => (key === "displayName" && value ? "" : value);
+
 export const addToHistory = ({ db, now }: Tx, userId: string, steps: readonly BatchStep[]): Promise<void> =>
   putRows(
     db,
@@ -28,7 +31,7 @@ export const addToHistory = ({ db, now }: Tx, userId: string, steps: readonly Ba
       version: after.version,
       changeId: after.lastChangeId,
       kind,
-      fields: JSON.stringify(fields),
+      fields: JSON.stringify(fields, kind === "attendance" ? blankNames : undefined),
       at,
       receivedAt: now,
     })),
@@ -51,7 +54,18 @@ export async function historyOf(db: Db, gameId: string): Promise<HistoryEntry[]>
     .where("gameId", "=", gameId)
     .orderBy("version")
     .execute();
-  return rows.map(({ fields, ...entry }) => ({ ...(JSON.parse(fields) as object), ...entry }));
+  const walkOns = await db
+    .selectFrom("users")
+    .select(["id", "displayName"])
+    .where("walkOnGameId", "=", gameId)
+    .execute();
+  return rows.map(({ fields, ...stamps }) => {
+    const entry: HistoryEntry = { ...(JSON.parse(fields) as object), ...stamps };
+    for (const mark of entry.marks ?? [])
+      if (mark.displayName === "")
+        mark.displayName = walkOns.find(({ id }) => id === mark.userId)?.displayName;
+    return entry;
+  });
 }
 
 export async function clientIdsSentBy(db: Db, gameId: string, userId: string): Promise<string[]> {

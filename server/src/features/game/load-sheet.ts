@@ -75,9 +75,11 @@ export async function loadSheet(db: Db, id: string): Promise<Sheet> {
     "game",
   );
   const teamIds = [game.homeTeamId, game.awayTeamId];
-  const [squads, others] = [await squadsOf(db, teamIds), await othersIn(db, id, teamIds)];
+  const [members, others] = [await squadsOf(db, teamIds), await othersIn(db, id, teamIds)];
+  // Nobody can be checked in any more, and what a closed season shows must not follow today's rosters.
+  const squads = game.seasonStatus === "closed" ? [] : members;
   const aliases = aliasesAmong(others);
-  const names = new Map([...squads, ...others].map(({ userId, displayName }) => [userId, displayName]));
+  const names = new Map([...members, ...others].map(({ userId, displayName }) => [userId, displayName]));
 
   // A team taken off the fixture keeps its check-in until Start, in case that was the mistake.
   const checkIns = await db
