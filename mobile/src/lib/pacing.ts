@@ -9,6 +9,6 @@ export function batched(work: () => void, delayMs: number): () => void {
   };
 }
 
-/** The wait before the next try, doubling from a second to fifteen, and spread so that phones do not try in step. */
-export const backOffMs = (failures: number): number =>
-  Math.min(1000 * 2 ** failures, 15_000) * (0.5 + Math.random() / 2);
+/** The wait before the next try, doubling from a second, and spread so that phones do not try in step. */
+export const backOffMs = (failures: number, longestMs = 15_000): number =>
+  Math.min(1000 * 2 ** failures, longestMs) * (0.5 + Math.random() / 2);

@@ -1,9 +1,12 @@
-import { actionEndpoints, endpoints } from "@flag-league/domain";
-import { request } from "@/api";
-import type { RecorderApi } from "./send-next";
+import { endpoints, type Endpoint, type InputOf, type ReplyOf } from "@flag-league/domain";
+import type { RecorderApi } from "./delivery";
 
-export const recorderApiFor = (userId: string): RecorderApi => ({
-  send: (id, { kind, ...fields }, version) =>
-    request(actionEndpoints[kind], { params: { id }, body: { ...fields, version } } as never, userId),
-  load: (id) => request(endpoints.game, { params: { id } }, userId),
+type Call = <E extends Endpoint>(endpoint: E, input: InputOf<E>) => Promise<ReplyOf<E>>;
+
+export const recorderApiOver = (call: Call): RecorderApi => ({
+  send: (id, batch) =>
+    call(endpoints.gameActions, { params: { id }, body: { ...batch, actions: [...batch.actions] } }),
+  load: async (id, unless) =>
+    (await call(endpoints.gameReceipts, { params: { id }, query: { unless } })).changed,
+  assignments: (gameIds) => call(endpoints.assignedGames, { query: { sheets: gameIds.join() || "none" } }),
 });

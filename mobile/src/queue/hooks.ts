@@ -1,11 +1,12 @@
-import { isSettled, endpoints, type GameSummary } from "@flag-league/domain";
+import { endpoints, type GameSummary } from "@flag-league/domain";
 import { useQuery } from "@tanstack/react-query";
-import { createContext, use } from "react";
+import { createContext, use, useCallback } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/shallow";
-import { queryKeyOf, request, useActor } from "@/api";
-import type { Recording } from "./recording";
+import { queryKeyOf, useActor } from "@/api";
 import type { RecorderStore } from "./recorder-store";
+import type { Recording } from "./recording";
+import type { Tap } from "./taps";
 
 export const RecorderContext = createContext<RecorderStore | null>(null);
 
@@ -18,8 +19,35 @@ export function useRecorder(): RecorderStore {
 export const useRecording = (gameId: string): Recording | undefined =>
   useStore(useRecorder().state, ({ games }) => games[gameId]);
 
+/** Stores all of the taps or none. It resolves once they are on disk, and rejects with a sentence fit to show. */
+export function useRecordAction(gameId: string): (...taps: Tap[]) => Promise<void> {
+  const { queue, sync } = useRecorder();
+  return useCallback(
+    async (...taps) => {
+      await queue.record(gameId, ...taps);
+      // The screen is drawn first.
+      requestAnimationFrame(() => setTimeout(() => void sync(gameId)));
+    },
+    [queue, sync, gameId],
+  );
+}
+
+/** The game with this phone's state and score, where those are ahead of the server's. */
+export function useStoredGame<Game extends GameSummary>(game: Game): Game {
+  const ahead = useStore(
+    useRecorder().state,
+    useShallow(({ games }) => {
+      const { sheet, pending = [] } = games[game.id] ?? {};
+      if (!sheet || (pending.length === 0 && sheet.version <= game.version)) return undefined;
+      const { state, homeTeamId, homeTeamName, homeScore, awayTeamId, awayTeamName, awayScore } = sheet;
+      return { state, homeTeamId, homeTeamName, homeScore, awayTeamId, awayTeamName, awayScore };
+    }),
+  );
+  return ahead ? { ...game, ...ahead } : game;
+}
+
 export const useStorageFailed = (): boolean =>
-  useStore(useRecorder().state, ({ storageFailed }) => storageFailed);
+  useStore(useRecorder().state, ({ notOnDisk }) => notOnDisk.length > 0);
 
 export const useUnsentGameIds = (): string[] =>
   useStore(
@@ -29,27 +57,14 @@ export const useUnsentGameIds = (): string[] =>
     ),
   );
 
-/** Stores the sheets of the next assigned games, and drops or reloads the stored ones that are not among them. */
-async function loadAssignments(
-  { queue, changeQueue }: RecorderStore,
-  userId: string,
-): Promise<GameSummary[]> {
-  const { games, sheets } = await request(endpoints.assignedGames, { query: {} }, userId);
-  for (const sheet of sheets) changeQueue(sheet.id, () => queue.offerSheet(sheet));
-  for (const gameId of queue.gameIds().filter((id) => !sheets.some((sheet) => sheet.id === id))) {
-    const state = queue.recording(gameId)?.sheet.state;
-    const mayGoOn = state !== undefined && !isSettled(state);
-    changeQueue(gameId, () => (mayGoOn ? queue.noteServerVersion(gameId) : queue.forget(gameId)));
-  }
-  return games;
-}
-
+/** Each load also checks the stored games, so it goes on for someone who has lost their role and still has some. */
 export function useAssignedGames() {
-  const recorder = useRecorder();
-  const { userId, roles } = useActor();
+  const { state, loadAssignments } = useRecorder();
+  const { roles } = useActor();
+  const hasStoredGames = useStore(state, ({ games }) => Object.values(games).some(Boolean));
   return useQuery({
     queryKey: queryKeyOf(endpoints.assignedGames),
-    queryFn: () => loadAssignments(recorder, userId),
-    enabled: roles.referee.length + roles.admin.length > 0,
+    queryFn: loadAssignments,
+    enabled: hasStoredGames || roles.referee.length + roles.admin.length > 0,
   });
 }

@@ -1,3 +1,15 @@
 export { RecorderProvider } from "./components/RecorderProvider";
-export { useAssignedGames, useRecorder } from "./hooks";
-export { gameToReopen } from "./open-game";
+export { causeOf } from "./holds";
+export {
+  useAssignedGames,
+  useRecordAction,
+  useRecorder,
+  useRecording,
+  useStorageFailed,
+  useStoredGame,
+  useUnsentGameIds,
+} from "./hooks";
+export type { Recording } from "./recording";
+export { isUndecided, type Review, type ReviewItem } from "./review";
+export { playIdIn, type QueuedAction, type ReviewChoice } from "./stored-game";
+export { useOpenRecording } from "./use-open-recording";

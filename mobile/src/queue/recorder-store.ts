@@ -1,102 +1,146 @@
-import type { Actor, Intent, LiveEvents, RefereeActionKind } from "@flag-league/domain";
+import { NO_ROLES, type GameSummary } from "@flag-league/domain";
 import { createStore } from "zustand";
-import { onReconnect, RequestError } from "@/api";
+import { currentSession, dropSavedPages, onReconnect, request, RequestError, serverNow } from "@/api";
 import { deviceStore } from "@/lib/device-store";
+import { durableStore } from "@/lib/durable-store";
+import { watchNetwork } from "@/lib/network-signal";
 import { newId } from "@/lib/new-id";
+import { askToKeepStorage } from "@/lib/offline-web";
 import { backOffMs } from "@/lib/pacing";
-import { recorderApiFor } from "./api";
+import { onGameEvent, onStreamStart } from "@/live";
+import { recorderApiOver } from "./api";
 import { createPlayQueue } from "./play-queue";
 import type { Recording } from "./recording";
 
+/** It picks up what a closed tab left behind. */
 const SWEEP_MS = 15_000;
 
+/** A signal often comes back unannounced, and a try that reaches no server costs the server nothing. */
+const LONGEST_WAIT_FOR_SIGNAL_MS = 1500;
+
 type RecorderState = {
+  /** False until the device's store has been read. */
+  isLoaded: boolean;
   games: Record<string, Recording | undefined>;
-  /** The device would not store a sheet, so games cannot be made ready or cleared from the queue. */
-  storageFailed: boolean;
+  /** The games whose newest state the device would not store. */
+  notOnDisk: string[];
 };
 
-export type RecorderStore = ReturnType<typeof createRecorderStore>;
-
-/** The user's queue as state that screens can watch, and the timers that drain it from any screen. */
+/** The user's queue as state that screens can watch, and whatever sets it going from any screen. */
 export function createRecorderStore(userId: string) {
-  const state = createStore<RecorderState>(() => ({ games: {}, storageFailed: false }));
+  const state = createStore<RecorderState>(() => ({ isLoaded: false, games: {}, notOnDisk: [] }));
+  const api = recorderApiOver((endpoint, input) => request(endpoint, input, userId));
   const queue = createPlayQueue({
-    store: deviceStore,
-    api: recorderApiFor(userId),
+    store: durableStore,
+    api,
     userId,
-    stamp: () => ({ clientId: newId(), at: new Date().toISOString() }),
-    onChange: (gameId) =>
-      state.setState(({ games }) => ({ games: { ...games, [gameId]: queue.recording(gameId) } })),
+    roles: () => currentSession()?.roles ?? NO_ROLES,
+    now: serverNow,
+    newId,
+    dropCaches: dropSavedPages,
+    onChange: redraw,
   });
-  const redrawAll = () =>
-    state.setState({ games: Object.fromEntries(queue.gameIds().map((id) => [id, queue.recording(id)])) });
-  redrawAll();
-
-  let failures = 0;
+  /** The games whose recorder is open. */
+  const open = new Set<string>();
+  let loading: Promise<void> | undefined;
+  let fetching: Promise<void> | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
-  let running = false;
+  let [failures, retryAt, hasNetwork, isRunning] = [0, Infinity, true, false];
 
-  function sync(gameId: string): void {
-    queue.sync(gameId).catch((error: unknown) => {
-      if (!(error instanceof RequestError)) state.setState({ storageFailed: true });
-      if (running) retry ??= setTimeout(syncAll, backOffMs(failures++));
-    });
+  function redraw(gameId: string): void {
+    state.setState(({ games }) => ({
+      games: { ...games, [gameId]: queue.recording(gameId) },
+      notOnDisk: queue.gameIds().filter((id) => !queue.isOnDisk(id)),
+    }));
   }
 
-  function syncAll(): void {
+  /** A store that cannot be read now is tried again at each sweep. */
+  const load = (): Promise<void> =>
+    (loading ??= queue
+      .load(deviceStore)
+      .catch(() => (loading = undefined))
+      .then(() => state.setState({ isLoaded: true })));
+
+  function retryLater(error: unknown, isUnsent = false): void {
+    const awaitsSignal = isUnsent && hasNetwork && error instanceof RequestError && error.status === 0;
+    const waitMs = backOffMs(failures, awaitsSignal ? LONGEST_WAIT_FOR_SIGNAL_MS : undefined);
+    if (!isRunning || Date.now() + waitMs >= retryAt) return;
     clearTimeout(retry);
-    retry = undefined;
-    queue.gameIds().forEach(sync);
+    retryAt = Date.now() + waitMs;
+    retry = setTimeout(() => void syncAll(failures + 1), waitMs);
   }
 
-  /** For a change that stores sheets. A full device is shown, and tried again with the next change. */
-  function changeQueue(gameId: string, change: () => void): void {
-    try {
-      change();
-      state.setState({ storageFailed: false });
-    } catch {
-      state.setState({ storageFailed: true });
-    }
-    sync(gameId);
+  const sync = (gameId: string): Promise<void> =>
+    queue.sync(gameId).then(
+      () => (open.has(gameId) ? undefined : queue.forgetIfDone(gameId)),
+      (error: unknown) => retryLater(error, Boolean(queue.stored(gameId)?.pending.length)),
+    );
+
+  const needsSync = (gameId: string) =>
+    queue.stored(gameId)?.pending.length || queue.isDoubted(gameId) || !queue.isOnDisk(gameId);
+
+  async function syncAll(failuresSoFar = 0): Promise<void> {
+    clearTimeout(retry);
+    [failures, retryAt] = [failuresSoFar, Infinity];
+    await load();
+    if (!isRunning) return;
+    queue.gameIds().filter(needsSync).forEach(sync);
+    fetching ??= queue
+      .fetchWanted()
+      .catch(retryLater)
+      .finally(() => (fetching = undefined));
   }
 
   return {
     state,
     queue,
-    changeQueue,
+    sync,
 
-    record(gameId: string, intent: Intent<RefereeActionKind>, actor: Actor): void {
-      queue.record(gameId, intent, actor);
-      sync(gameId);
+    /** Keeps a game stored while its recorder is open, until the function returned is called. */
+    holdOpen(gameId: string): () => void {
+      open.add(gameId);
+      askToKeepStorage();
+      return () => void open.delete(gameId);
     },
 
-    noteGameVersion({ gameId, version }: LiveEvents["game"]): void {
-      if (!state.getState().games[gameId]) return;
-      queue.noteServerVersion(gameId, version);
-      if (!retry) sync(gameId);
+    /** Gives the list at once. The sheets follow in the background. */
+    async loadAssignments(): Promise<GameSummary[]> {
+      const [assignments] = await Promise.all([api.assignments([]), load()]);
+      if (assignments.toStore.length > 0) askToKeepStorage();
+      queue.noteAssignments(assignments);
+      for (const gameId of queue.gameIds()) if (!open.has(gameId)) void queue.forgetIfDone(gameId);
+      void syncAll();
+      return assignments.games;
     },
 
     /** Returns a function that stops it. */
     start(): () => void {
-      running = true;
-      syncAll();
-      // The sweep also picks up what a closed tab left behind.
-      const sweep = setInterval(syncAll, SWEEP_MS);
+      isRunning = true;
+      void syncAll();
+      const sweep = setInterval(() => void syncAll(failures), SWEEP_MS);
       const stops = [
-        deviceStore.watch(redrawAll),
-        onReconnect(() => {
-          failures = 0;
-          syncAll();
+        queue.followOtherTabs(),
+        onReconnect(() => void syncAll()),
+        watchNetwork((connected) => {
+          hasNetwork = connected;
+          if (connected) void syncAll();
+        }),
+        // A tab that was frozen in the background has missed what the others wrote.
+        onStreamStart(() => queue.gameIds().forEach(queue.refresh)),
+        onGameEvent((event) => {
+          if (!queue.stored(event.gameId)) return;
+          queue.noteNews(event);
+          void sync(event.gameId);
         }),
       ];
       return () => {
-        running = false;
+        isRunning = false;
         clearInterval(sweep);
         clearTimeout(retry);
-        retry = undefined;
         stops.forEach((stop) => stop());
       };
     },
   };
 }
+
+export type RecorderStore = ReturnType<typeof createRecorderStore>;

@@ -1,47 +1,25 @@
-import { playChanges, previewActions, type PlayChange, type Sheet } from "@flag-league/domain";
-import type { QueuedAction, QueueStorage } from "./queue-storage";
-
-/** What a request was sent for: the queue's first action, at the stored sheet's version. */
-export type Head = { action: QueuedAction; sheet: Sheet };
-
-/** The server's log differs from the one that the pending actions were tapped on. */
-export type Conflict = { head: Head; latest: Sheet };
+import { playIn, previewActions, type Play, type Sheet } from "@flag-league/domain";
+import { sentOf, type QueuedAction, type StoredGame } from "./stored-game";
 
 /** One game as the screen shows it. */
 export type Recording = {
   /** The stored sheet with the pending actions applied. */
   sheet: Sheet;
-  pending: QueuedAction[];
+  pending: readonly QueuedAction[];
   /** Unsent plays that have not been undone. */
   pendingPlays: number;
+  /** Of the plays that stand, the last one entered on this phone. */
+  lastOwnPlay?: Play;
+  /** The note of the last submit on this phone. */
+  lastNote?: string;
   heldReason?: string;
-  review?: { conflict: Conflict; changes: PlayChange[] };
+  needsReview?: boolean;
 };
 
-export function headOf(storage: QueueStorage, gameId: string): Head | undefined {
-  const [sheet, [action]] = [storage.sheet(gameId), storage.pending(gameId)];
-  return sheet && action && { action, sheet };
-}
-
-/** False once another tab, or the user, has moved the queue on. Whatever was learnt for `head` is then void. */
-export function isStillHead(storage: QueueStorage, head: Head): boolean {
-  const now = headOf(storage, head.sheet.id);
-  return now?.action.clientId === head.action.clientId && now.sheet.version === head.sheet.version;
-}
-
-export function heldReasonOf(
-  storage: QueueStorage,
-  gameId: string,
-  first: QueuedAction | undefined,
-): string | undefined {
-  const hold = storage.hold(gameId);
-  return hold?.clientId === first?.clientId ? hold?.reason : undefined;
-}
-
-const lastPreviews = new WeakMap<Sheet, { applied: QueuedAction[]; sheet: Sheet }>();
+const lastPreviews = new WeakMap<Sheet, { applied: readonly QueuedAction[]; sheet: Sheet }>();
 
 /** Carries on from the last preview while the queue only grows, so a long game offline costs a tap no more. */
-function previewOf(stored: Sheet, pending: QueuedAction[], userId: string): Sheet {
+export function shownSheetOf({ sheet: stored, pending }: StoredGame, userId: string): Sheet {
   const last = lastPreviews.get(stored);
   const from = last?.applied.every((action, place) => action === pending[place])
     ? last
@@ -52,30 +30,21 @@ function previewOf(stored: Sheet, pending: QueuedAction[], userId: string): Shee
   return sheet;
 }
 
-export function recordingOf(
-  storage: QueueStorage,
-  userId: string,
-  gameId: string,
-  conflict?: Conflict,
-): Recording | undefined {
-  const stored = storage.sheet(gameId);
-  if (!stored) return undefined;
-  const pending = storage.pending(gameId);
-  const sheet = previewOf(stored, pending, userId);
-  const isOpen = conflict && isStillHead(storage, conflict.head);
+export function recordingOf(game: StoredGame, userId: string): Recording {
+  const { pending, hold, latest } = game;
+  const sheet = shownSheetOf(game, userId);
+  const unsent = new Set(pending.map(({ clientId }) => clientId));
+  const newestFirst = [...sentOf(game), ...pending].reverse();
+  const lastOwn = newestFirst.find(
+    ({ kind, clientId }) => kind === "play" && playIn(sheet, clientId)?.undone === false,
+  );
   return {
     sheet,
     pending,
-    pendingPlays: sheet.plays.slice(stored.plays.length).filter((play) => !play.undone).length,
-    heldReason: heldReasonOf(storage, gameId, pending[0]),
-    review: isOpen ? { conflict, changes: playChanges(stored.plays, conflict.latest.plays) } : undefined,
+    pendingPlays: sheet.plays.filter(({ clientId, undone }) => !undone && unsent.has(clientId)).length,
+    lastOwnPlay: playIn(sheet, lastOwn?.clientId),
+    lastNote: newestFirst.find((action) => action.kind === "submit")?.note,
+    heldReason: hold?.reason,
+    needsReview: latest !== undefined && !hold,
   };
-}
-
-/** What a review asks about: each unsent play, and each unsent change to a play that the server already has. */
-export function reviewItemsOf(pending: readonly QueuedAction[]): QueuedAction[] {
-  const unsent = new Set(pending.map(({ clientId }) => clientId));
-  return pending.filter(
-    (action) => action.kind === "play" || ("playClientId" in action && !unsent.has(action.playClientId)),
-  );
 }

@@ -1,6 +1,5 @@
 import { useEffect, useMemo, type ReactNode } from "react";
 import { useActor } from "@/api";
-import { onGameEvent } from "@/live";
 import { RecorderContext, useAssignedGames } from "../hooks";
 import { createRecorderStore } from "../recorder-store";
 
@@ -13,7 +12,6 @@ export function RecorderProvider({ children }: { children: ReactNode }) {
   const { userId } = useActor();
   const recorder = useMemo(() => createRecorderStore(userId), [userId]);
   useEffect(() => recorder.start(), [recorder]);
-  useEffect(() => onGameEvent(recorder.noteGameVersion), [recorder]);
   return (
     <RecorderContext value={recorder}>
       <KeepAssignedGamesStored />

@@ -1,0 +1,36 @@
+import { afterActions, GAME_LIMITS, LIMITS, type Batch, type BatchReceipt } from "@flag-league/domain";
+import { heldBy } from "./holds";
+import { isBlocked, isSameChange, sentOf, type StepContext, type StoredGame } from "./stored-game";
+
+const ENVELOPE_BYTES = 1000;
+
+/** In UTF-8, at most. */
+const bytesOf = (text: string): number => text.length + 2 * text.replace(/[ -~]+/g, "").length;
+
+/** As much of the queue as one request takes. */
+export function nextBatchOf({ sheet, pending }: StoredGame): Batch {
+  let room = LIMITS.bodyBytes - ENVELOPE_BYTES;
+  const actions = pending
+    .slice(0, GAME_LIMITS.actionsPerBatch)
+    .filter((action, place) => (room -= bytesOf(JSON.stringify(action))) > 0 || place === 0);
+  return { version: sheet.version, after: sheet.lastChangeId, actions };
+}
+
+/**
+ * The game after the server's answer to a batch. There is none unless the receipt names the very change that these
+ * actions make on the stored sheet: the queue has moved on since, or they had been stored on another sheet before.
+ */
+export function afterReceipt(
+  game: StoredGame,
+  batch: Batch,
+  receipt: BatchReceipt,
+  { actor, now }: StepContext,
+): StoredGame | undefined {
+  const accepted = game.pending.slice(0, receipt.accepted);
+  const sheet = afterActions(game.sheet, accepted, actor.userId);
+  if (isBlocked(game) || !isSameChange(sheet, receipt)) return undefined;
+  const pending = game.pending.slice(receipt.accepted);
+  const next = { sheet, pending, sent: { actions: [...sentOf(game), ...accepted], at: now } };
+  const isStillNext = pending[0]?.clientId === batch.actions[receipt.accepted]?.clientId;
+  return receipt.refusal && isStillNext ? heldBy(next, receipt.refusal) : next;
+}
