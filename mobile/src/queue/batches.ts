@@ -1,6 +1,6 @@
-import { afterActions, GAME_LIMITS, LIMITS, type Batch, type BatchReceipt } from "@flag-league/domain";
-import { heldBy } from "./holds";
-import { isBlocked, isSameChange, sentOf, type StepContext, type StoredGame } from "./stored-game";
+import { afterActions, GAME_LIMITS, LIMITS, VERSION_CONFLICT, type Batch, type BatchReceipt } from "@flag-league/domain";
+import { heldBy, type Refused } from "./holds";
+import { hasMovedOn, isBlocked, isSameChange, sentOf, type StepContext, type StoredGame } from "./stored-game";
 
 const ENVELOPE_BYTES = 1000;
 
@@ -22,7 +22,7 @@ export function nextBatchOf({ sheet, pending }: StoredGame): Batch {
  */
 export function afterReceipt(
   game: StoredGame,
-  batch: Batch,
+  asked: StoredGame,
   receipt: BatchReceipt,
   { actor, now }: StepContext,
 ): StoredGame | undefined {
@@ -31,6 +31,13 @@ export function afterReceipt(
   if (isBlocked(game) || !isSameChange(sheet, receipt)) return undefined;
   const pending = game.pending.slice(receipt.accepted);
   const next = { sheet, pending, sent: { actions: [...sentOf(game), ...accepted], at: now } };
-  const isStillNext = pending[0]?.clientId === batch.actions[receipt.accepted]?.clientId;
-  return receipt.refusal && isStillNext ? heldBy(next, receipt.refusal) : next;
+  const refused = { ...next, pending: asked.pending.slice(receipt.accepted) };
+  return (receipt.refusal && afterRefusal(next, refused, receipt.refusal)) ?? next;
 }
+
+export const isStillAsked = (game: StoredGame, asked: StoredGame): boolean =>
+  !hasMovedOn(asked, game) && game.pending[0]?.clientId === asked.pending[0]?.clientId;
+
+/** The game after its batch's first action was refused. There is none for a conflict, or if the queue has moved on. */
+export const afterRefusal = (game: StoredGame, asked: StoredGame, refusal: Refused): StoredGame | undefined =>
+  isStillAsked(game, asked) && refusal.code !== VERSION_CONFLICT ? heldBy(game, refusal) : undefined;

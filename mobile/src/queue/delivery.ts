@@ -1,6 +1,5 @@
 import {
   stampOf,
-  VERSION_CONFLICT,
   type Batch,
   type BatchReceipt,
   type endpoints,
@@ -8,9 +7,8 @@ import {
   type ReplyOf,
 } from "@flag-league/domain";
 import { RequestError } from "@/api/request-error";
-import { afterReceipt, nextBatchOf } from "./batches";
+import { afterReceipt, afterRefusal, isStillAsked, nextBatchOf } from "./batches";
 import type { GameStorage } from "./game-storage";
-import { heldBy } from "./holds";
 import { reconciled, unreadable, type ServerCopy } from "./reconcile";
 import { hasMovedOn, isBlocked, type StepContext, type StoredGame } from "./stored-game";
 
@@ -42,27 +40,19 @@ export function createDelivery(storage: GameStorage, api: RecorderApi, context: 
   async function send(gameId: string, asked: StoredGame): Promise<void> {
     const batch = nextBatchOf(asked);
     const answer = await api.send(gameId, batch).catch(refusalIn);
-    let isSettled = false;
+    const isRefused = answer instanceof RequestError;
+    let next: StoredGame | undefined;
     await storage.change(gameId, (game) => {
-      const next = game && afterAnswer(game, asked, batch, answer);
-      isSettled = next !== undefined;
+      next = game && (isRefused ? afterRefusal(game, asked, answer) : afterReceipt(game, asked, answer, context()));
       return next ?? game;
     });
     // The server fixes a game's roster at Start, from what it knows and the phone may not.
-    if (batch.actions.some(({ kind }) => kind === "start") && !(answer instanceof RequestError))
-      doubted.add(gameId);
-    if (!isSettled) await compare(gameId);
-  }
+    if (!isRefused && batch.actions.some(({ kind }) => kind === "start")) doubted.add(gameId);
+    if (next) return;
 
-  function afterAnswer(
-    game: StoredGame,
-    asked: StoredGame,
-    batch: Batch,
-    answer: BatchReceipt | RequestError,
-  ) {
-    if (!(answer instanceof RequestError)) return afterReceipt(game, batch, answer, context());
-    const isStale = hasMovedOn(asked, game) || game.pending[0]?.clientId !== asked.pending[0]?.clientId;
-    return isStale || answer.code === VERSION_CONFLICT ? undefined : heldBy(game, answer);
+    await compare(gameId);
+    const game = storage.game(gameId);
+    if (game && !isBlocked(game) && isStillAsked(game, asked)) throw new Error("The same batch would meet the same answer.");
   }
 
   async function compare(gameId: string): Promise<void> {

@@ -1,5 +1,4 @@
 export { RecorderProvider } from "./components/RecorderProvider";
-export { causeOf } from "./holds";
 export {
   useAssignedGames,
   useRecordAction,

@@ -1,4 +1,5 @@
 import { playIn, previewActions, type Play, type Sheet } from "@flag-league/domain";
+import { causeOf } from "./holds";
 import { sentOf, type QueuedAction, type StoredGame } from "./stored-game";
 
 /** One game as the screen shows it. */
@@ -13,6 +14,8 @@ export type Recording = {
   /** The note of the last submit on this phone. */
   lastNote?: string;
   heldReason?: string;
+  /** Set if this one action is why the queue is held. */
+  heldBy?: QueuedAction;
   needsReview?: boolean;
 };
 
@@ -45,6 +48,7 @@ export function recordingOf(game: StoredGame, userId: string): Recording {
     lastOwnPlay: playIn(sheet, lastOwn?.clientId),
     lastNote: newestFirst.find((action) => action.kind === "submit")?.note,
     heldReason: hold?.reason,
+    heldBy: causeOf(game),
     needsReview: latest !== undefined && !hold,
   };
 }

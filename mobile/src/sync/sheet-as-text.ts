@@ -1,25 +1,22 @@
-import { scoreLine, withTotals } from "@flag-league/domain";
+import { scoreLine, shirtAndName, sidesOf } from "@flag-league/domain";
 import { describePlay } from "@/game";
-import { showDayAndTime } from "@/lib/dates";
-import type { Recording } from "@/queue/recording";
+import { showDayAndTime, showTime } from "@/lib/dates";
+import type { Recording } from "@/queue";
 
 /** Enough for an admin to enter the game again by hand. */
-export function sheetAsText({ sheet, pending }: Recording): string {
+export function sheetAsText({ sheet, pending, lastNote }: Recording): string {
   const unsent = new Set(pending.map(({ clientId }) => clientId));
-  const present = sheet.attendance.filter((entry) => entry.present);
   const checkedIn = (teamId: string) =>
-    present
-      .filter((entry) => entry.teamId === teamId)
-      .map(({ jersey, displayName }) => `#${jersey} ${displayName}`)
-      .join(", ");
+    sheet.attendance.filter((entry) => entry.present && entry.teamId === teamId).map(shirtAndName);
   return [
-    scoreLine(withTotals({ ...sheet, state: "live" })),
+    scoreLine(sheet),
     `${sheet.leagueName}, ${showDayAndTime(sheet.startsAt)}, ${sheet.field}`,
-    `${sheet.homeTeamName} present: ${checkedIn(sheet.homeTeamId)}`,
-    `${sheet.awayTeamName} present: ${checkedIn(sheet.awayTeamId)}`,
+    ...sidesOf(sheet).map(({ teamId, name }) => `${name} present: ${checkedIn(teamId).join(", ") || "nobody"}`),
     ...sheet.plays.map((play) => {
       const { label, team, players } = describePlay(sheet, play);
-      return `${play.seq}. ${label}, ${team}, ${players}${play.undone ? " (undone)" : ""}${unsent.has(play.clientId) ? " (not sent)" : ""}`;
+      const remark = play.undone ? " (undone)" : unsent.has(play.clientId) ? " (not sent)" : "";
+      return `${showTime(play.createdAt)} ${label}, ${team}, ${players}${remark}`;
     }),
+    ...(lastNote ? [`Note for the admins: ${lastNote}`] : []),
   ].join("\n");
 }

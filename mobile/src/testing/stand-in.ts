@@ -1,5 +1,4 @@
 import {
-  isRecordable,
   actionEndpoints,
   API_BASE_PATH,
   conflict,
@@ -69,14 +68,10 @@ export function createStandIn({
 
   on(endpoints.refresh, ({ body }) => sessionOf(body.refreshToken));
   on(endpoints.game, ({ params }, actor) => games.read(actor, params.id));
-  on(endpoints.assignedGames, (_, { userId }) => {
-    const assigned = games.all().filter(({ refereeId }) => refereeId === userId);
-    return {
-      games: assigned,
-      toStore: assigned.filter(({ state }) => isRecordable(state)),
-      sheets: assigned.filter(({ state }) => isRecordable(state)),
-    };
-  });
+  on(endpoints.gameReceipts, ({ params, query }, actor) => ({ changed: games.copyFor(actor, params.id, query.unless) }));
+  on(endpoints.gameHistory, ({ params }, actor) => ({ actions: games.history(actor, params.id) }));
+  on(endpoints.assignedGames, ({ query }, actor) => games.assignments(actor, query.sheets?.split(",")));
+  on(endpoints.gameActions, ({ params, body }, actor) => games.record(actor, params.id, body));
   for (const kind of Object.keys(actionEndpoints) as ActionKind[]) {
     on(actionEndpoints[kind], ({ params, body }, actor) =>
       games.act(actor, params.id, { ...body, kind } as Action & { version: number }),

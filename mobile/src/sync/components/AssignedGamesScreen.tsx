@@ -1,20 +1,26 @@
 import { isRecordable, type GameSummary } from "@flag-league/domain";
 import { useIsFocused } from "@react-navigation/native";
-import { isToday } from "date-fns/isToday";
+import { isSameDay } from "date-fns/isSameDay";
 import { router } from "expo-router";
 import { useStore } from "zustand";
-import { useActor } from "@/api";
+import { serverNow, useActor } from "@/api";
 import { EmptyState, ListCard, Loaded, Notice, Page, Section, ShowMore } from "@/components/ui";
 import { FixtureRow } from "@/game";
-import { useAssignedGames, useRecorder, useStorageFailed } from "@/queue/hooks";
-import { STORAGE_FULL } from "./SyncBanner";
+import { isIosBrowserTab, useOfflineStart } from "@/lib/offline-web";
+import { useAssignedGames, useRecorder, useStorageFailed } from "@/queue";
+import { InstallFirst } from "./InstallFirst";
 import { UnsentGames } from "./UnsentGames";
 
+const STORAGE_FULL = "This device's storage is full. Free some space before your next game. What is recorded is safe.";
+const TAB_ONLY =
+  "This browser has not stored the app, so it cannot open it without a signal. Open your game while you have one. This tab then has to stay open, with no reload, until the game is sent.";
+
 function groupsOf(games: GameSummary[]): [string, GameSummary[]][] {
+  const now = serverNow();
   const byKickoff = [...games].sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt));
-  const today = byKickoff.filter(({ startsAt, state }) => isToday(startsAt) || state === "live");
+  const today = byKickoff.filter(({ startsAt, state }) => isSameDay(startsAt, now) || state === "live");
   const others = byKickoff.filter((game) => !today.includes(game));
-  const isAhead = ({ startsAt }: GameSummary) => Date.parse(startsAt) > Date.now();
+  const isAhead = ({ startsAt }: GameSummary) => Date.parse(startsAt) > now;
   return [
     ["Today", today],
     ["Upcoming", others.filter(isAhead)],
@@ -25,34 +31,30 @@ function groupsOf(games: GameSummary[]): [string, GameSummary[]][] {
 function AssignedGames() {
   const { userId } = useActor();
   const assigned = useAssignedGames();
-  const stored = useStore(useRecorder().state, ({ games }) => games);
+  const { games: stored, notOnDisk } = useStore(useRecorder().state);
+  const opensOffline = useOfflineStart() === "ready";
 
   // The stored sheets are the list when there is no network and no saved copy of it.
-  const games = new Map(assigned.data?.map((game) => [game.id, game]));
-  for (const recording of Object.values(stored)) {
-    const listed = recording && games.get(recording.sheet.id);
-    const isNewer = recording && recording.sheet.version >= (listed?.version ?? 0);
-    if (isNewer && recording.sheet.refereeId === userId && (listed || !assigned.data))
-      games.set(recording.sheet.id, recording.sheet);
+  const storedOwn = Object.values(stored).flatMap((game) => (game?.sheet.refereeId === userId ? game.sheet : []));
+  const games = assigned.data ?? (storedOwn.length > 0 ? storedOwn : undefined);
+
+  function rowOf(game: GameSummary) {
+    const recording = stored[game.id];
+    const isAhead = recording && (recording.pending.length > 0 || recording.sheet.version > game.version);
+    const isToRecord = isRecordable((isAhead ? recording.sheet : game).state);
+    const isReady = recording && isToRecord && opensOffline && !notOnDisk.includes(game.id);
+    return (
+      <FixtureRow
+        key={game.id}
+        game={game}
+        note={!isReady ? undefined : isIosBrowserTab() ? "Stored in this browser only" : "Ready offline"}
+        onPress={() => router.push(isToRecord || recording?.pending.length ? `/games/${game.id}/record` : `/games/${game.id}`)}
+      />
+    );
   }
 
-  const rowOf = (game: GameSummary) => (
-    <FixtureRow
-      key={game.id}
-      game={game}
-      note={stored[game.id] && isRecordable(game.state) ? "Ready offline" : undefined}
-      onPress={() =>
-        router.push(
-          isRecordable(game.state) || stored[game.id]?.pending.length
-            ? `/games/${game.id}/record`
-            : `/games/${game.id}`,
-        )
-      }
-    />
-  );
-
   return (
-    <Loaded query={{ ...assigned, data: games.size > 0 || assigned.data ? [...games.values()] : undefined }}>
+    <Loaded query={{ ...assigned, data: games }}>
       {(all) =>
         all.length === 0 ? (
           <EmptyState
@@ -83,6 +85,8 @@ export function AssignedGamesScreen() {
   return (
     <Page title="Assigned games">
       {useStorageFailed() && <Notice kind="problem" text={STORAGE_FULL} />}
+      {useOfflineStart() === "impossible" && <Notice kind="warning" text={TAB_ONLY} />}
+      <InstallFirst />
       <UnsentGames />
       {isInFront && <AssignedGames />}
     </Page>

@@ -1,96 +1,91 @@
-import { scoreLine, type PlayChange } from "@flag-league/domain";
-import { useState } from "react";
-import { ScrollView, View } from "react-native";
-import { AppText, Button, Card, Chips, optionsOf, Section } from "@/components/ui";
-import { describePlay, PlayText } from "@/game";
-import { useRecorder } from "@/queue/hooks";
-import type { ReviewChoices } from "@/queue/play-queue";
-import { reviewItemsOf, type Recording } from "@/queue/recording";
+import { countOf, scoreLine } from "@flag-league/domain";
+import { View } from "react-native";
+import { AppText, Button, Notice } from "@/components/ui";
+import { isUndecided, useRecorder, type Recording, type ReviewChoice, type ReviewItem } from "@/queue";
+import { ProblemFrame, useDecision } from "./ProblemFrame";
+import { ReviewLine } from "./ReviewLine";
 
-const CHANGE_LABELS: Record<PlayChange["change"], string> = {
-  added: "Added",
-  undone: "Undone",
-  credited: "Players changed",
-  missing: "No longer on the server",
+const CHANGED = {
+  title: "This game changed on the server",
+  text: "Check that no play counts twice. Nothing is sent until you accept, and you can go on recording first.",
 };
-const OWN_LABELS: Record<string, string> = {
-  play: "Your play",
-  undo: "Your undo",
-  credit: "Your change of players",
+const RESET = {
+  title: "An admin reset this game",
+  text: "What you recorded before that is discarded, unless you keep it. Keeping a play starts the game again.",
 };
-const CHOICES = optionsOf({ keep: "Keep", discard: "Discard" });
 
-type ConflictReviewProps = { recording: Recording; onLater(): void; guard(work: () => void): () => void };
+type AllAtOnceProps = {
+  text: string;
+  items: ReviewItem[];
+  labels: Partial<Record<ReviewChoice, string>>;
+  onChoose(items: ReviewItem[], choice: ReviewChoice): void;
+};
 
-export function ConflictReview({
-  recording: { sheet, pending, review },
-  onLater,
-  guard,
-}: ConflictReviewProps) {
-  const { queue, changeQueue } = useRecorder();
-  const [discarded, setDiscarded] = useState<ReviewChoices>({});
-  if (!review) return null;
-  const { conflict, changes } = review;
-  const items = reviewItemsOf(pending);
-  const choices: ReviewChoices = Object.fromEntries(
-    items.map(({ clientId }) => [clientId, discarded[clientId] ?? "keep"]),
+function AllAtOnce({ text, items, labels, onChoose }: AllAtOnceProps) {
+  return (
+    <Notice text={text}>
+      <View className="flex-row gap-2">
+        {Object.entries(labels).map(([choice, label]) => (
+          <Button
+            key={choice}
+            label={label}
+            size="tight"
+            variant={items.every((item) => item.choice === choice) ? "gold" : "quiet"}
+            className="flex-1"
+            onPress={() => onChoose(items, choice as ReviewChoice)}
+          />
+        ))}
+      </View>
+    </Notice>
   );
-  const discards = Object.values(choices).filter((choice) => choice === "discard").length;
+}
+
+export function ConflictReview({ recording: { sheet }, onLater }: { recording: Recording; onLater(): void }) {
+  const { queue } = useRecorder();
+  const { decide, failure } = useDecision(sheet.id);
+  const review = queue.review(sheet.id);
+  if (!review) return null;
+
+  const { items, latest, game } = review;
+  const choose = (chosen: ReviewItem[], choice: ReviewChoice) =>
+    void queue.choose(sheet.id, Object.fromEntries(chosen.map(({ id }) => [id, choice])));
+  const farApart = items.filter(({ options }) => options.includes("both") && !options.includes("one"));
+  const onlyMine = items.filter(({ options }) => options.includes("keep"));
+  const undecided = items.filter(isUndecided).length;
+
+  const footer = (
+    <>
+      <AppText variant="strong" ink="gold" numberOfLines={2} className="text-center" aria-live="polite">
+        {undecided > 0 ? `${countOf(undecided, "choice")} left to make` : `Result: ${scoreLine(queue.sheetAfter(review))}`}
+      </AppText>
+      <View className="flex-row gap-2">
+        <Button label="Later" variant="quiet" onPress={onLater} />
+        <Button label="Accept and send" className="flex-1" disabled={undecided > 0} onPress={() => decide(queue.settle(review))} />
+      </View>
+    </>
+  );
 
   return (
-    <View className="flex-1 gap-2">
-      <ScrollView contentContainerClassName="gap-4 pt-2">
-        <View className="gap-1 px-2">
-          <AppText variant="heading" role="heading" aria-level={1}>
-            Someone else changed this game
-          </AppText>
-          <AppText ink="muted">
-            Discard any of your plays that they have already entered. Nothing is sent until you choose.
-          </AppText>
-        </View>
-        <Section title="On the server" note={`The server has ${scoreLine(conflict.latest)}.`}>
-          {changes.map(({ change, play }) => (
-            <Card key={play.clientId} className="flex-row items-center">
-              <PlayText sheet={change === "missing" ? sheet : conflict.latest} play={play} withTeam />
-              <AppText variant="label" ink="gold" className="max-w-28 text-right">
-                {CHANGE_LABELS[change]}
-              </AppText>
-            </Card>
-          ))}
-        </Section>
-        {items.length > 0 && (
-          <Section title="On this phone">
-            {items.map((action) => {
-              const playId = "playClientId" in action ? action.playClientId : action.clientId;
-              const play = sheet.plays.find(({ clientId }) => clientId === playId);
-              return (
-                <Card key={action.clientId}>
-                  <View className="flex-row items-center gap-3">
-                    {play && <PlayText sheet={sheet} play={play} withTeam />}
-                    <AppText variant="label" ink="muted" className="max-w-28 text-right">
-                      {OWN_LABELS[action.kind]}
-                    </AppText>
-                  </View>
-                  <Chips
-                    label={play ? describePlay(sheet, play).short : "Play"}
-                    options={CHOICES}
-                    value={choices[action.clientId]}
-                    onChange={(choice) => setDiscarded({ ...discarded, [action.clientId]: choice })}
-                  />
-                </Card>
-              );
-            })}
-          </Section>
-        )}
-      </ScrollView>
-      <View className="flex-row gap-2">
-        {sheet.state === "live" && <Button label="Later" variant="quiet" onPress={guard(onLater)} />}
-        <Button
-          label={items.length === 0 ? "Carry on" : `Keep ${items.length - discards}, discard ${discards}`}
-          className="flex-1"
-          onPress={guard(() => changeQueue(sheet.id, () => queue.resolveReview(conflict, choices)))}
+    <ProblemFrame {...(review.wasReset ? RESET : CHANGED)} failure={failure} footer={footer}>
+      {farApart.length > 0 && (
+        <AllAtOnce
+          text={`${countOf(farApart.length, "pair of plays is", "pairs of plays are")} alike, but more than two minutes apart. Did you both record the same plays, or different ones?`}
+          items={farApart}
+          labels={{ both: "Keep both", mine: "Use mine", theirs: "Use theirs" }}
+          onChoose={choose}
         />
-      </View>
-    </View>
+      )}
+      {latest.resets > game.sheet.resets && onlyMine.length > 1 && (
+        <AllAtOnce
+          text={`The game was reset, and ${onlyMine.length} plays are only on this phone.`}
+          items={onlyMine}
+          labels={{ keep: "Keep all", discard: "Discard all" }}
+          onChoose={choose}
+        />
+      )}
+      {items.map((item) => (
+        <ReviewLine key={item.id} item={item} mySheet={sheet} latest={latest} onChoose={(choice) => choose([item], choice)} />
+      ))}
+    </ProblemFrame>
   );
 }

@@ -1,44 +1,58 @@
-import { countOf } from "@flag-league/domain";
 import { View } from "react-native";
-import { useIsOnline } from "@/api";
-import { AppText, Button, Icon, Notice, type IconName } from "@/components/ui";
+import { AppText, Icon, Touchable } from "@/components/ui";
 import { classes } from "@/lib/classes";
-import { useStorageFailed } from "@/queue/hooks";
-import type { Recording } from "@/queue/recording";
+import { useOfflineStart } from "@/lib/offline-web";
+import type { Recording } from "@/queue";
+import { useSyncStatus } from "../sync-status";
 
 export const STORAGE_FULL =
   "This device's storage is full. Free some space to go on. What is recorded is safe.";
 
-export function syncStatusOf(
-  { pending, pendingPlays, heldReason, review }: Recording,
-  online: boolean,
-): { icon: IconName; text: string } {
-  const plays = countOf(pendingPlays, "play");
-  if (heldReason) return { icon: "alert", text: `Held – ${plays} not sent` };
-  if (review) return { icon: "alert", text: `Needs review – ${plays} pending` };
-  if (!online) return { icon: "offline", text: `Offline – ${plays} pending` };
-  if (pending.length === 0) return { icon: "synced", text: "Everything is sent" };
-  return { icon: "sending", text: pendingPlays > 0 ? `Sending ${plays}…` : "Sending…" };
-}
+export const SYNC_BANNER_HEIGHT = 28;
 
-export function SyncBanner({ recording, onReview }: { recording: Recording; onReview?(): void }) {
-  const { icon, text } = syncStatusOf(recording, useIsOnline());
+type SyncBannerProps = {
+  recording: Recording;
+  /** Opens the review or the held queue. */
+  onOpen?(): void;
+  onReview?(): void;
+};
+
+/** One line of one height, so that nothing the network does moves a button. */
+export function SyncBanner({ recording, onReview, onOpen = onReview }: SyncBannerProps) {
+  const { icon, text } = useSyncStatus(recording);
+  const mustStayOpen = useOfflineStart() === "impossible";
+  const opens = onOpen && (recording.needsReview || recording.heldReason !== undefined);
   const standsOut = icon === "offline" || icon === "alert";
-  const ink = standsOut ? "onGold" : "muted";
-  if (useStorageFailed()) return <Notice kind="problem" text={STORAGE_FULL} />;
-  if (recording.review && onReview)
-    return <Button label={text} icon={icon} variant="gold" size="small" onPress={onReview} />;
-  return (
+  const ink = opens ? "white" : standsOut ? "onGold" : "muted";
+  const line = { ink, numberOfLines: 1, maxFontSizeMultiplier: 1.2 } as const;
+  const hint = opens ? "Open" : mustStayOpen && icon !== "alert" && "Keep this tab open";
+
+  const bar = (
     <View
+      style={{ height: SYNC_BANNER_HEIGHT }}
       className={classes(
-        "min-h-7 flex-row items-center justify-center gap-2 rounded-lg px-2",
-        standsOut && "bg-gold-200",
+        "flex-row items-center justify-center gap-1.5 rounded-lg px-2",
+        opens ? "bg-purple-action" : standsOut && "bg-gold-200",
       )}
     >
       <Icon name={icon} size={16} ink={ink} />
-      <AppText variant="label" ink={ink} maxFontSizeMultiplier={1.2}>
+      <AppText variant="label" className={hint ? "flex-1" : "shrink"} {...line}>
         {text}
       </AppText>
+      {hint && (
+        <AppText variant={opens ? "label" : "caption"} {...line}>
+          {hint}
+        </AppText>
+      )}
+      {opens && <Icon name="forward" size={14} ink={ink} />}
     </View>
+  );
+  // Its touch area reaches up over the score, and so is large enough without taking room.
+  return opens ? (
+    <Touchable role="button" aria-label={text} className="-mt-5 pt-5 active:opacity-70" onPress={onOpen}>
+      {bar}
+    </Touchable>
+  ) : (
+    bar
   );
 }
