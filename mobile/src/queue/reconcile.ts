@@ -1,4 +1,5 @@
 import { playChanges, previewActions, type PlayChange, type Sheet } from "@flag-league/domain";
+import { NO_ACCESS } from "@/api/request-error";
 import type { Refused } from "./holds";
 import { misfitOf, rebased } from "./rebase";
 import { isOnlyASheet, onSheet, playIdIn, sentOf, type StepContext, type StoredGame } from "./stored-game";

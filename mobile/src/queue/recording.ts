@@ -17,6 +17,7 @@ export type Recording = {
   /** Set if this one action is why the queue is held. */
   heldBy?: QueuedAction;
   needsReview?: boolean;
+  review?: { conflict: object };
 };
 
 const lastPreviews = new WeakMap<Sheet, { applied: readonly QueuedAction[]; sheet: Sheet }>();
@@ -49,6 +50,7 @@ export function recordingOf(game: StoredGame, userId: string): Recording {
     lastNote: newestFirst.find((action) => action.kind === "submit")?.note,
     heldReason: hold?.reason,
     heldBy: causeOf(game),
+    review: latest && !hold ? { conflict: latest } : undefined,
     needsReview: latest !== undefined && !hold,
   };
 }
