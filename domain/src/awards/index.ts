@@ -1,4 +1,6 @@
 export * from "./api";
-export * from "./corrections";
+export * from "./chosen-from";
+export * from "./flags";
+export * from "./grounds";
 export * from "./one-award-rule";
 export * from "./ranking";

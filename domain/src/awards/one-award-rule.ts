@@ -1,4 +1,4 @@
-import { CATEGORY_LABELS, type Category } from "../league/api";
+import { CATEGORY_LABELS, type Category } from "../season/category";
 import { conflict, type Refusal } from "../refusal";
 import { countOf } from "../words";
 import { mvpListOf, type Contender } from "./ranking";
@@ -9,7 +9,7 @@ export type Slot = { matchDayId: string | null; category: Category };
 export type SlotFacts<Row extends Contender = Contender> = {
   leagueCategory: Category;
   /** The season's awards that have not been revoked. */
-  standing: readonly (Slot & { userId: string })[];
+  standing: readonly (Slot & { id: string; userId: string })[];
   unsettledGames: readonly { id: string }[];
   contenders: readonly Row[];
 };
@@ -27,11 +27,11 @@ export const listForSlot = <Row extends Contender>(facts: SlotFacts<Row>, catego
     holderIds: new Set(facts.standing.map(({ userId }) => userId)),
   });
 
-/** Why a player cannot be given a slot at the rating that the admin saw: the first reason that applies. */
-export function refuseAward(
-  wanted: Slot & { userId: string; rating: number },
-  facts: SlotFacts,
-): Refusal | undefined {
+/** An admin's choice, with what they saw of the list. */
+export type Choice = Slot & { userId: string; rating: number; leaderId?: string };
+
+/** Why a player cannot be given a slot on the list that the admin saw: the first reason that applies. */
+export function refuseAward(wanted: Choice, facts: SlotFacts): Refusal | undefined {
   if (facts.standing.some(({ userId }) => userId === wanted.userId)) {
     return conflict("already_awarded", "This player already holds an award this season.");
   }
@@ -45,13 +45,17 @@ export function refuseAward(
   if (wanted.category === "mixed" && facts.leagueCategory !== "mixed") {
     return conflict("not_eligible", "Only a mixed league gives mixed awards.");
   }
-  const listed = listForSlot(facts, wanted.category).candidates.find(
-    ({ userId }) => userId === wanted.userId,
-  );
+  const { candidates } = listForSlot(facts, wanted.category);
+  const listed = candidates.find(({ userId }) => userId === wanted.userId);
   if (!listed) return conflict("not_eligible", "This player is not on the list for this award.");
   if (listed.rating !== wanted.rating) {
     const message = `This player's rating is now ${listed.rating}, not ${wanted.rating}. Check the new list.`;
     return conflict("rating_changed", message);
+  }
+  if (wanted.leaderId && candidates.find(({ userId }) => userId === wanted.leaderId)?.rank !== 1) {
+    const [top = listed] = candidates;
+    const message = `${top.displayName} now tops the list, with a rating of ${top.rating}. Check the new list.`;
+    return conflict("leader_changed", message);
   }
   return undefined;
 }

@@ -1,20 +1,29 @@
 import * as z from "zod";
 import type { Gender } from "../account/api";
-import type { Category } from "../league/api";
+import type { Category } from "../season/category";
 import { compareNames } from "../words";
 
 export const tieBreak = z.enum(["gamesPresent", "firstPlay", "level"]);
 export type TieBreak = z.output<typeof tieBreak>;
 
+/** What orders a list. The first play is the earliest tap in the earliest game where a play names the player. */
+export const merit = z.object({
+  rating: z.number(),
+  gamesPresent: z.number(),
+  firstKickoffAt: z.string().nullable(),
+  firstPlayAt: z.string().nullable(),
+});
+export type Merit = z.output<typeof merit>;
+
 /** A player's sums over the final games of a match day or a season. */
-export type Contender = {
+export type Contender = Merit & {
   userId: string;
   displayName: string;
+  /** As it was fixed for the season. */
   gender: Gender;
   deleted: boolean;
-  rating: number;
-  gamesPresent: number;
-  firstPlayAt: string | null;
+  /** Nobody has said yet who this was, and it may be someone who holds an award. */
+  walkOn: boolean;
 };
 
 export type Placing = {
@@ -24,24 +33,21 @@ export type Placing = {
   tieBelow: TieBreak | null;
 };
 
-export function fitsCategory(
-  player: Pick<Contender, "gender" | "deleted">,
-  category: Category,
-  leagueCategory: Category,
-): boolean {
-  if (player.deleted) return false;
-  return category === "mixed" ? leagueCategory === "mixed" : player.gender === category;
-}
+export const fitsCategory = (gender: Gender, category: Category, leagueCategory: Category): boolean =>
+  category === "mixed" ? leagueCategory === "mixed" : gender === category;
 
-function compareFirstPlays(a: string | null, b: string | null): number {
+function earlierFirst(a: string | null, b: string | null): number {
   if (a === b) return 0;
   return b === null || (a !== null && a < b) ? -1 : 1;
 }
 
-function tieBetween(a: Contender | undefined, b: Contender | undefined): TieBreak | null {
+const compareFirstPlays = (a: Merit, b: Merit): number =>
+  earlierFirst(a.firstKickoffAt, b.firstKickoffAt) || earlierFirst(a.firstPlayAt, b.firstPlayAt);
+
+export function tieBetween(a: Merit | undefined, b: Merit | undefined): TieBreak | null {
   if (!a || !b || a.rating !== b.rating) return null;
   if (a.gamesPresent !== b.gamesPresent) return "gamesPresent";
-  return a.firstPlayAt === b.firstPlayAt ? "level" : "firstPlay";
+  return compareFirstPlays(a, b) === 0 ? "level" : "firstPlay";
 }
 
 /** By rating, then games present, then the earlier first play. Players still level share a rank. */
@@ -50,7 +56,7 @@ export function rankContenders<Row extends Contender>(contenders: readonly Row[]
     (a, b) =>
       b.rating - a.rating ||
       b.gamesPresent - a.gamesPresent ||
-      compareFirstPlays(a.firstPlayAt, b.firstPlayAt) ||
+      compareFirstPlays(a, b) ||
       compareNames(a.displayName, b.displayName) ||
       compareNames(a.userId, b.userId),
   );
@@ -64,12 +70,17 @@ export function rankContenders<Row extends Contender>(contenders: readonly Row[]
 
 export type ListRules = { category: Category; leagueCategory: Category; holderIds: ReadonlySet<string> };
 
-/** The list for one slot, and how many players the one-award rule keeps off it. */
+/** The list for one slot, and how many players the one-award rule and the category keep off it. */
 export function mvpListOf<Row extends Contender>(
   contenders: readonly Row[],
   { category, leagueCategory, holderIds }: ListRules,
-): { candidates: (Row & Placing)[]; holdersLeftOut: number } {
-  const fitting = contenders.filter((player) => fitsCategory(player, category, leagueCategory));
+): { candidates: (Row & Placing)[]; holdersLeftOut: number; categoryLeftOut: number } {
+  const known = contenders.filter(({ deleted, walkOn }) => !deleted && !walkOn);
+  const fitting = known.filter(({ gender }) => fitsCategory(gender, category, leagueCategory));
   const free = fitting.filter(({ userId }) => !holderIds.has(userId));
-  return { candidates: rankContenders(free), holdersLeftOut: fitting.length - free.length };
+  return {
+    candidates: rankContenders(free),
+    holdersLeftOut: fitting.length - free.length,
+    categoryLeftOut: known.length - fitting.length,
+  };
 }

@@ -6,6 +6,8 @@ import { compareNames } from "../words";
 export const tableRow = z.object({
   teamId: z.string(),
   teamName: z.string(),
+  /** It has left the season, and keeps its results. */
+  withdrawn: z.boolean(),
   played: z.number(),
   won: z.number(),
   drawn: z.number(),
@@ -17,7 +19,7 @@ export const tableRow = z.object({
 export type TableRow = z.output<typeof tableRow>;
 
 export type GameResult = Pick<GameSummary, "state" | "homeTeamId" | "awayTeamId" | "homeScore" | "awayScore">;
-export type NamedTeam = { id: string; name: string };
+export type NamedTeam = { id: string; name: string; withdrawn?: boolean };
 
 export const TABLE_ORDER = "Ordered by points, then point difference, points scored and name.";
 
@@ -50,7 +52,12 @@ export function leagueTable(
   games: readonly GameResult[],
   rules: PointsRules,
 ): TableRow[] {
-  const rows = new Map(teams.map(({ id, name }) => [id, { teamId: id, teamName: name, ...NO_RESULTS }]));
+  const rows = new Map(
+    teams.map(({ id, name, withdrawn = false }) => [
+      id,
+      { teamId: id, teamName: name, withdrawn, ...NO_RESULTS },
+    ]),
+  );
   const count = (teamId: string, scored: number, conceded: number) => {
     const row = rows.get(teamId);
     if (!row) return;

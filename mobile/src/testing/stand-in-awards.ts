@@ -1,6 +1,7 @@
 import {
   addUpStats,
   firstPlayTimes,
+  flagOf,
   forbidden,
   groupBy,
   isAdminOf,
@@ -16,12 +17,14 @@ import {
   type Category,
   type ChosenFrom,
   type Gender,
+  type Sheet,
   type Slot,
 } from "@flag-league/domain";
 import type { StandInGames } from "./stand-in-games";
 
-type Given = Omit<Award, "flagged" | "ratingNow" | "leaderChanged"> & { chosenFrom: ChosenFrom };
+type Given = Omit<Award, keyof ReturnType<typeof flagOf>> & { chosenFrom: ChosenFrom; finals: number };
 type SeasonSlot = Slot & { seasonId: string };
+type Scope = Omit<SeasonSlot, "category">;
 
 type Setup = {
   games: StandInGames;
@@ -30,46 +33,64 @@ type Setup = {
   now(): string;
 };
 
+const linesOf = (game: Sheet) =>
+  game.attendance
+    .filter(({ present }) => present)
+    .map(({ userId, displayName, teamId, jersey, walkOn = false }) => ({
+      ...addUpStats(game.stats.filter((line) => line.userId === userId)),
+      userId,
+      displayName,
+      teamId,
+      jersey,
+      walkOn,
+      teamName: teamId === game.homeTeamId ? game.homeTeamName : game.awayTeamName,
+      startsAt: game.startsAt,
+      firstPlayAt: firstPlayTimes(game.plays).get(userId),
+    }));
+
 /** Awards in memory, ranked and refused by the same functions as on the server. */
 export function createStandInAwards({ games, genderOf, leagueCategory, now }: Setup) {
   const given: Given[] = [];
 
-  const gamesIn = ({ seasonId, matchDayId }: Omit<SeasonSlot, "category">) =>
+  const gamesIn = ({ seasonId, matchDayId }: Scope) =>
     games
       .all()
       .filter(
         (game) => game.seasonId === seasonId && (matchDayId === null || game.matchDayId === matchDayId),
       );
 
-  function contendersIn(scope: Omit<SeasonSlot, "category">) {
-    const finals = gamesIn(scope).filter(({ state }) => state === "final");
-    const lines = finals.flatMap((game) =>
-      game.stats.map((line) => ({
-        ...line,
-        displayName: game.attendance.find(({ userId }) => userId === line.userId)?.displayName ?? "",
-        firstPlayAt: firstPlayTimes(game.plays).get(line.userId),
-      })),
-    );
-    return [...groupBy(lines, ({ userId }) => userId)].map(([userId, own]) => ({
-      ...addUpStats(own),
-      userId,
-      displayName: own[0]?.displayName ?? "",
-      photoUrl: null,
-      gender: genderOf(userId),
-      deleted: false,
-      gamesPresent: own.length,
-      firstPlayAt: own.flatMap(({ firstPlayAt }) => firstPlayAt ?? []).sort()[0] ?? null,
-    }));
+  const finalsIn = (scope: Scope) =>
+    gamesIn(scope)
+      .filter(({ state }) => state === "final")
+      .sort((a, b) => a.startsAt.localeCompare(b.startsAt));
+
+  function contendersIn(scope: Scope) {
+    return [...groupBy(finalsIn(scope).flatMap(linesOf), ({ userId }) => userId)].map(([userId, lines]) => {
+      const first = lines.find(({ firstPlayAt }) => firstPlayAt);
+      return {
+        ...lines.reduce((_, latest) => latest),
+        ...addUpStats(lines),
+        photoUrl: null,
+        gender: genderOf(userId),
+        deleted: false,
+        gamesPresent: lines.length,
+        firstKickoffAt: first?.startsAt ?? null,
+        firstPlayAt: first?.firstPlayAt ?? null,
+        firstTapAt: null,
+      };
+    });
   }
 
   function history(seasonId: string): Award[] {
-    return given
-      .filter((award) => award.seasonId === seasonId)
-      .map((award) => {
-        const check = recheckAward(award, contendersIn(award));
-        return { ...award, ...check, flagged: check.leaderChanged || check.ratingNow !== award.rating };
-      })
-      .reverse();
+    const awards = given.filter((award) => award.seasonId === seasonId).reverse();
+    return awards.map((award) => {
+      const recount = { contenders: contendersIn(award), awards, personOf: (userId: string) => userId };
+      const cause = finalsIn(award).length > award.finals ? "gamesAdded" : "correction";
+      return {
+        ...award,
+        ...flagOf(award.rating, recheckAward({ ...award, changes: [] }, recount, { cause })),
+      };
+    });
   }
 
   function factsFor(actor: Actor, slot: SeasonSlot) {
@@ -90,10 +111,15 @@ export function createStandInAwards({ games, genderOf, leagueCategory, now }: Se
     list(actor: Actor, slot: SeasonSlot) {
       const facts = factsFor(actor, slot);
       const award = facts.standing.find((standing) => isSameSlot(standing, slot)) ?? null;
+      const list = listForSlot(facts, slot.category);
       return {
-        ...listForSlot(facts, slot.category),
+        ...list,
         ...facts,
         provisional: facts.unsettledGames.length > 0,
+        unsettled: facts.unsettledGames.length,
+        walkOns: facts.contenders.filter(({ walkOn, rating }) => walkOn && rating > 0),
+        categoryChanges: [],
+        listed: list.candidates.length,
         award,
       };
     },
@@ -116,7 +142,8 @@ export function createStandInAwards({ games, genderOf, leagueCategory, now }: Se
         matchDayNumber: wanted.matchDayId ? (gamesIn(wanted)[0]?.matchDayNumber ?? null) : null,
         displayName: facts.contenders.find(({ userId }) => userId === wanted.userId)?.displayName ?? "",
         photoUrl: null,
-        chosenFrom: rememberList(facts, wanted.category),
+        chosenFrom: rememberList(facts, wanted),
+        finals: finalsIn(wanted).length,
         awardedAt: now(),
         awardedByName: actor.userId,
         revokedAt: null,

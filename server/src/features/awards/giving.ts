@@ -5,12 +5,13 @@ import {
   refuseAward,
   rememberList,
   type Actor,
-  type Slot,
+  type Choice,
 } from "@flag-league/domain";
 import type { Tx } from "../../platform/database/store";
 import { notify, postToFeed } from "../feed/news";
 import { found, idTaken } from "../../platform/http/access";
 import { newId } from "../../platform/ids";
+import { seasonChanged } from "../../platform/live/publish";
 import {
   lockSeason,
   requireUnclosed,
@@ -18,10 +19,11 @@ import {
   seasonToChange,
   type SeasonRow,
 } from "../season/seasons";
-import { awardsOf } from "./history";
+import { selectAwards } from "./history";
 import { factsOf } from "./lists";
+import { recordFinder } from "./records";
 
-type Wanted = Slot & { id?: string; seasonId: string; userId: string; rating: number };
+type Wanted = Choice & { id?: string; seasonId: string };
 
 async function announceAward(
   tx: Tx,
@@ -41,6 +43,7 @@ async function announceAward(
   } as const;
   await postToFeed(tx, news);
   await notify(tx, [award.userId], news);
+  seasonChanged(tx, season, "awards");
 }
 
 /** The rule is checked here to say why, and by two unique indexes so that no path can break it. Returns the id. */
@@ -60,21 +63,26 @@ export async function giveAward(tx: Tx, actor: Actor, { id = newId(), ...wanted 
   const refusal = refuseAward(wanted, facts);
   if (refusal) throw refusal;
 
+  const { seasonId, matchDayId, category, userId, rating } = wanted;
+  const latest = await selectAwards(db, seasonId).select("awards.number").limit(1).executeTakeFirst();
+  const chosenFrom = rememberList(facts, wanted, await recordFinder(db, seasonId, matchDayId));
   await db
     .insertInto("awards")
     .values({
       id,
-      ...wanted,
-      number: (await awardsOf(db, season.id)).length + 1,
-      chosenFrom: JSON.stringify(rememberList(facts, wanted.category)),
-      ratingNow: wanted.rating,
-      leaderChanged: 0,
+      seasonId,
+      matchDayId,
+      category,
+      userId,
+      rating,
+      number: (latest?.number ?? 0) + 1,
+      chosenFrom: JSON.stringify(chosenFrom),
       awardedBy: actor.userId,
       awardedAt: now,
     })
     .execute();
-  const title = inSentence(awardTitle(wanted.category, facts.matchDayNumber));
-  await announceAward(tx, season, { id, ...wanted }, `is the ${title}, with a rating of ${wanted.rating}.`);
+  const title = inSentence(awardTitle(category, facts.matchDayNumber));
+  await announceAward(tx, season, { id, userId }, `is the ${title}, with a rating of ${rating}.`);
   return id;
 }
 
@@ -86,7 +94,10 @@ export async function revokeAward(tx: Tx, actor: Actor, id: string, reason: stri
   );
   const season = await seasonToChange(tx, actor, seasonId);
   const award = found(
-    (await awardsOf(db, seasonId)).find((given) => given.id === id),
+    await selectAwards(db, seasonId)
+      .select(["revokedAt", "revokeReason"])
+      .where("awards.id", "=", id)
+      .executeTakeFirst(),
     "award",
   );
   if (award.revokeReason === reason) return;

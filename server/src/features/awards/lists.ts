@@ -1,40 +1,78 @@
 import {
   badInput,
   CATEGORIES,
-  fitsCategory,
-  groupBy,
   isSameSlot,
-  isSettled,
   listForSlot,
+  sameName,
   UNSETTLED_STATES,
-  type Category,
+  type MvpList,
   type Slot,
-  type SlotOverview,
 } from "@flag-league/domain";
-import { anyOf, type Db } from "../../platform/database/tables";
+import type { Db } from "../../platform/database/tables";
+import { byDisplayName } from "../account/people";
 import { selectGames } from "../game/summaries";
-import { matchDayRows } from "../season/match-days";
 import type { SeasonRow } from "../season/seasons";
-import { playerSums } from "../stats/player-sums";
-import { standingAwardsOf } from "./history";
+import { teamNamer } from "../stats/team-names";
+import { eligibilityIn } from "./categories";
+import { contendersIn } from "./contenders";
+import { inFull, selectStanding, withHolderNames } from "./history";
 
-async function numberOfMatchDay(db: Db, seasonId: string, matchDayId: string): Promise<number> {
-  const day = (await matchDayRows(db, seasonId)).find(({ id }) => id === matchDayId);
+async function numberOfMatchDay(db: Db, seasonId: string, id: string): Promise<number> {
+  const day = await db
+    .selectFrom("matchDays")
+    .select("number")
+    .where((eb) => eb.and({ id, seasonId }))
+    .executeTakeFirst();
   if (!day) throw badInput("wrong_match_day", "That match day is not in this season.", "matchDayId");
   return day.number;
 }
 
 /** Everything that the rule needs to know of a match day, or of the season where there is none. */
 export async function factsOf(db: Db, season: SeasonRow, matchDayId: string | null) {
+  const { seasonId, leagueCategory } = season;
   return {
-    matchDayNumber: matchDayId === null ? null : await numberOfMatchDay(db, season.id, matchDayId),
-    leagueCategory: season.leagueCategory,
-    standing: await standingAwardsOf(db, season.id),
-    unsettledGames: await selectGames(db)
-      .where(matchDayId ? "matchDayId" : "games.seasonId", "=", matchDayId ?? season.id)
+    matchDayNumber: matchDayId === null ? null : await numberOfMatchDay(db, seasonId, matchDayId),
+    leagueCategory,
+    standing: await selectStanding(db, seasonId).execute(),
+    unsettledGames: await db
+      .selectFrom("games")
+      .select("id")
+      .where((eb) => eb.and(matchDayId ? { matchDayId } : { seasonId }))
       .where("state", "in", UNSETTLED_STATES)
+      .orderBy("startsAt")
       .execute(),
-    contenders: await playerSums(db, { seasonId: season.id, matchDayId }),
+    contenders: await contendersIn(db, { seasonId, matchDayId }, await eligibilityIn(db, season)),
+  };
+}
+
+/** `limit` cuts short the players and the unsettled games. */
+export async function listOf(db: Db, season: SeasonRow, slot: Slot, limit?: number): Promise<MvpList> {
+  const facts = await factsOf(db, season, slot.matchDayId);
+  const { candidates, ...leftOut } = listForSlot(facts, slot.category);
+  const withTeam = await teamNamer(db, season.id);
+  const gameIds = facts.unsettledGames.slice(0, limit).map(({ id }) => id);
+  const given = facts.standing.find((award) => isSameSlot(award, slot));
+  const [award = null] = given
+    ? await inFull(selectStanding(db, season.id).where("awards.id", "=", given.id))
+    : [];
+  const wouldMove = facts.contenders.filter(
+    ({ gender, profileGender, deleted }) =>
+      !deleted && (gender === slot.category) !== (profileGender === slot.category),
+  );
+  return {
+    ...leftOut,
+    provisional: gameIds.length > 0,
+    unsettled: facts.unsettledGames.length,
+    unsettledGames:
+      gameIds.length > 0 ? await selectGames(db).where("games.id", "in", gameIds).execute() : [],
+    walkOns: facts.contenders
+      .filter(({ walkOn, rating }) => walkOn && rating > 0)
+      .sort((a, b) => b.rating - a.rating)
+      .map(withTeam),
+    categoryChanges: season.status === "closed" ? [] : wouldMove.sort(byDisplayName),
+    award,
+    listed: candidates.length,
+    candidates: candidates.slice(0, limit).map(withTeam),
   };
 }
 
@@ -54,68 +92,14 @@ export async function placesForfeited(db: Db, season: SeasonRow, slot: Slot, use
   return places;
 }
 
-/** For each match day, the genders among those who played in it and can still win. */
-function gendersInPlay(db: Db, seasonId: string, holderIds: string[]) {
-  const hasPlayerOf = (gender: "men" | "women" | "other") =>
-    db
-      .selectFrom("games")
-      .select(({ val }) => ["matchDayId", val(gender).as("gender")])
-      .distinct()
-      .where("seasonId", "=", seasonId)
-      .where("state", "=", "final")
-      .where(({ exists, selectFrom }) =>
-        exists(
-          selectFrom("gamePlayers")
-            .innerJoin("users", "users.id", "gamePlayers.userId")
-            .select("userId")
-            .whereRef("gameId", "=", "games.id")
-            .where("present", "=", 1)
-            .where("gender", "=", gender)
-            .where("deletedAt", "is", null)
-            .where("userId", "not in", anyOf(holderIds)),
-        ),
-      );
-  return hasPlayerOf("men").unionAll(hasPlayerOf("women")).unionAll(hasPlayerOf("other")).execute();
-}
-
-export async function slotsOf(db: Db, season: SeasonRow): Promise<SlotOverview[]> {
-  const { leagueCategory } = season;
-  const standing = await standingAwardsOf(db, season.id);
-  const inPlay = await gendersInPlay(
-    db,
-    season.id,
-    standing.map(({ userId }) => userId),
-  );
-  const games = await db
-    .selectFrom("games")
-    .select(["matchDayId", "state"])
-    .where("seasonId", "=", season.id)
-    .execute();
-  const [gamesByDay, inPlayByDay] = [
-    groupBy(games, (game) => game.matchDayId),
-    groupBy(inPlay, (row) => row.matchDayId),
-  ];
-  const anyFits = (players: typeof inPlay, category: Category) =>
-    players.some(({ gender }) => fitsCategory({ gender, deleted: false }, category, leagueCategory));
-
-  // A women's league is not asked for a men's MVP each week, unless a man has played in it.
-  const categories = CATEGORIES.filter(
-    (category) =>
-      leagueCategory === "mixed" ||
-      leagueCategory === category ||
-      anyFits(inPlay, category) ||
-      standing.some((award) => award.category === category),
-  );
-
-  const scopes = [...(await matchDayRows(db, season.id)), { id: null, number: null }];
-  return scopes.flatMap(({ id: matchDayId, number: matchDayNumber }) => {
-    const scopeGames = matchDayId === null ? games : (gamesByDay.get(matchDayId) ?? []);
-    const players = matchDayId === null ? inPlay : (inPlayByDay.get(matchDayId) ?? []);
-    const waiting = scopeGames.length === 0 || scopeGames.some(({ state }) => !isSettled(state));
-    return categories.map((category) => {
-      const award = standing.find((given) => isSameSlot(given, { matchDayId, category })) ?? null;
-      const status = award ? "given" : waiting ? "waiting" : anyFits(players, category) ? "open" : "empty";
-      return { matchDayId, matchDayNumber, category, status, award } as const;
-    });
-  });
+/** The season's other holders who have this player's name, and so may be this player. */
+export async function namesakesOf(db: Db, seasonId: string, userId: string) {
+  const player = await db
+    .selectFrom("seasonTotals")
+    .innerJoin("users", "users.id", "seasonTotals.userId")
+    .select("displayName")
+    .where((eb) => eb.and({ seasonId, userId }))
+    .executeTakeFirst();
+  const holders = await withHolderNames(selectStanding(db, seasonId).where("userId", "<>", userId)).execute();
+  return holders.filter(({ displayName }) => player && sameName(displayName, player.displayName));
 }

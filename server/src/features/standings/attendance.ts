@@ -1,4 +1,4 @@
-import { attendanceRate, groupBy, sumOf, type NamedTeam } from "@flag-league/domain";
+import { attendanceRate, groupBy, sumOf, type SeasonTeam } from "@flag-league/domain";
 import { anyOf, type Db } from "../../platform/database/tables";
 import { byDisplayName } from "../account/people";
 import type { SeasonRow } from "../season/seasons";
@@ -13,7 +13,7 @@ const turnoutOf = (present: number, games: number) => ({
 export async function attendanceOfSeason(
   db: Db,
   { id: seasonId, status }: SeasonRow,
-  teams: readonly NamedTeam[],
+  teams: readonly SeasonTeam[],
 ) {
   const teamIds = anyOf(teams.map(({ id }) => id));
   const played = db
@@ -41,11 +41,15 @@ export async function attendanceOfSeason(
     .innerJoin("users", "users.id", "rosterEntries.userId")
     .select(["userId", "teamId", "displayName", "status"])
     .where("teamId", "in", teamIds)
+    .where("sameAs", "is", null)
     .execute();
+  const stillPlaying = new Set(
+    teams.filter((team) => !team.withdrawn && status !== "closed").map(({ id }) => id),
+  );
   const players = entries
     .flatMap((entry) => {
       const { present = 0, games = 0 } = countsOf.get(`${entry.teamId} ${entry.userId}`) ?? {};
-      return games > 0 || (entry.status === "active" && status !== "closed")
+      return games > 0 || (entry.status === "active" && stillPlaying.has(entry.teamId))
         ? { ...entry, ...turnoutOf(present, games) }
         : [];
     })
@@ -54,11 +58,12 @@ export async function attendanceOfSeason(
   const playersByTeam = groupBy(players, ({ teamId }) => teamId);
   return {
     players,
-    teams: teams.map(({ id, name }) => {
+    teams: teams.map(({ id, name, withdrawn }) => {
       const own = playersByTeam.get(id) ?? [];
       return {
         teamId: id,
         teamName: name,
+        withdrawn,
         ...turnoutOf(
           sumOf(own, (row) => row.present),
           sumOf(own, (row) => row.games),

@@ -1,16 +1,10 @@
-import {
-  addUpStats,
-  badInput,
-  endpoints,
-  leagueTable,
-  projectedTable,
-  type ComparedTeam,
-} from "@flag-league/domain";
+import { badInput, endpoints, leagueTable, projectedTable, type ComparedTeam } from "@flag-league/domain";
 import type { Db } from "../../platform/database/tables";
 import { selectGames } from "../game/summaries";
 import type { Router } from "../../platform/http/router";
-import { approvedTeamsOf, seasonForAdmin, seasonForMember, type SeasonRow } from "../season/seasons";
-import { playerSums } from "../stats/player-sums";
+import { teamsOfSeason } from "../season/season-teams";
+import { seasonForAdmin, seasonForMember, type SeasonRow } from "../season/seasons";
+import { teamTotals } from "../stats/team-totals";
 import { attendanceOfSeason } from "./attendance";
 
 async function tableInputs(db: Db, season: SeasonRow) {
@@ -19,7 +13,7 @@ async function tableInputs(db: Db, season: SeasonRow) {
     .select(["state", "homeTeamId", "awayTeamId", "homeScore", "awayScore"])
     .where("seasonId", "=", season.id)
     .execute();
-  return [await approvedTeamsOf(db, season.id), games, season.pointsRules] as const;
+  return [await teamsOfSeason(db, season.id), games, season.pointsRules] as const;
 }
 
 async function compareTeams(db: Db, season: SeasonRow, teamIds: [string, string]) {
@@ -38,7 +32,7 @@ async function compareTeams(db: Db, season: SeasonRow, teamIds: [string, string]
       ...row,
       position: table.indexOf(row) + 1,
       attendanceRate: attendance.teams.find((team) => team.teamId === teamId)?.rate ?? null,
-      stats: addUpStats(await playerSums(db, { seasonId: season.id, teamId })),
+      stats: await teamTotals(db, season.id, teamId),
     };
   }
 
@@ -64,7 +58,7 @@ export function standingsRoutes({ route, store: { db } }: Router): void {
 
   route(endpoints.attendanceReport, async ({ actor, query: { seasonId } }) => {
     const season = await seasonForAdmin(db, actor, seasonId);
-    return attendanceOfSeason(db, season, await approvedTeamsOf(db, seasonId));
+    return attendanceOfSeason(db, season, await teamsOfSeason(db, seasonId));
   });
 
   route(endpoints.comparison, async ({ actor, query }) =>

@@ -1,59 +1,86 @@
-import {
-  ratingOf,
-  STAT_NAMES,
-  type Contender,
-  type PlayerSeasonLine,
-  type StatName,
-} from "@flag-league/domain";
-import { sql, type AliasedRawBuilder } from "kysely";
+import { MEASURES, type Measure, type Person } from "@flag-league/domain";
+import { sql, type AliasedRawBuilder, type SelectQueryBuilder } from "kysely";
+import type { Tx } from "../../platform/database/store";
+import { anyOf, type Db, type Tables } from "../../platform/database/tables";
 import { photoUrlOf } from "../account/people";
-import type { Db } from "../../platform/database/tables";
 
 export type SumScope = {
   seasonId: string;
   matchDayId?: string | null;
   teamId?: string;
+  userIds?: readonly string[];
   /** Also count a final game that has been reopened, as it now stands. */
   withReopened?: boolean;
 };
 
-const STAT_SUMS = STAT_NAMES.map((name) => sql`sum(${sql.ref(name)})`.as(name)) as {
-  [Name in StatName]: AliasedRawBuilder<number, Name>;
-}[StatName][];
+type Sums = Omit<Tables["seasonTotals"], "seasonId">;
+
+// An instant is 24 characters that sort as text, so what follows a kickoff is picked out along with it.
+const FIRST_PLAY = sql`min("startsAt" || "firstPlayAt")`;
+const LATEST_SHIRT = sql`max("startsAt" || (100 + jersey) || "teamId")`;
+
+const SUMS = [
+  ...(MEASURES.map((name) => sql`sum(${sql.ref(name)})`.as(name)) as {
+    [Name in Measure]: AliasedRawBuilder<number, Name>;
+  }[Measure][]),
+  sql<number>`count(*)`.as("gamesPresent"),
+  sql<string | null>`substr(${FIRST_PLAY}, 1, 24)`.as("firstKickoffAt"),
+  sql<string | null>`substr(${FIRST_PLAY}, 25)`.as("firstPlayAt"),
+  sql<string | null>`min("firstPlayAt")`.as("firstTapAt"),
+  sql<string>`substr(${LATEST_SHIRT}, 28)`.as("teamId"),
+  sql<number>`cast(substr(${LATEST_SHIRT}, 26, 2) as integer)`.as("jersey"),
+];
 
 /** The lines of players who were present in the scope's final games. */
-function countedLines(db: Db, { seasonId, matchDayId, teamId, withReopened }: SumScope) {
-  let games = db.selectFrom("games").select("id");
-  games = matchDayId ? games.where("matchDayId", "=", matchDayId) : games.where("seasonId", "=", seasonId);
-  games = withReopened ? games.where("countsForAwards", "=", 1) : games.where("state", "=", "final");
-  if (teamId)
-    games = games.where((eb) => eb.or([eb("homeTeamId", "=", teamId), eb("awayTeamId", "=", teamId)]));
-  const lines = db.selectFrom("gamePlayers").where("gameId", "in", games).where("present", "=", 1);
-  return teamId ? lines.where("teamId", "=", teamId) : lines;
+export function countedLines(db: Db, { seasonId, matchDayId, teamId, userIds, withReopened }: SumScope) {
+  // SQLite reads a cross join in the order written, and a few players' lines are fewer than a season's.
+  const tables = userIds
+    ? db.selectFrom("gamePlayers").crossJoin("games").where("userId", "in", anyOf(userIds))
+    : db.selectFrom("games").crossJoin("gamePlayers");
+  const lines = tables
+    .whereRef("gameId", "=", "games.id")
+    .where((eb) => eb.and(matchDayId ? { matchDayId } : { seasonId }))
+    .where((eb) => eb.and(withReopened ? { countsForAwards: 1 } : { state: "final" }))
+    .where("present", "=", 1);
+  return teamId
+    ? lines.where((eb) => eb.or({ homeTeamId: teamId, awayTeamId: teamId })).where("teamId", "=", teamId)
+    : lines;
 }
 
-export type PlayerSum = PlayerSeasonLine & Contender;
+const addedUp = (db: Db, scope: SumScope) =>
+  countedLines(db, scope).select("userId").select(SUMS).groupBy("userId");
 
-export async function playerSums(db: Db, scope: SumScope): Promise<PlayerSum[]> {
-  const sums = countedLines(db, scope)
-    .select(({ fn }) => [
-      "userId",
-      fn.countAll<number>().as("gamesPresent"),
-      fn.min("firstPlayAt").as("firstPlayAt"),
-    ])
-    .select(STAT_SUMS)
-    .groupBy("userId");
+/** Stores these players' season totals afresh, or everyone's. The season's league must be locked. */
+export async function retotalSeason(
+  { db }: Tx,
+  seasonId: string,
+  userIds?: readonly string[],
+): Promise<void> {
+  const stale = db.deleteFrom("seasonTotals").where("seasonId", "=", seasonId);
+  await (userIds ? stale.where("userId", "in", anyOf(userIds)) : stale).execute();
+  await db
+    .insertInto("seasonTotals")
+    .columns(["userId", ...SUMS.map(({ alias }) => alias as keyof Sums), "seasonId"])
+    .expression(addedUp(db, { seasonId, userIds }).select("seasonId").groupBy("seasonId"))
+    .execute();
+}
+
+export type PlayerSum = Sums & Person & { walkOn: boolean };
+
+export async function playerSums(db: Db, { seasonId, ...within }: SumScope): Promise<PlayerSum[]> {
+  const isWholeSeason = !Object.values(within).some(Boolean);
+  const sums = (
+    isWholeSeason
+      ? db.selectFrom("seasonTotals").selectAll().where("seasonId", "=", seasonId)
+      : addedUp(db, { seasonId, ...within })
+  ) as SelectQueryBuilder<Tables, never, Sums>;
   const rows = await db
     .selectFrom(sums.as("sums"))
     .innerJoin("users", "users.id", "sums.userId")
     .selectAll("sums")
-    .select(["displayName", "gender", "photoId", "deletedAt"])
+    .select(["displayName", "photoId", "walkOnGameId"])
     .execute();
   return rows.map((row) =>
-    Object.assign(row, {
-      rating: ratingOf(row),
-      photoUrl: photoUrlOf(row.photoId),
-      deleted: row.deletedAt !== null,
-    }),
+    Object.assign(row, { photoUrl: photoUrlOf(row.photoId), walkOn: row.walkOnGameId !== null }),
   );
 }
