@@ -8,7 +8,6 @@ import { version } from "../package.json";
 import { uploadPhoto } from "../server/src/testing/photo";
 import { scratchDatabase } from "../server/src/testing/scratch-database";
 import { by, smallLeague } from "../server/src/testing/small-league";
-import { memoryStore } from "../mobile/src/testing/memory-store";
 import { queueOf } from "../system/support/phone";
 import { everythingShownTo, FIXTURES } from "../system/support/released-formats";
 import { spawnServer } from "../system/support/server-process";
@@ -16,22 +15,24 @@ import { findPostgres } from "./programs.mjs";
 import { startThrowawayPostgres } from "./throwaway-postgres.mjs";
 
 async function phoneWithUnsentGame({ referee, hawks }, game) {
-  const store = memoryStore();
-  const queue = queueOf(referee, store);
-  queue.offerSheet(await game.sheet());
-  const record = (intent) => queue.record(game.id, intent, referee.session);
+  const disk = new Map();
+  const queue = queueOf(referee, disk);
+  await queue.offerSheet(await game.sheet());
+  const record = (intent) => queue.record(game.id, intent);
   const lastPlay = () => queue.recording(game.id).sheet.plays.at(-1).clientId;
-  record({
+  await record({
     kind: "attendance",
     marks: hawks.players.map(({ id }) => ({ userId: id, teamId: hawks.id, present: true })),
   });
-  record({ kind: "start" });
-  record({ kind: "play", type: "td", teamId: hawks.id, playerIds: [] });
-  record({ kind: "credit", playClientId: lastPlay(), playerIds: [hawks.players[0].id] });
-  record({ kind: "play", type: "xp2", teamId: hawks.id, playerIds: [] });
-  record({ kind: "undo", playClientId: lastPlay() });
-  record({ kind: "submit" });
-  return Object.fromEntries(store.keys().map((key) => [key, store.get(key)]));
+  await record({ kind: "start" });
+  // So that it also holds a second copy of what was sent.
+  await queue.sync(game.id);
+  await record({ kind: "play", type: "td", teamId: hawks.id, playerIds: [] });
+  await record({ kind: "credit", playClientId: lastPlay(), playerIds: [hawks.players[0].id] });
+  await record({ kind: "play", type: "xp2", teamId: hawks.id, playerIds: [] });
+  await record({ kind: "undo", playClientId: lastPlay() });
+  await record({ kind: "submit" });
+  return Object.fromEntries(disk);
 }
 
 async function save(engine: string, env: Record<string, string>, dump: () => Buffer) {

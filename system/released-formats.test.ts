@@ -35,14 +35,28 @@ test.each(readdirSync(FIXTURES))("a database and a phone's queue saved by %s ope
   expect(
     (await admin.call(endpoints.signIn, { body: { email: admin.email, password: PASSWORD } })).userId,
   ).toBe(admin.id);
+  const { games, totals } = await admin.call(endpoints.playerStats, {
+    params: { id: shown.games[0].plays[0].playerIds[1] },
+    query: { seasonId: ids.seasonId },
+  });
+  expect([games.length, totals]).toMatchObject([1, { completions: 1, tdPasses: 1, catches: 0 }]);
+  const { actions } = await admin.call(endpoints.gameHistory, { params: { id: ids.gameIds[0] } });
+  expect(actions.filter(({ kind }) => kind === "play")).toMatchObject(
+    shown.games[0].plays.map(({ clientId, type, teamId, playerIds }) => ({
+      clientId,
+      type,
+      teamId,
+      playerIds,
+    })),
+  );
   const photo = await fetch(server.origin + shown.profile.photoUrl, {
     headers: { authorization: `Bearer ${await admin.refresh()}` },
   });
   expect(photo.headers.get("content-type")).toBe("image/webp");
 
-  const store = memoryStore();
-  for (const [key, value] of Object.entries(phone)) store.set(key, value);
-  const [queue, gameId] = [queueOf(referee, store), ids.gameIds[1]];
+  const stored = () => new Map(Object.entries(phone));
+  const [queue, gameId] = [queueOf(referee, stored()), ids.gameIds[1]];
+  await queue.load(memoryStore(stored()));
   const result = {
     state: "submitted",
     homeScore: 6,
