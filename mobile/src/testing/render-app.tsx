@@ -4,6 +4,7 @@ import { act, fireEvent, renderRouter, screen } from "expo-router/testing-librar
 import { dropSession, keepSession, setOnline } from "@/api";
 import { useMisunderstood } from "@/api/connection";
 import { deviceStore } from "@/lib/device-store";
+import { durableStore } from "@/lib/durable-store";
 import { createStandIn } from "./stand-in";
 
 const SEASON = {
@@ -40,6 +41,7 @@ export function freshServer() {
   setOnline(true);
   useMisunderstood.setState({ calls: [] });
   deviceStore.keys().forEach(deviceStore.remove);
+  void durableStore.removeAll("");
   const server = createStandIn();
   for (const user of [ADMIN, REFEREE, OTHER_REFEREE, NEWCOMER]) server.addUser(user);
   server.games.put(madeUpGame({ startsAt: new Date().toISOString() }));

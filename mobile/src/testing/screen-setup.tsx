@@ -48,9 +48,20 @@ jest.mock("expo-sqlite/kv-store", () => {
   };
 });
 
+jest.mock("expo-sqlite", () => {
+  const db = new (require("better-sqlite3"))(":memory:");
+  const database = {
+    execSync: (sql) => db.exec(sql),
+    getAllSync: (sql, ...values) => db.prepare(sql).all(...values),
+    runSync: jest.fn((sql, ...values) => db.prepare(sql).run(...values)),
+    withTransactionSync: (work) => db.transaction(work)(),
+  };
+  return { openDatabaseSync: () => database };
+});
+
 jest.mock("expo-secure-store", () => {
   const store = require("./memory-store").memoryStore();
-  return { getItem: store.get, setItem: store.set };
+  return { getItem: jest.fn(store.get), setItem: jest.fn(store.set) };
 });
 
 jest.mock(

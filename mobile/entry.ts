@@ -1,0 +1,2 @@
+import "./src/navigation/reopen-game";
+import "expo-router/entry";

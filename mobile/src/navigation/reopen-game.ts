@@ -1,0 +1,2 @@
+// On a phone, app/+native-intent.ts does this.
+export {};
