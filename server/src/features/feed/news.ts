@@ -2,7 +2,7 @@ import { NEWS_KEPT, type FeedItem } from "@flag-league/domain";
 import { parsePrefs } from "../account/profile";
 import type { Tx } from "../../platform/database/store";
 import { anyOf } from "../../platform/database/tables";
-import { leagueChanged, userChanged } from "../../platform/live/publish";
+import { seasonChanged, userChanged } from "../../platform/live/publish";
 
 /**
  * A text never holds a person's name. It starts after the name of `subjectId`, which is added on reading. Nor
@@ -11,7 +11,7 @@ import { leagueChanged, userChanged } from "../../platform/live/publish";
 export type News = Pick<FeedItem, "type" | "text" | "refKind" | "refId"> &
   Partial<Pick<FeedItem, "leagueId" | "seasonId" | "matchDayId" | "kickoff">> & { subjectId?: string };
 
-export type LeagueNews = News & { leagueId: string };
+export type LeagueNews = News & { leagueId: string; seasonId: string };
 
 export type Delivery = { userIds: readonly string[]; news: News };
 
@@ -24,7 +24,8 @@ export async function postToFeed(tx: Tx, news: LeagueNews): Promise<void> {
     .values({ ...news, createdAt: now })
     .execute();
   if (news.type === "scheduleChange") await trimFeed(tx, news);
-  leagueChanged(tx, news.leagueId, "feed");
+  const season = db.selectFrom("seasons").select("number as seasonNumber").where("id", "=", news.seasonId);
+  seasonChanged(tx, { ...news, ...(await season.executeTakeFirstOrThrow()) }, "feed");
 }
 
 async function trimFeed({ db }: Tx, { leagueId, seasonId, type }: LeagueNews): Promise<void> {

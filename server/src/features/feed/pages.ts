@@ -42,12 +42,12 @@ async function pageOf(news: NewsQuery, { cursor, limit }: NewsPaging) {
   return { items, nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
 }
 
-/** The league's items about these seasons, or about none. */
+/** The league's items about these seasons. */
 export const feedPage = (db: Db, leagueId: string, seasonIds: readonly string[], paging: NewsPaging) =>
   pageOf(
     newsIn(db, "feedItems")
       .where("news.leagueId", "=", leagueId)
-      .where((eb) => eb("news.seasonId", "is", null).or("news.seasonId", "in", anyOf(seasonIds))),
+      .where("news.seasonId", "in", anyOf(seasonIds)),
     paging,
   );
 

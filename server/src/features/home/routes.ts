@@ -4,7 +4,7 @@ import type { Router } from "../../platform/http/router";
 import { profileOf } from "../account/profile";
 import { feedPage } from "../feed/pages";
 import { readableSeasonIds } from "../feed/readable-seasons";
-import { receivedInvites } from "../invite/receiving";
+import { invitesOf } from "../invite/receiving";
 import { leaguesOf } from "../league/leagues";
 import { teamSummaries } from "../roster/teams";
 import { nextGames } from "./next-games";
@@ -21,14 +21,14 @@ async function latestNews(db: Db, leagueIds: string[], seasonIds: string[]): Pro
 export function homeRoutes({ route, store }: Router): void {
   route(endpoints.home, async ({ actor }) => {
     const [db, now] = [store.db, store.now()];
-    const { displayName, email } = await profileOf(db, actor.userId);
+    const { displayName } = await profileOf(db, actor.userId);
     const seasonIds = await readableSeasonIds(db, actor);
     return {
       displayName,
       leagues: await leaguesOf(db, actor),
       teams: await teamSummaries(db, actor),
       ...(await nextGames(db, actor, seasonIds, now)),
-      invites: await receivedInvites(db, actor.userId, email, now),
+      invites: await invitesOf(db, actor.userId, now),
       feed: await latestNews(db, actor.roles.member, seasonIds),
     };
   });
