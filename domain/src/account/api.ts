@@ -10,6 +10,8 @@ export const GENDERS = ["men", "women", "other"] as const;
 export const gender = z.enum(GENDERS, "Choose men, women or other.");
 export type Gender = z.output<typeof gender>;
 
+export const GENDER_LABELS: Record<Gender, string> = { men: "Men", women: "Women", other: "Other" };
+
 // Keyboards differ in how they spell an accent, so a password is compared in one form.
 const password = z
   .string("Enter your password.")

@@ -1,9 +1,9 @@
-import { endpoints, type Gender, type Profile } from "@flag-league/domain";
+import { endpoints, GENDER_LABELS, type Profile } from "@flag-league/domain";
 import { View } from "react-native";
 import { useApiForm, write } from "@/api";
 import { ChoiceField, optionsOf, TextField } from "@/components/ui";
 
-const GENDER_OPTIONS = optionsOf<Gender>({ men: "Men", women: "Women", other: "Other" });
+const GENDER_OPTIONS = optionsOf(GENDER_LABELS);
 
 export function useProfileForm(profile: Profile | undefined, onSaved: () => void) {
   const defaults = {

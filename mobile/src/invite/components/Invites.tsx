@@ -14,6 +14,9 @@ const BADGES: Record<InviteStatus, string> = {
   expired: "Expired",
 };
 
+/** A roster's main action is Add players. */
+const SECOND_PLACE = { variant: "quiet", size: "small" } as const;
+
 const detailOf = ({ playerName, inviterName, status, expiresAt }: SentInvite): string =>
   [
     playerName && `For ${playerName}`,
@@ -32,7 +35,12 @@ export function Invites(scope: InviteScope) {
   const opened = sent.data?.invites.find(({ id }) => id === openId);
   return (
     <>
-      <Button label={INVITE_WORDS[kind].action} icon="add" onPress={() => setMaking(true)} />
+      <Button
+        label={INVITE_WORDS[kind].action}
+        icon="add"
+        {...(kind === "player" && SECOND_PLACE)}
+        onPress={() => setMaking(true)}
+      />
       <Loaded query={sent}>
         {({ invites }) =>
           invites.length > 0 && (
