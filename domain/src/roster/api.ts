@@ -1,43 +1,24 @@
 import * as z from "zod";
-import { person } from "../account/api";
 import type { EndpointTable } from "../api/endpoint";
 import { clientMadeId, created, done, id, idParams, typedText, wholeNumber } from "../api/fields";
 import { gameSummary } from "../game/sheet";
-import { registration } from "../season/api";
 import { playerSeasonLine } from "../stats/api";
 import { HIGHEST_JERSEY } from "./jerseys";
+import { linkEndpoints } from "./link-api";
+import { playerEndpoints } from "./player-api";
+import { team } from "./team";
+
+export { teamSummary } from "./team";
 
 const teamName = typedText("a team name");
 const rosterParams = z.object({ id, userId: id });
-
-const team = z.object({
-  id: z.string(),
-  name: z.string(),
-  /** The smallest limit among the team's leagues. */
-  rosterMax: z.number(),
-  coaches: z.array(person),
-  roster: z.array(person.extend({ jersey: z.number() })),
-  /** The seasons that the team plays in and the caller may read, newest first. */
-  seasons: z.array(
-    z.object({ id: z.string(), name: z.string(), leagueId: z.string(), leagueName: z.string() }),
-  ),
-  /** Empty unless the caller coaches the team. */
-  registrations: z.array(registration),
-});
-export type Team = z.output<typeof team>;
-
-export const teamSummary = team.pick({ id: true, name: true }).extend({
-  playerCount: z.number(),
-  /** The caller's own, if they play for the team. */
-  jersey: z.number().nullable(),
-});
-export type TeamSummary = z.output<typeof teamSummary>;
 
 export const rosterEndpoints = {
   createTeam: {
     method: "POST",
     path: "/teams",
     summary: "Create a team, coached by the caller",
+    topics: ["roster"],
     body: z.object({ id: clientMadeId, name: teamName }),
     reply: created,
   },
@@ -45,6 +26,7 @@ export const rosterEndpoints = {
     method: "GET",
     path: "/teams/:id",
     summary: "A team and its roster",
+    topics: ["roster", "registrations", "season", "league"],
     params: idParams,
     reply: team,
   },
@@ -52,6 +34,7 @@ export const rosterEndpoints = {
     method: "PATCH",
     path: "/teams/:id",
     summary: "Rename a team",
+    topics: ["roster", "registrations"],
     params: idParams,
     body: z.object({ name: teamName }),
     reply: done,
@@ -60,6 +43,7 @@ export const rosterEndpoints = {
     method: "GET",
     path: "/teams/:id/seasons/:seasonId",
     summary: "A team's games in one season, and its players' totals from the final ones",
+    topics: ["schedule", "results", "registrations", "roster"],
     params: z.object({ id, seasonId: id }),
     reply: z.object({ games: z.array(gameSummary), players: z.array(playerSeasonLine) }),
   },
@@ -67,6 +51,7 @@ export const rosterEndpoints = {
     method: "POST",
     path: "/teams/:id/roster",
     summary: "Put the calling coach on the roster as a player",
+    topics: ["roster"],
     params: idParams,
     reply: done,
   },
@@ -74,6 +59,7 @@ export const rosterEndpoints = {
     method: "PATCH",
     path: "/teams/:id/roster/:userId",
     summary: "Change a player's jersey",
+    topics: ["roster"],
     params: rosterParams,
     body: z.object({ jersey: wholeNumber("A jersey", 0, HIGHEST_JERSEY) }),
     reply: done,
@@ -81,7 +67,8 @@ export const rosterEndpoints = {
   dropPlayer: {
     method: "DELETE",
     path: "/teams/:id/roster/:userId",
-    summary: "Take a player off the roster; their stats stay",
+    summary: "Take a player off the roster, or leave it; their stats stay, and a coach stays a coach",
+    topics: ["roster"],
     params: rosterParams,
     reply: done,
   },
@@ -89,8 +76,27 @@ export const rosterEndpoints = {
     method: "POST",
     path: "/teams/:id/coaches",
     summary: "Make one of the team's players a coach",
+    topics: ["roster"],
     params: idParams,
     body: z.object({ userId: id }),
     reply: done,
   },
+  removeCoach: {
+    method: "DELETE",
+    path: "/teams/:id/coaches/:userId",
+    summary: "End someone's coaching of the team, unless they are its last coach; a player stays a player",
+    topics: ["roster", "invites"],
+    params: rosterParams,
+    reply: done,
+  },
+  deleteTeam: {
+    method: "DELETE",
+    path: "/teams/:id",
+    summary: "Delete a team that never asked to join a league",
+    topics: ["roster"],
+    params: idParams,
+    reply: done,
+  },
+  ...playerEndpoints,
+  ...linkEndpoints,
 } satisfies EndpointTable;

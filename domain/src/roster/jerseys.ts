@@ -7,3 +7,6 @@ export function jerseyFor(wanted: number | null, taken: readonly number[]): numb
   while (taken.includes(jersey)) jersey += 1;
   return jersey;
 }
+
+export const jerseysOf = (players: readonly { jersey?: number | null }[]): number[] =>
+  players.flatMap(({ jersey }) => jersey ?? []);

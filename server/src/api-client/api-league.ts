@@ -2,7 +2,8 @@ import { endpoints, type Endpoints, type InputOf } from "@flag-league/domain";
 import { dateOf } from "../platform/time";
 import { ApiUser, type Identity } from "./api-user";
 
-export type TeamPlan = { name: string; coach?: Identity; players: Identity[] };
+/** `players` each sign up and accept an invite. `listed` have no account, and take one call in all. */
+export type TeamPlan = { name: string; coach?: Identity; players?: Identity[]; listed?: Identity[] };
 
 export type LeaguePlan = {
   settings?: Partial<InputOf<Endpoints["createLeague"]>["body"]>;
@@ -11,15 +12,43 @@ export type LeaguePlan = {
   teams: TeamPlan[];
 };
 
-export type BuiltTeam = { id: string; name: string; coach: ApiUser; players: ApiUser[] };
+export type ListedPlayer = { id: string; name: string; jersey: number };
+export type BuiltTeam = {
+  id: string;
+  name: string;
+  coach: ApiUser;
+  players: ApiUser[];
+  listed: ListedPlayer[];
+};
 export type BuiltLeague = Awaited<ReturnType<typeof buildLeague>>;
+
+export async function listPlayers(
+  coach: ApiUser,
+  teamId: string,
+  people: Identity[],
+): Promise<ListedPlayer[]> {
+  if (people.length === 0) return [];
+  const { players } = await coach.call(endpoints.listPlayers, {
+    params: { id: teamId },
+    body: {
+      players: people.map(({ name, gender = "other", jersey }) => ({ displayName: name, gender, jersey })),
+    },
+  });
+  return players.map(({ userId, displayName, jersey }) => ({ id: userId, name: displayName, jersey }));
+}
+
+/** Asks through a new link of the team's. Returns the request's id. */
+export async function askByLink(user: ApiUser, { id, coach }: BuiltTeam): Promise<string> {
+  const { code } = await coach.call(endpoints.renewTeamLink, { params: { id } });
+  return (await user.call(endpoints.askToJoinTeam, { body: { code } })).id;
+}
 
 export async function buildTeam(origin: string, plan: TeamPlan): Promise<BuiltTeam> {
   const coach = await ApiUser.signUp(origin, plan.coach ?? { name: `${plan.name} coach` });
   const { id } = await coach.call(endpoints.createTeam, { body: { name: plan.name } });
-  const players = await Promise.all(plan.players.map((player) => ApiUser.signUp(origin, player)));
+  const players = await Promise.all((plan.players ?? []).map((player) => ApiUser.signUp(origin, player)));
   for (const player of players) await player.join(coach, "player", id);
-  return { id, name: plan.name, coach, players };
+  return { id, name: plan.name, coach, players, listed: await listPlayers(coach, id, plan.listed ?? []) };
 }
 
 /** A league with a referee and approved teams. Its season is active, unless there are too few teams to start. */

@@ -1,59 +1,52 @@
-import { conflict, jerseyFor, Refusal } from "@flag-league/domain";
-import { profileOf } from "../account/profile";
-import { rolesChanged } from "../account/roles";
+import { conflict, forbidden, type Actor } from "@flag-league/domain";
 import type { Tx } from "../../platform/database/store";
 import type { Db } from "../../platform/database/tables";
-import { seasonChanged, teamChanged } from "../../platform/live/publish";
+import { profileOf } from "../account/profile";
+import { rolesChanged } from "../account/roles";
+import { endSpell, entryOf, freeJersey, notOnRoster, putEntry, type Member } from "./entries";
+import { lockAsCoach, lockAsLister } from "./roster-access";
 import { rosterLimitOf } from "./roster-limit";
-import { rosterOf, teamRow } from "./teams";
+import { rosterChanged, tellOfRole, tellTeamCoaches } from "./roster-news";
+import { playerRow, rosterOf, teamRow } from "./teams";
 
-const notOnRoster = () => new Refusal(404, "not_on_roster", "That player is not on this team's roster.");
-
-/** Tells the team, and its leagues, whose referees hold its roster for use offline. */
-export async function rosterChanged(tx: Tx, teamId: string): Promise<void> {
-  const seasons = await tx.db
-    .selectFrom("registrations")
-    .innerJoin("seasons", "seasons.id", "registrations.seasonId")
-    .select(["leagueId", "seasonId", "seasons.number as seasonNumber"])
-    .where("teamId", "=", teamId)
-    .where("registrations.status", "=", "approved")
-    .where("seasons.status", "<>", "closed")
-    .execute();
-  for (const season of seasons) seasonChanged(tx, season, "roster", { teamId });
-  teamChanged(tx, teamId, "roster");
-}
+export const hasRoom = async (db: Db, teamId: string): Promise<boolean> =>
+  (await rosterOf(db, teamId)).length < (await rosterLimitOf(db, teamId));
 
 export async function requireRoom(db: Db, teamId: string): Promise<void> {
-  const limit = await rosterLimitOf(db, teamId);
-  if ((await rosterOf(db, teamId)).length < limit) return;
-  throw conflict(
-    "roster_full",
-    `The roster of ${(await teamRow(db, teamId)).name} is full: it holds ${limit} players.`,
-  );
+  if (await hasRoom(db, teamId)) return;
+  const [{ name }, limit] = [await teamRow(db, teamId), await rosterLimitOf(db, teamId)];
+  throw conflict("roster_full", `The roster of ${name} is full: it holds ${limit} players.`);
 }
 
-export async function addToRoster(tx: Tx, teamId: string, userId: string): Promise<void> {
-  const { db, now } = tx;
-  const roster = await rosterOf(db, teamId);
-  if (roster.some((player) => player.userId === userId)) return;
-  await requireRoom(db, teamId);
-
-  const { defaultJersey } = await profileOf(db, userId);
-  const jersey = jerseyFor(
-    defaultJersey,
-    roster.map((player) => player.jersey),
-  );
-  const entry = { jersey, status: "active" as const, joinedAt: now };
-  await db
-    .insertInto("rosterEntries")
-    .values({ teamId, userId, ...entry })
-    .onConflict((clash) => clash.columns(["teamId", "userId"]).doUpdateSet(entry))
+/** What follows from anyone's coming onto a roster, whichever way they came. */
+export async function cameOnRoster(tx: Tx, { teamId, userId }: Member): Promise<void> {
+  await tx.db
+    .updateTable("rosterRequests")
+    .set({ status: "approved" })
+    .where((eb) => eb.and({ teamId, userId, status: "pending" }))
     .execute();
   await rolesChanged(tx, [userId]);
   await rosterChanged(tx, teamId);
 }
 
-export async function setJersey(tx: Tx, teamId: string, userId: string, jersey: number): Promise<void> {
+export async function addToRoster(tx: Tx, teamId: string, userId: string, wanted?: number): Promise<void> {
+  const [{ db, now }, member] = [tx, { teamId, userId }];
+  if ((await entryOf(db, member))?.status === "active") return;
+  await requireRoom(db, teamId);
+  const jersey = await freeJersey(db, member, wanted ?? (await profileOf(db, userId)).defaultJersey);
+  await putEntry(db, member, { jersey, status: "active", joinedAt: now });
+  await cameOnRoster(tx, member);
+}
+
+/** A coach looks after the whole roster, and a league's admin only its listed players. */
+export async function lockToChange(tx: Tx, actor: Actor, { teamId, userId }: Member): Promise<void> {
+  if (actor.roles.coach.includes(teamId)) return lockAsCoach(tx, actor, teamId);
+  await lockAsLister(tx, actor, teamId);
+  if ((await playerRow(tx.db, userId))?.listedTeamId !== teamId)
+    throw forbidden("An admin can change only this team's listed players. The rest is for its coaches.");
+}
+
+export async function setJersey(tx: Tx, { teamId, userId }: Member, jersey: number): Promise<void> {
   const roster = await rosterOf(tx.db, teamId);
   if (!roster.some((player) => player.userId === userId)) throw notOnRoster();
   const wearer = roster.find((player) => player.jersey === jersey && player.userId !== userId);
@@ -62,36 +55,22 @@ export async function setJersey(tx: Tx, teamId: string, userId: string, jersey: 
   await tx.db
     .updateTable("rosterEntries")
     .set({ jersey })
-    .where("teamId", "=", teamId)
-    .where("userId", "=", userId)
+    .where((eb) => eb.and({ teamId, userId }))
     .execute();
   await rosterChanged(tx, teamId);
 }
 
-export async function dropPlayer(tx: Tx, teamId: string, userId: string): Promise<void> {
-  const dropped = await tx.db
-    .updateTable("rosterEntries")
-    .set({ status: "removed" })
-    .where("teamId", "=", teamId)
-    .where("userId", "=", userId)
-    .returning("userId")
-    .executeTakeFirst();
-  if (!dropped) throw notOnRoster();
+/** A player's leaving, or their removal by someone else. Whoever did not do it is told. */
+export async function dropPlayer(tx: Tx, actor: Actor, member: Member): Promise<void> {
+  const { teamId, userId } = member;
+  const byChoice = actor.userId === userId;
+  await (byChoice ? tx.lock("team", teamId) : lockToChange(tx, actor, member));
+  if (!(await entryOf(tx.db, member))) throw notOnRoster();
+  if (!(await endSpell(tx, member, { byChoice }))) return;
   await rolesChanged(tx, [userId]);
   await rosterChanged(tx, teamId);
-}
-
-export async function addCoach(tx: Tx, teamId: string, userId: string): Promise<void> {
-  if (!(await rosterOf(tx.db, teamId)).some((player) => player.userId === userId)) throw notOnRoster();
-  await tx.db
-    .insertInto("teamCoaches")
-    .values({ teamId, userId })
-    .onConflict((clash) => clash.doNothing())
-    .execute();
-  await rolesChanged(tx, [userId]);
-}
-
-export async function renameTeam(tx: Tx, teamId: string, name: string): Promise<void> {
-  await tx.db.updateTable("teams").set({ name }).where("id", "=", teamId).execute();
-  await rosterChanged(tx, teamId);
+  if (byChoice) {
+    const text = (team: string) => `left the roster of ${team}.`;
+    await tellTeamCoaches(tx, teamId, { type: "role", subjectId: userId, text });
+  } else await tellOfRole(tx, teamId, userId, (team) => `You were removed from the roster of ${team}.`);
 }

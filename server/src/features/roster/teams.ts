@@ -1,17 +1,13 @@
 import {
   compareNames,
-  conflict,
-  LIMITS,
   type Actor,
   type Person,
+  type TeamPlayer,
   type TeamSummary,
 } from "@flag-league/domain";
-import { asPerson, byDisplayName, PERSON_COLUMNS } from "../account/people";
-import { rolesChanged } from "../account/roles";
-import type { Tx } from "../../platform/database/store";
 import { anyOf, type Db } from "../../platform/database/tables";
-import { found, idTaken } from "../../platform/http/access";
-import { newId } from "../../platform/ids";
+import { found } from "../../platform/http/access";
+import { asPerson, byDisplayName, PERSON_COLUMNS } from "../account/people";
 import { playerCountOf } from "./roster-limit";
 
 export const teamRow = async (db: Db, id: string) =>
@@ -27,16 +23,30 @@ export async function coachesOf(db: Db, teamId: string): Promise<Person[]> {
   return rows.map(asPerson).sort(byDisplayName);
 }
 
-export async function rosterOf(db: Db, teamId: string): Promise<(Person & { jersey: number })[]> {
+export const playerRow = (db: Db, id: string) =>
+  db
+    .selectFrom("users")
+    .select(["id as userId", "displayName", "gender", "sameAs", "listedTeamId", "walkOnGameId", "deletedAt"])
+    .where("id", "=", id)
+    .executeTakeFirst();
+
+export type PlayerRow = NonNullable<Awaited<ReturnType<typeof playerRow>>>;
+
+/** The team's players, or its former ones who still have a name and a record of their own. */
+export async function rosterOf(
+  db: Db,
+  teamId: string,
+  status: "active" | "removed" = "active",
+): Promise<TeamPlayer[]> {
   const rows = await db
     .selectFrom("rosterEntries")
     .innerJoin("users", "users.id", "rosterEntries.userId")
-    .select([...PERSON_COLUMNS, "jersey"])
-    .where("teamId", "=", teamId)
-    .where("status", "=", "active")
+    .select([...PERSON_COLUMNS, "jersey", "gender", "listedTeamId"])
+    .where((eb) => eb.and({ teamId, status, sameAs: null, deletedAt: null }))
     .orderBy("jersey")
+    .orderBy("userId")
     .execute();
-  return rows.map(asPerson);
+  return rows.map((row) => ({ ...asPerson(row), hasAccount: row.listedTeamId === null }));
 }
 
 /** The user ids of these teams' coaches and players. */
@@ -68,22 +78,4 @@ export async function teamSummaries(db: Db, { userId, roles }: Actor): Promise<T
   return rows
     .map((row) => ({ ...row, playerCount: row.playerCount ?? 0 }))
     .sort((a, b) => compareNames(a.name, b.name));
-}
-
-export async function createTeam(
-  tx: Tx,
-  actor: Actor,
-  { id = newId(), name }: { id?: string; name: string },
-): Promise<string> {
-  const { db, now } = tx;
-  await tx.lock("team", id);
-  if ((await coachesOf(db, id)).some(({ userId }) => userId === actor.userId)) return id;
-  if (await db.selectFrom("teams").select("id").where("id", "=", id).executeTakeFirst()) throw idTaken();
-  if (actor.roles.coach.length >= LIMITS.teamsPerCoach) {
-    throw conflict("too_many_teams", `One account can coach at most ${LIMITS.teamsPerCoach} teams.`);
-  }
-  await db.insertInto("teams").values({ id, name, createdAt: now }).execute();
-  await db.insertInto("teamCoaches").values({ teamId: id, userId: actor.userId }).execute();
-  await rolesChanged(tx, [actor.userId]);
-  return id;
 }

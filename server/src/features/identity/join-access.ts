@@ -1,0 +1,66 @@
+import { forbidden, isAdminOf, mayRecord, type Actor, type GameSummary } from "@flag-league/domain";
+import type { Tx } from "../../platform/database/store";
+import type { Db } from "../../platform/database/tables";
+import { found } from "../../platform/http/access";
+import { lockGamesOfPlayers } from "../game/joined-players";
+import { gameSummaryOf } from "../game/summaries";
+import { isCoachOf, lockAsLister } from "../roster/roster-access";
+import { playerRow, type PlayerRow } from "../roster/teams";
+import { linksTo } from "./chains";
+
+/** A player with no account, and the one team that they played for. */
+export type TeamRecord = PlayerRow & { teamId: string };
+
+export async function shirtOfWalkOn(db: Db, { userId, walkOnGameId }: PlayerRow) {
+  const shirt = await db
+    .selectFrom("checkIns")
+    .select(["teamId", "jersey"])
+    .where((eb) => eb.and({ gameId: walkOnGameId ?? "", userId }))
+    .executeTakeFirst();
+  return found(shirt, "walk-on");
+}
+
+const mayNameWalkOnsOf = (game: GameSummary, actor: Actor): boolean =>
+  isAdminOf(actor, game.leagueId) || (game.state === "live" && mayRecord(game, actor));
+
+async function lockTeamOf(tx: Tx, actor: Actor, player: PlayerRow): Promise<string> {
+  if (player.listedTeamId) {
+    await lockAsLister(tx, actor, player.listedTeamId);
+    return player.listedTeamId;
+  }
+  if (!player.walkOnGameId) throw forbidden("Someone who has an account cannot be joined to another player.");
+
+  const { teamId } = await shirtOfWalkOn(tx.db, player);
+  await tx.lock("team", teamId);
+  const game = await gameSummaryOf(tx.db, player.walkOnGameId);
+  if (mayNameWalkOnsOf(game, actor) || (await isCoachOf(tx.db, actor.userId, teamId))) return teamId;
+  throw forbidden("A walk-on is named by their coach or an admin, or by the referee while the game is live.");
+}
+
+/** The record that the actor wants joined or parted, as it stands once its team is locked. */
+export async function lockRecord(tx: Tx, actor: Actor, userId: string): Promise<TeamRecord> {
+  const read = async (id: string) => found(await playerRow(tx.db, id), "player");
+  const teamId = await lockTeamOf(tx, actor, await read(userId));
+  const player = await read(userId);
+  const links = player.sameAs ? await linksTo(tx.db, player.sameAs) : [];
+  const copy = links.find(({ id, isCopy }) => id === userId && isCopy);
+  const original = copy && (await read(copy.to));
+  return { ...(original?.walkOnGameId ? original : player), teamId };
+}
+
+/** Holds still every award, sheet and account that joining or parting these two could touch. */
+export async function lockAllOf(tx: Tx, userIds: readonly string[]): Promise<void> {
+  const { db } = tx;
+  const leagues = db
+    .selectFrom("registrations")
+    .innerJoin("seasons", "seasons.id", "registrations.seasonId")
+    .select("leagueId")
+    .where("teamId", "in", db.selectFrom("rosterEntries").select("teamId").where("userId", "in", userIds));
+  // The players first, so that neither joins another team, and with it a league, after the leagues are read.
+  await tx.lock("user", userIds);
+  await tx.lock(
+    "league",
+    (await leagues.execute()).map(({ leagueId }) => leagueId),
+  );
+  await lockGamesOfPlayers(tx, userIds);
+}
