@@ -15,7 +15,7 @@ export function NewTeamScreen() {
   return (
     <Page title="Create a team" narrow>
       <FormCard>
-        <AppText ink="muted">You become its coach, and can then invite players and join a league.</AppText>
+        <AppText ink="muted">You become its coach, and can then add players and join a league.</AppText>
         <TextField form={form} name="name" label="Team name" />
         <SubmitButton form={form} label="Create team" />
       </FormCard>

@@ -1,71 +1,49 @@
-import { endpoints, type Team } from "@flag-league/domain";
-import { useApiForm, useWrite, write } from "@/api";
-import { askFirst, BottomSheet, Button, SubmitButton, TextField } from "@/components/ui";
+import { endpoints, type Team, type TeamPlayer } from "@flag-league/domain";
+import { useApiForm, write } from "@/api";
+import { BottomSheet, Button, SubmitButton, TextField } from "@/components/ui";
+import type { TeamControls } from "../use-team-controls";
 
-type RosterPlayer = Team["roster"][number];
+export type PlayerSheetProps = { team: Team; player: TeamPlayer; controls: TeamControls; onClose(): void };
 
-/** Used by the screen and not the sheet, which has closed by the time that a question is answered. */
-export function usePlayerControls(team: Team) {
-  const drop = useWrite(endpoints.dropPlayer, { done: "Player removed" });
-  const promote = useWrite(endpoints.addCoach, { done: "Coach added" });
-  return {
-    askToRemove: ({ userId, displayName }: RosterPlayer) =>
-      askFirst({
-        title: `Remove ${displayName}?`,
-        text: `They leave ${team.name} and its leagues. Their stats from games played stay.`,
-        yes: "Remove player",
-        destructive: true,
-        onYes: () => drop.run({ params: { id: team.id, userId } }),
-      }),
-    askToPromote: ({ userId, displayName }: RosterPlayer) =>
-      askFirst({
-        title: `Make ${displayName} a coach?`,
-        text: "They can then do all that you can with this team. It cannot be taken back.",
-        yes: "Make coach",
-        onYes: () => promote.run({ params: { id: team.id }, body: { userId } }),
-      }),
-  };
-}
+export const JERSEY_FIELD = {
+  label: "Jersey",
+  kind: "number",
+  hint: "0 to 99. Games already started keep the old number.",
+} as const;
 
-type PlayerSheetProps = {
-  team: Team;
-  player: RosterPlayer;
-  controls: ReturnType<typeof usePlayerControls>;
-  onClose(): void;
+type QuestionButtonProps = Pick<PlayerSheetProps, "player" | "onClose"> & {
+  label: string;
+  variant?: "quiet" | "danger";
+  ask(player: TeamPlayer): void;
 };
 
-export function PlayerSheet({ team, player, controls, onClose }: PlayerSheetProps) {
-  const { userId } = player;
-  const form = useApiForm(endpoints.setJersey.body, { jersey: player.jersey }, (body) =>
-    write(endpoints.setJersey, { params: { id: team.id, userId }, body }).then(onClose),
-  );
-  const closeThen = (ask: (player: RosterPlayer) => void) => () => {
+/** Closes the sheet, and asks a question about its player. */
+export function QuestionButton({ label, variant = "danger", ask, player, onClose }: QuestionButtonProps) {
+  function closeAndAsk() {
     onClose();
     ask(player);
-  };
+  }
+  return <Button label={label} variant={variant} size="small" className="grow" onPress={closeAndAsk} />;
+}
+
+/** What a coach can change of a player who has an account. */
+export function PlayerSheet({ team, controls, ...sheet }: PlayerSheetProps) {
+  const { userId, displayName, jersey } = sheet.player;
+  const form = useApiForm(endpoints.setJersey.body, { jersey }, (body) =>
+    write(endpoints.setJersey, { params: { id: team.id, userId }, body }).then(sheet.onClose),
+  );
+  const isCoach = controls.isCoach(userId);
   return (
-    <BottomSheet title={player.displayName} tone="light" onClose={onClose}>
-      <TextField
-        form={form}
-        name="jersey"
-        label="Jersey"
-        kind="number"
-        hint="0 to 99. Games already started keep the old number."
-      />
+    <BottomSheet title={displayName} tone="light" onClose={sheet.onClose}>
+      <TextField form={form} name="jersey" {...JERSEY_FIELD} />
       <SubmitButton form={form} label="Save jersey" />
-      {!team.coaches.some((coach) => coach.userId === userId) && (
-        <Button
-          label="Make a coach"
-          variant="quiet"
-          size="small"
-          onPress={closeThen(controls.askToPromote)}
-        />
+      {!isCoach && (
+        <QuestionButton {...sheet} label="Make a coach" variant="quiet" ask={controls.askToPromote} />
       )}
-      <Button
-        label="Remove from team"
-        variant="danger"
-        size="small"
-        onPress={closeThen(controls.askToRemove)}
+      <QuestionButton
+        {...sheet}
+        label={isCoach ? "Remove from roster" : "Remove from team"}
+        ask={controls.askToRemove}
       />
     </BottomSheet>
   );

@@ -1,79 +1,42 @@
-import { endpoints, LIMITS, type Team } from "@flag-league/domain";
-import { router } from "expo-router";
+import type { Team, TeamPlayer } from "@flag-league/domain";
 import { useState } from "react";
-import { useActor, useWrite } from "@/api";
-import { AppText, Avatar, Button, EmptyState, ListCard, ListRow, Section } from "@/components/ui";
-import { Invites } from "@/invite";
-import { PlayerSheet, usePlayerControls } from "./PlayerSheet";
+import { useActor } from "@/api";
+import { Button } from "@/components/ui";
+import { useTeamControls } from "../use-team-controls";
+import { Coaches } from "./Coaches";
+import { JoinedRecords } from "./JoinedRecords";
+import { ListedPlayerSheet } from "./ListedPlayerSheet";
+import { PlayerChoices } from "./PlayerChoices";
+import { Players } from "./Players";
+import { PlayerSheet } from "./PlayerSheet";
+import { RosterRequests } from "./RosterRequests";
 import { TeamLeagues } from "./TeamLeagues";
+import { WalkOns } from "./WalkOns";
 
 export function RosterTab({ team, isCoach }: { team: Team; isCoach: boolean }) {
-  const { userId: ownId } = useActor();
-  const controls = usePlayerControls(team);
-  const joinRoster = useWrite(endpoints.joinOwnRoster);
-  const [editedId, setEditedId] = useState<string>();
-  const { id, name, roster, rosterMax, coaches } = team;
-  const edited = roster.find(({ userId }) => userId === editedId);
-  const size = rosterMax < LIMITS.rosterSize ? `${roster.length} of ${rosterMax}` : roster.length;
+  const controls = useTeamControls(team);
+  const isPlayer = controls.isPlayer(useActor().userId);
+  const [edited, setEdited] = useState<TeamPlayer>();
+  const EditSheet = edited?.hasAccount ? PlayerSheet : ListedPlayerSheet;
+  const formerlyListed = team.formerPlayers.filter(({ hasAccount }) => team.mayList && !hasAccount);
 
   return (
     <>
+      <WalkOns team={team} />
+      <RosterRequests team={team} />
       {isCoach && <TeamLeagues team={team} />}
-      <Section
-        title={`Players · ${size}`}
-        note={
-          coaches.length > 0
-            ? `Coached by ${coaches.map(({ displayName }) => displayName).join(", ")}`
-            : undefined
-        }
-      >
-        {roster.length === 0 ? (
-          <EmptyState
-            icon="people"
-            title="No players yet"
-            text={isCoach ? "Invite each player by their email address." : "The coach has not added anyone."}
-          />
-        ) : (
-          <ListCard>
-            {roster.map(({ userId, displayName, photoUrl, jersey }) => (
-              <ListRow
-                key={userId}
-                leading={<Avatar name={displayName} photoUrl={photoUrl} />}
-                title={displayName}
-                trailing={
-                  <AppText variant="strong" ink="gold">
-                    #{jersey}
-                  </AppText>
-                }
-                onPress={() => router.push(`/players/${userId}`)}
-                action={
-                  isCoach && (
-                    <Button
-                      label={`Edit ${displayName}`}
-                      icon="edit"
-                      size="round"
-                      variant="quiet"
-                      onPress={() => setEditedId(userId)}
-                    />
-                  )
-                }
-              />
-            ))}
-          </ListCard>
-        )}
-        {isCoach && <Invites kind="player" scopeId={id} scopeName={name} />}
-        {isCoach && !roster.some(({ userId }) => userId === ownId) && (
-          <Button
-            label="Add myself as a player"
-            variant="quiet"
-            size="small"
-            busy={joinRoster.busy}
-            onPress={() => joinRoster.run({ params: { id } })}
-          />
-        )}
-      </Section>
+      <Players team={team} isCoach={isCoach} onEdit={setEdited} />
+      <Coaches coaches={team.coaches} isCoach={isCoach} onRemove={controls.askToDemote} />
+      <JoinedRecords joins={team.joins} onUndo={controls.askToPart} />
+      <PlayerChoices title="Former players with no account" players={formerlyListed} onPick={setEdited} />
+      {isPlayer && !isCoach && (
+        <Button label="Leave this team" icon="leave" variant="danger" onPress={controls.askToLeave} />
+      )}
+      {isCoach && team.registrations.length === 0 && (
+        <Button label="Delete team" icon="trash" variant="danger" onPress={controls.askToDelete} />
+      )}
       {edited && (
-        <PlayerSheet team={team} player={edited} controls={controls} onClose={() => setEditedId(undefined)} />
+        <EditSheet team={team} player={edited} controls={controls} onClose={() => setEdited(undefined)} />
       )}
     </>
   );

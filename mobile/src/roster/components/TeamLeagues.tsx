@@ -17,7 +17,7 @@ export function TeamLeagues({ team }: { team: Team }) {
   const askToWithdraw = ({ id, leagueName }: Registration) =>
     askFirst({
       title: `Withdraw from ${leagueName}?`,
-      text: "You can ask again only while registration is open.",
+      text: "Results so far stay in the table. You can ask again only while registration is open.",
       yes: "Withdraw team",
       destructive: true,
       onYes: () => withdraw.run({ params: { id }, body: { status: "withdrawn" } }),
@@ -28,8 +28,8 @@ export function TeamLeagues({ team }: { team: Team }) {
       {current.length > 0 && (
         <ListCard>
           {current.map((registration) => {
-            const { id, status, leagueId, leagueName, seasonName, hasFixture } = registration;
-            const mayWithdraw = !hasFixture && (status === "pending" || status === "approved");
+            const { id, status, leagueId, leagueName, seasonName } = registration;
+            const mayWithdraw = status === "pending" || status === "approved";
             return (
               <ListRow
                 key={id}
