@@ -12,42 +12,49 @@ export const asPerson = <Row extends { userId: string; displayName: string; phot
   row: Row,
 ): Row & Person => ({ ...row, photoUrl: photoUrlOf(row.photoId) });
 
-/** Whether the player is a former one of a team that the actor coaches, or has in a league of theirs. */
-async function isInCareOf(db: Db, { roles }: Actor, userId: string): Promise<boolean> {
-  const teamsOfLeagues = db
+/** The seasons in which someone referees, has a team, or has been on a sheet. */
+function seasonsOf(db: Db, userId: string, teamIds: readonly string[]) {
+  const seasonIds = db
     .selectFrom("registrations")
-    .innerJoin("seasons", "seasons.id", "registrations.seasonId")
-    .select("teamId")
-    .where("leagueId", "in", anyOf(roles.admin))
-    .where("registrations.status", "=", "approved");
-  const entry = await db
+    .select("seasonId")
+    .where("teamId", "in", anyOf(teamIds))
+    .where("status", "=", "approved")
+    .union(db.selectFrom("referees").select("seasonId").where("userId", "=", userId).where("active", "=", 1))
+    .union(
+      db
+        .selectFrom("gamePlayers")
+        .innerJoin("games", "games.id", "gamePlayers.gameId")
+        .select("seasonId")
+        .where("userId", "=", userId),
+    );
+  return db
+    .selectFrom("seasons")
+    .select(["leagueId", "number as seasonNumber"])
+    .where("id", "in", seasonIds)
+    .execute();
+}
+
+async function isAcquainted(db: Db, actor: Actor, userId: string): Promise<boolean> {
+  if (actor.userId === userId) return true;
+  const theirs = await rolesOf(db, userId);
+  const teamIds = [...theirs.coach, ...theirs.player];
+  if (theirs.admin.some((leagueId) => actor.roles.member.includes(leagueId))) return true;
+  if (teamIds.some((teamId) => isOnTeam(actor, teamId))) return true;
+  if ((await seasonsOf(db, userId, teamIds)).some((season) => mayReadSeason(actor, season))) return true;
+  // A coach still has their former players in the team's records.
+  const entries = await db
     .selectFrom("rosterEntries")
     .select("teamId")
     .where("userId", "=", userId)
-    .where((eb) => eb.or([eb("teamId", "in", anyOf(roles.coach)), eb("teamId", "in", teamsOfLeagues)]))
-    .executeTakeFirst();
-  return entry !== undefined;
+    .execute();
+  return entries.some(({ teamId }) => actor.roles.coach.includes(teamId));
 }
 
-/** A name and photo are for their owner's teams, and for the leagues that they are in or have played in. */
-export async function requireAcquaintance(db: Db, actor: Actor, recordId: string): Promise<void> {
-  const record = await db.selectFrom("users").select("sameAs").where("id", "=", recordId).executeTakeFirst();
-  const userId = record?.sameAs ?? recordId;
-  if (actor.userId === userId) return;
-  const theirs = await rolesOf(db, userId);
-  if (theirs.member.some((leagueId) => actor.roles.member.includes(leagueId))) return;
-  if ([...theirs.coach, ...theirs.player].some((teamId) => isOnTeam(actor, teamId))) return;
-  if (await isInCareOf(db, actor, userId)) return;
-  const appearance = await db
-    .selectFrom("gamePlayers")
-    .innerJoin("games", "games.id", "gamePlayers.gameId")
-    .innerJoin("seasons", "seasons.id", "games.seasonId")
-    .select("gameId")
-    .where("userId", "=", userId)
-    .where("leagueId", "in", anyOf(actor.roles.member))
-    .limit(1)
-    .executeTakeFirst();
-  if (!appearance) throw forbidden("You do not share a league or a team with this person.");
+/** A name and photo are for their owner's teams, and for the readers of the seasons that they take part in. */
+export async function requireAcquaintance(db: Db, actor: Actor, userId: string): Promise<void> {
+  const record = await db.selectFrom("users").select("sameAs").where("id", "=", userId).executeTakeFirst();
+  if (!(await isAcquainted(db, actor, record?.sameAs ?? userId)))
+    throw forbidden("You do not share a league or a team with this person.");
 }
 
 export const byDisplayName = (a: Pick<Person, "displayName">, b: Pick<Person, "displayName">): number =>

@@ -2,7 +2,6 @@ import { forbidden, isAdminOf, mayRecord, type Actor, type GameSummary } from "@
 import type { Tx } from "../../platform/database/store";
 import type { Db } from "../../platform/database/tables";
 import { found } from "../../platform/http/access";
-import { lockGamesOfPlayers } from "../game/joined-players";
 import { gameSummaryOf } from "../game/summaries";
 import { isCoachOf, lockAsLister } from "../roster/roster-access";
 import { playerRow, type PlayerRow } from "../roster/teams";
@@ -46,21 +45,4 @@ export async function lockRecord(tx: Tx, actor: Actor, userId: string): Promise<
   const copy = links.find(({ id, isCopy }) => id === userId && isCopy);
   const original = copy && (await read(copy.to));
   return { ...(original?.walkOnGameId ? original : player), teamId };
-}
-
-/** Holds still every award, sheet and account that joining or parting these two could touch. */
-export async function lockAllOf(tx: Tx, userIds: readonly string[]): Promise<void> {
-  const { db } = tx;
-  const leagues = db
-    .selectFrom("registrations")
-    .innerJoin("seasons", "seasons.id", "registrations.seasonId")
-    .select("leagueId")
-    .where("teamId", "in", db.selectFrom("rosterEntries").select("teamId").where("userId", "in", userIds));
-  // The players first, so that neither joins another team, and with it a league, after the leagues are read.
-  await tx.lock("user", userIds);
-  await tx.lock(
-    "league",
-    (await leagues.execute()).map(({ leagueId }) => leagueId),
-  );
-  await lockGamesOfPlayers(tx, userIds);
 }

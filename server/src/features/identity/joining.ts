@@ -1,16 +1,15 @@
-import { conflict, fixtureTitle, type GameSummary } from "@flag-league/domain";
+import { conflict, fixtureTitle } from "@flag-league/domain";
 import type { Tx } from "../../platform/database/store";
 import type { Db } from "../../platform/database/tables";
 import { found } from "../../platform/http/access";
-import { seasonChanged } from "../../platform/live/publish";
-import { moveAwards, recheckAfterJoin } from "../awards/joins";
-import { playedTogether, recountPlayers } from "../game/joined-players";
+import { awardsFollowJoin, requireOneAwardEach } from "../awards/joined-players";
+import { lockGamesOfPlayers, playedTogether, recountPlayers } from "../game/joined-players";
 import { entryOf } from "../roster/entries";
 import { requireListedPlayer, requireOwnRecord } from "../roster/listed-players";
 import { addToRoster, cameOnRoster } from "../roster/roster-changes";
 import { rosterChanged, tellOfRole } from "../roster/roster-news";
 import { playerRow, type PlayerRow } from "../roster/teams";
-import { lockAllOf, type TeamRecord } from "./join-access";
+import type { TeamRecord } from "./join-access";
 import { handOverPlace, isActive } from "./roster-places";
 
 async function requireOnePerson(db: Db, first: PlayerRow, second: PlayerRow): Promise<void> {
@@ -23,24 +22,17 @@ async function requireOnePerson(db: Db, first: PlayerRow, second: PlayerRow): Pr
   throw conflict("played_together", message, { games: [{ id: game.id }] });
 }
 
-/** The last step of a join and of its undo. */
-export async function announceRecount(tx: Tx, teamId: string, games: readonly GameSummary[]): Promise<void> {
-  await recheckAfterJoin(tx, games);
-  for (const game of new Map(games.map((game) => [game.seasonId, game])).values())
-    seasonChanged(tx, game, "results");
-  await rosterChanged(tx, teamId);
-}
-
 /** The team must be locked. */
 async function join(tx: Tx, first: TeamRecord, secondId: string): Promise<void> {
   const [{ db, now }, { teamId, userId: firstId }] = [tx, first];
-  await lockAllOf(tx, [firstId, secondId]);
+  await tx.lock("user", [firstId, secondId]);
   const second = found(await playerRow(db, secondId), "player");
   for (const player of [first, second]) requireOwnRecord(player);
-  const awards = await moveAwards(tx, firstId, secondId);
+  const pair = { teamId, firstId, secondId };
+  await requireOneAwardEach(tx, pair);
+  await lockGamesOfPlayers(tx, [firstId, secondId]);
   await requireOnePerson(db, first, second);
 
-  const pair = { teamId, firstId, secondId };
   const places = first.listedTeamId && JSON.stringify(await handOverPlace(db, pair));
   const { last } = await db
     .selectFrom("playerJoins")
@@ -49,7 +41,7 @@ async function join(tx: Tx, first: TeamRecord, secondId: string): Promise<void> 
     .executeTakeFirstOrThrow();
   await db
     .insertInto("playerJoins")
-    .values({ ...pair, number: (last ?? 0) + 1, joinedAt: now, places, awards })
+    .values({ ...pair, number: (last ?? 0) + 1, joinedAt: now, places })
     .execute();
   await db.updateTable("users").set({ sameAs: secondId }).where("sameAs", "=", firstId).execute();
   await db
@@ -57,7 +49,8 @@ async function join(tx: Tx, first: TeamRecord, secondId: string): Promise<void> 
     .set({ sameAs: secondId, sameAsSince: now })
     .where("id", "=", firstId)
     .execute();
-  await announceRecount(tx, teamId, await recountPlayers(tx, [secondId]));
+  await awardsFollowJoin(tx, pair, await recountPlayers(tx, [firstId, secondId]));
+  await rosterChanged(tx, teamId);
 }
 
 /** "This player is that one", where that one is or was on the same team. */

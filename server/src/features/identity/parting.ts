@@ -3,16 +3,15 @@ import type { Selectable } from "kysely";
 import type { Tx } from "../../platform/database/store";
 import { anyOf, type Db, type Tables } from "../../platform/database/tables";
 import { rolesChanged } from "../account/roles";
-import { handBackAwards } from "../awards/joins";
-import { recountPlayers } from "../game/joined-players";
+import { awardsFollowParting, requireRightToPart } from "../awards/joined-players";
+import { lockGamesOfPlayers, recountPlayers } from "../game/joined-players";
 import { endSpell, entryOf, freeJersey, putEntry } from "../roster/entries";
 import { addToRoster, hasRoom } from "../roster/roster-changes";
 import { rosterLimitOf } from "../roster/roster-limit";
-import { tellOfRole } from "../roster/roster-news";
+import { rosterChanged, tellOfRole } from "../roster/roster-news";
 import { rosterOf } from "../roster/teams";
 import { followersOf, linksTo } from "./chains";
-import { lockAllOf, type TeamRecord } from "./join-access";
-import { announceRecount } from "./joining";
+import type { TeamRecord } from "./join-access";
 import { handBackPlace, handOverPlace, isActive, membersOf, type PlacesBefore } from "./roster-places";
 
 type JoinRow = Selectable<Tables["playerJoins"]>;
@@ -72,7 +71,9 @@ export async function partPlayers(tx: Tx, actor: Actor, first: TeamRecord): Prom
     .where("firstId", "=", firstId)
     .executeTakeFirst();
   if (!join || !secondId) return;
-  await lockAllOf(tx, [firstId, secondId]);
+  await tx.lock("user", [firstId, secondId]);
+  await requireRightToPart(tx, actor, { firstId, secondId });
+  await lockGamesOfPlayers(tx, [firstId, secondId]);
 
   const followers = followersOf(await linksTo(db, secondId), firstId);
   if (join.places) await partPlaces(tx, join, secondId);
@@ -80,7 +81,6 @@ export async function partPlayers(tx: Tx, actor: Actor, first: TeamRecord): Prom
   await db.updateTable("users").set({ sameAs: null, sameAsSince: null }).where("id", "=", firstId).execute();
   await db.updateTable("users").set({ sameAs: firstId }).where("id", "in", anyOf(followers)).execute();
 
-  const games = await recountPlayers(tx, [firstId, secondId]);
-  await handBackAwards(tx, actor, { firstId, secondId, memo: join.awards, joinedAt: join.joinedAt });
-  await announceRecount(tx, teamId, games);
+  await awardsFollowParting(tx, { firstId, secondId }, await recountPlayers(tx, [firstId, secondId]));
+  await rosterChanged(tx, teamId);
 }

@@ -26,7 +26,7 @@ export const rosters = (db: Kysely<unknown>): Promise<void> =>
     create table "playerJoins" (
       "firstId" text primary key references users, "secondId" text not null references users,
       "teamId" text not null references teams, number integer not null, "joinedAt" text not null,
-      places text, awards text not null, unique ("teamId", number));
+      places text, unique ("teamId", number));
 
     -- When a player was removed was not kept. Their spell ends with the last game whose roster had them.
     insert into "pastSpells" ("teamId", "userId", "joinedAt", "leftAt")

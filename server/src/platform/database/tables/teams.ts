@@ -41,7 +41,5 @@ export type TeamTables = {
     joinedAt: string;
     /** JSON: both roster entries as they were. A walk-on has none. */
     places: string | null;
-    /** JSON, which the awards feature writes and reads. */
-    awards: string;
   };
 };
