@@ -26,6 +26,9 @@ export type PastedList = {
 
 type Line = { row: number; cells: string[]; filled: string[]; text: string; header?: Column[] };
 
+/** A number that is no "3rd", markup, or the quote of a cell that goes on in the next line. */
+const NO_NAME = /(^| )\d(?!\d*(nd|rd|th)\b)|[<>]|^[^"]*"[^"]*$/;
+
 const nameAndJersey = listedPlayer.omit({ gender: true });
 
 /** A header typed with spaces has no columns to go by. */
@@ -65,7 +68,8 @@ function isTitle(line: Line, following: readonly Line[], teamName: string): bool
 /** Whether the list has given names in one cell and family names in the next. */
 function splitsNames(rows: readonly Parts[]): boolean {
   const split = rows.filter(({ names }) => names.length === 2);
-  return split.filter(({ names }) => !names[0]?.includes(" ")).length * 2 >= split.length;
+  const startsShort = split.filter(({ names }) => !names[0]?.includes(" "));
+  return split.length * 2 > rows.length && startsShort.length * 2 >= split.length;
 }
 
 function playerIn(
@@ -78,8 +82,8 @@ function playerIn(
   const gender = genders[0] === undefined ? null : genderCalled(genders[0]);
   if (gender === undefined) return `“${genders[0]}” is no category. Use men, women or other.`;
   const displayName = names.join(" ");
-  if (/(^| )\d+( |$)/.test(displayName))
-    return `“${displayName}” has a number in it. Put one player on a line.`;
+  if (NO_NAME.test(displayName))
+    return `“${displayName}” does not read as one name. Put one player on a line.`;
   const { data, error } = nameAndJersey.safeParse({ displayName, jersey: numbers[0] });
   return data ? { ...data, jersey: data.jersey ?? null, gender } : (error.issues[0]?.message ?? "");
 }

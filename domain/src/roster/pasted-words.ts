@@ -37,7 +37,7 @@ export function columnsCalled(cells: readonly string[]): Column[] | undefined {
 export const TITLE_WORDS = /\b(roster|team|players|squad|list|line-?up|season|league|(19|20)\d\d)\b|:$/i;
 
 /** What spreadsheets and their users put around a table. */
-export const ASIDE = /^(sep=|(sub|grand )?totals?\b|notes?:|source:|\d+ players$|\/\/|# *\p{L})/iu;
+export const ASIDE = /^(sep=|(sub|grand )?totals?\b|notes?:|source:|\d+ players$|\/\/|```|#+ \p{L})/iu;
 
 /** What people type in a cell that has no value. */
 export const NO_VALUE = /^([-–—?#]*|#?n\/a|none|null|tb[acd])$/i;

@@ -1,6 +1,6 @@
 import { API_BASE_PATH, compareNames, forbidden, type Actor, type Person } from "@flag-league/domain";
 import { anyOf, type Db } from "../../platform/database/tables";
-import { isOnTeam } from "../../platform/http/access";
+import { isOnTeam, mayReadSeason } from "../../platform/http/access";
 import { rolesOf } from "./roles";
 
 export const PERSON_COLUMNS = ["users.id as userId", "users.displayName", "users.photoId"] as const;
