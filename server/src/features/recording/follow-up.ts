@@ -1,7 +1,7 @@
 import { withoutNote, type BatchStep, type Sheet } from "@flag-league/domain";
 import type { Tx } from "../../platform/database/store";
 import { seasonChanged } from "../../platform/live/publish";
-import { recheckAwards } from "../awards/recheck";
+import { awardsFollowBatch } from "../awards/follow-games";
 import { publishGame } from "../game/summaries";
 import { announceStep, askWhoWalkedOn, tellAdmins } from "./announce-action";
 
@@ -27,7 +27,7 @@ function tellViewers(tx: Tx, { before, after, steps, userId }: Recorded): void {
 
 /** What follows from a batch, beyond its own game's sheet. */
 export async function followUp(tx: Tx, recorded: Recorded): Promise<void> {
-  const { before, after, steps, userId, countedForAwards } = recorded;
+  const { before, after, steps, userId } = recorded;
   // The 24 hours to an automatic final run from the last time that the sheet was handed in.
   if (after.state === "submitted" && steps.some((step) => step.before.state === "live")) {
     await tx.db.updateTable("games").set({ submittedAt: tx.now }).where("id", "=", after.id).execute();
@@ -37,6 +37,6 @@ export async function followUp(tx: Tx, recorded: Recorded): Promise<void> {
     await tellAdmins(tx, after, "noShow", userId);
   for (const step of steps) await announceStep(tx, step);
   await askWhoWalkedOn(tx, before, after);
-  if (countedForAwards || after.state === "final") await recheckAwards(tx, after, [after.matchDayId]);
+  await awardsFollowBatch(tx, recorded);
   tellViewers(tx, recorded);
 }
