@@ -136,8 +136,8 @@ export const awardEndpoints = {
     }),
     reply: z.object({
       slots: z.array(slotOverview),
-      /** These count the whole season, whatever the limit. */
-      matchDays: z.number(),
+      /** These cover the whole season, whatever the limit. */
+      matchDays: z.array(z.object({ id: z.string(), number: z.number() })),
       open: z.number(),
     }),
   },

@@ -1,8 +1,11 @@
 import * as z from "zod";
 import type { EndpointTable } from "../api/endpoint";
 import { id, idParams } from "../api/fields";
+import { rowLimit } from "../awards/api";
 import { gameSummary } from "../game/sheet";
 import { ratedStats } from "../game/rating";
+import { season } from "../season/api";
+import { playerSeasonLine } from "../stats/api";
 import { projectedRow } from "./projection";
 import { tableRow } from "./table";
 
@@ -22,6 +25,14 @@ const comparedTeam = tableRow.extend({
 });
 export type ComparedTeam = z.output<typeof comparedTeam>;
 
+const seasonTable = z.object({
+  seasonId: z.string(),
+  pointsRules: season.shape.pointsRules,
+  rows: z.array(tableRow),
+  total: z.number(),
+});
+export type SeasonTable = z.output<typeof seasonTable>;
+
 const TABLE_TOPICS = ["results", "registrations", "league"] as const;
 
 export const standingsEndpoints = {
@@ -32,6 +43,29 @@ export const standingsEndpoints = {
     topics: TABLE_TOPICS,
     params: idParams,
     reply: z.object({ rows: z.array(tableRow) }),
+  },
+  leaguePage: {
+    method: "GET",
+    path: "/leagues/:id/page",
+    summary: "A league's seasons that the caller may read, with the table of the one asked for or the newest",
+    topics: [...TABLE_TOPICS, "season"],
+    params: idParams,
+    query: z.object({ seasonId: id.optional(), limit: rowLimit }),
+    reply: z.object({
+      name: z.string(),
+      isAdmin: z.boolean(),
+      seasons: z.array(season.pick({ id: true, name: true, status: true })),
+      table: seasonTable.nullable(),
+    }),
+  },
+  teamStats: {
+    method: "GET",
+    path: "/teams/:id/stats",
+    summary: "A team's record in one season, its totals from all its plays, and its players' totals",
+    topics: ["results", "roster"],
+    params: idParams,
+    query: seasonQuery,
+    reply: z.object({ record: tableRow.nullable(), totals: ratedStats, players: z.array(playerSeasonLine) }),
   },
   projections: {
     method: "GET",
@@ -46,7 +80,7 @@ export const standingsEndpoints = {
     path: "/reports/attendance",
     summary: "Attendance per player and team, over submitted and final games",
     topics: ["results", "registrations", "roster", "season"],
-    query: seasonQuery,
+    query: seasonQuery.extend({ playersOf: id.optional().describe("List only this team's players") }),
     reply: z.object({
       players: z.array(turnout.extend({ userId: z.string(), displayName: z.string() })),
       teams: z.array(turnout.extend({ teamName: z.string(), withdrawn: z.boolean() })),

@@ -1,18 +1,28 @@
-import { countOf, type Award, type Candidate, type TieBreak } from "@flag-league/domain";
+import {
+  countOf,
+  type Award,
+  type AwardExplanation,
+  type Candidate,
+  type FlagCause,
+  type Merit,
+  type TieBreak,
+} from "@flag-league/domain";
 import { showDayAndTime, showTimeToSecond } from "@/lib/dates";
 
-function firstPlayOf({ firstPlayAt }: Candidate, other: Candidate): string {
+export const LIST_ORDER =
+  "Ordered by rating, then games present, then the earlier first play. Only final games count.";
+
+type Rival = Merit & { displayName: string };
+
+function firstPlayOf({ firstKickoffAt, firstPlayAt }: Merit, other: Merit): string {
   if (!firstPlayAt) return "no play";
+  if (firstKickoffAt && firstKickoffAt !== other.firstKickoffAt)
+    return `kickoff ${showDayAndTime(firstKickoffAt)}`;
   const isSameDay = firstPlayAt.slice(0, 10) === other.firstPlayAt?.slice(0, 10);
   return isSameDay ? showTimeToSecond(firstPlayAt) : showDayAndTime(firstPlayAt);
 }
 
-function describeTie(
-  rule: TieBreak,
-  player: Candidate,
-  other: Candidate,
-  place: "Ahead of" | "Behind",
-): string {
+function describeTie(rule: TieBreak, player: Merit, other: Rival, place: "Ahead of" | "Behind"): string {
   if (rule === "level") return `Level with ${other.displayName} on every tie-break`;
   const reason =
     rule === "gamesPresent"
@@ -34,13 +44,44 @@ export function tieNotesOf(list: readonly Candidate[], index: number): string[] 
   ];
 }
 
-export function describeFlag({ rating, ratingNow, leaderChanged }: Award): string {
-  const ratings =
-    ratingNow === rating
-      ? `The rating is still ${rating}.`
-      : `The rating was ${rating} then, and is ${ratingNow} now.`;
-  return `Its games were corrected. ${ratings}${leaderChanged ? " The top of the list that it was chosen from has changed." : ""}`;
+/** What put an award's winner above or below those with the same rating. */
+export function winnerTiesOf(rows: AwardExplanation["rows"]): string[] {
+  const winner = rows.find(({ isWinner }) => isWinner);
+  return rows.flatMap((row) =>
+    winner && row.tie
+      ? describeTie(row.tie, winner, row, row.rank < winner.rank ? "Behind" : "Ahead of")
+      : [],
+  );
 }
 
-export const describeLeftOut = (count: number): string =>
-  `${countOf(count, "player is", "players are")} left out for already holding an award.`;
+/** Where an award's winner stood, and whom the admin passed over. */
+export function describePlace({ award, listed, passedOver, rows }: AwardExplanation): string {
+  const list = `a list of ${countOf(listed, "eligible player")}`;
+  if (passedOver.length === 0) {
+    const isShared = rows.some(({ tie }) => tie === "level");
+    return `${award.displayName} was ${isShared ? "joint " : ""}top of ${list}.`;
+  }
+  const rank = rows.find(({ isWinner }) => isWinner)?.rank;
+  const names = passedOver.map(({ displayName }) => displayName).join(" and ");
+  return `${award.displayName} was ${rank ? `number ${rank} ` : ""}on ${list}. ${award.awardedByName} passed over ${names}, who topped it.`;
+}
+
+const CAUSES: Record<FlagCause, string> = {
+  correction: "Its games were corrected.",
+  gamesAdded: "More games have counted since it was given.",
+  rescheduled: "A game was moved to another time or match day.",
+  category: "A player's category was corrected.",
+  joined: "Two players were joined as one person.",
+  parted: "A join of two players was undone.",
+};
+
+export function describeFlag({ rating, ratingNow, leaderChanged, otherCategory, flagCauses }: Award): string {
+  return [
+    ...flagCauses.map((cause) => CAUSES[cause]),
+    ratingNow === rating
+      ? `The rating is still ${rating}.`
+      : `The rating was ${rating} then, and is ${ratingNow} now.`,
+    ...(otherCategory ? ["The winner now counts in another category."] : []),
+    ...(leaderChanged ? ["The top of the list that it was chosen from has changed."] : []),
+  ].join(" ");
+}

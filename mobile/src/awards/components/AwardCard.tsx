@@ -1,49 +1,78 @@
 import { awardTitle, endpoints, inSentence, type Award } from "@flag-league/domain";
 import { router } from "expo-router";
 import { useState } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { write } from "@/api";
-import { AppText, Avatar, Badge, Button, Card, Notice, ReasonSheet } from "@/components/ui";
-import { showDayAndTime } from "@/lib/dates";
+import { AppText, Avatar, Badge, Button, Card, Notice, ReasonSheet, Touchable } from "@/components/ui";
+import { showDate } from "@/lib/dates";
 import { describeFlag } from "../explain";
 
-export function AwardCard({ award, revocable }: { award: Award; revocable?: boolean }) {
+type AwardCardProps = {
+  award: Award;
+  revocable?: boolean;
+  /** A card does not lead to the page that it is on, or to one that its reader cannot open. */
+  leadsTo?: readonly ("player" | "explanation")[];
+};
+
+const HEAD = "flex-row items-center gap-3";
+
+export function AwardCard({ award, revocable, leadsTo = ["player", "explanation"] }: AwardCardProps) {
   const [isRevoking, setRevoking] = useState(false);
   const { id, userId, seasonId, displayName, photoUrl, rating, revokedAt } = award;
   const title = awardTitle(award.category, award.matchDayNumber);
+  const [explains, revokes] = [leadsTo.includes("explanation"), revocable && !revokedAt];
+  const winner = (
+    <>
+      <Avatar name={displayName} photoUrl={photoUrl} size={48} />
+      <View className="flex-1">
+        <AppText variant="overline" ink={revokedAt ? "muted" : "gold"}>
+          {title}
+        </AppText>
+        <AppText
+          variant="heading"
+          ink={revokedAt ? "muted" : "plain"}
+          className={revokedAt ? "line-through" : ""}
+        >
+          {displayName}
+        </AppText>
+      </View>
+      {revokedAt && <Badge label="Revoked" ink="danger" />}
+    </>
+  );
   return (
     <Card role="group" aria-label={`${title}: ${displayName}`}>
-      <Pressable
-        role="button"
-        onPress={() => router.navigate(`/players/${userId}?season=${seasonId}`)}
-        className="flex-row items-center gap-3 active:opacity-60"
-      >
-        <Avatar name={displayName} photoUrl={photoUrl} size={48} />
-        <View className="flex-1">
-          <AppText variant="overline" ink={revokedAt ? "muted" : "gold"}>
-            {title}
-          </AppText>
-          <AppText
-            variant="heading"
-            ink={revokedAt ? "muted" : "plain"}
-            className={revokedAt ? "line-through" : ""}
-          >
-            {displayName}
-          </AppText>
-        </View>
-        {revokedAt && <Badge label="Revoked" ink="danger" />}
-      </Pressable>
-      <View className="flex-row items-center gap-3">
-        <AppText variant="caption" ink="muted" className="flex-1">
-          Rating {rating}. Given by {award.awardedByName}, {showDayAndTime(award.awardedAt)}.
-          {revokedAt &&
-            `\nRevoked by ${award.revokedByName}, ${showDayAndTime(revokedAt)}: ${award.revokeReason}`}
-        </AppText>
-        {revocable && !revokedAt && (
-          <Button label="Revoke" variant="danger" size="small" onPress={() => setRevoking(true)} />
-        )}
-      </View>
+      {leadsTo.includes("player") ? (
+        <Touchable
+          role="button"
+          onPress={() => router.push(`/players/${userId}?seasonId=${seasonId}`)}
+          className={`${HEAD} active:opacity-60`}
+        >
+          {winner}
+        </Touchable>
+      ) : (
+        <View className={HEAD}>{winner}</View>
+      )}
+      <AppText variant="caption" ink="muted">
+        Rating {rating}. Given by {award.awardedByName}, {showDate(award.awardedAt)}.
+        {revokedAt && `\nRevoked by ${award.revokedByName}, ${showDate(revokedAt)}: ${award.revokeReason}`}
+      </AppText>
       {award.flagged && !revokedAt && <Notice kind="warning" text={describeFlag(award)} />}
+      {(explains || revokes) && (
+        <View className="flex-row gap-3">
+          {explains && (
+            <Button
+              label="Why this player"
+              variant="quiet"
+              size="small"
+              className="flex-1 md:flex-none"
+              onPress={() => router.push(`/awards/${id}`)}
+            />
+          )}
+          {revokes && (
+            <Button label="Revoke" variant="danger" size="small" onPress={() => setRevoking(true)} />
+          )}
+        </View>
+      )}
       {isRevoking && (
         <ReasonSheet
           title="Revoke this award"

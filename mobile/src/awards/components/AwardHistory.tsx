@@ -1,11 +1,16 @@
+import { endpoints } from "@flag-league/domain";
 import { View } from "react-native";
-import { EmptyState, Loaded, ShowMore } from "@/components/ui";
-import { useAwards } from "../hooks";
+import { useRead } from "@/api";
+import { EmptyState, Loaded } from "@/components/ui";
+import { useRowLimit } from "../use-row-limit";
 import { AwardCard } from "./AwardCard";
 
 export function AwardHistory({ seasonId, revocable }: { seasonId: string; revocable?: boolean }) {
+  const { limit, options, more } = useRowLimit(5, seasonId);
+  // One extra tells whether there are more.
+  const history = useRead(endpoints.awards, { query: { seasonId, limit: limit + 1 } }, options);
   return (
-    <Loaded query={useAwards(seasonId)}>
+    <Loaded query={history}>
       {({ awards }) =>
         awards.length === 0 ? (
           <EmptyState
@@ -15,11 +20,10 @@ export function AwardHistory({ seasonId, revocable }: { seasonId: string; revoca
           />
         ) : (
           <View className="gap-3">
-            <ShowMore items={awards}>
-              {(shown) =>
-                shown.map((award) => <AwardCard key={award.id} award={award} revocable={revocable} />)
-              }
-            </ShowMore>
+            {awards.slice(0, limit).map((award) => (
+              <AwardCard key={award.id} award={award} revocable={revocable} />
+            ))}
+            {awards.length > limit && more()}
           </View>
         )
       }

@@ -1,4 +1,4 @@
-import { CATEGORY_LABELS, groupBy, type SlotOverview } from "@flag-league/domain";
+import { CATEGORY_LABELS, countOf, groupBy, type SlotOverview } from "@flag-league/domain";
 import { router } from "expo-router";
 import {
   Badge,
@@ -9,13 +9,12 @@ import {
   optionsOf,
   Page,
   Section,
-  ShowMore,
   UnderlineTabs,
 } from "@/components/ui";
 import type { AdminSeason } from "@/lib/admin-season";
 import { useUrlChoice } from "@/lib/url-state";
 import type { Ink } from "@/theme";
-import { useAwardSlots } from "../hooks";
+import { mvpPathOf, useAwardSlots } from "../hooks";
 import { AwardHistory } from "./AwardHistory";
 
 const TABS = optionsOf({ overview: "Overview", history: "History" });
@@ -28,7 +27,7 @@ const STATUSES: Record<SlotOverview["status"], { label: string; ink: Ink; detail
 };
 
 function SlotRow({ slot, season, isClosed }: AdminSeason & { slot: SlotOverview }) {
-  const { category, matchDayId, award, status } = slot;
+  const { category, award, status } = slot;
   const { label, ink, detail } =
     isClosed && !award ? { ...STATUSES.empty, detail: "Not given" } : STATUSES[status];
   return (
@@ -36,34 +35,37 @@ function SlotRow({ slot, season, isClosed }: AdminSeason & { slot: SlotOverview 
       title={`${CATEGORY_LABELS[category]} MVP`}
       detail={award?.displayName ?? detail}
       trailing={award?.flagged ? <Badge label="Flagged" ink="danger" /> : <Badge label={label} ink={ink} />}
-      onPress={() =>
-        router.push(`/seasons/${season.id}/mvp?scope=${matchDayId ?? "season"}&category=${category}`)
-      }
+      onPress={() => router.push(mvpPathOf(season.id, slot))}
     />
   );
 }
 
 function SlotsOverview(props: AdminSeason) {
+  const { overview, more } = useAwardSlots(props.season.id);
   return (
-    <Loaded query={useAwardSlots(props.season.id)}>
-      {({ slots }) => {
-        const scopes = [...groupBy(slots, ({ matchDayNumber }) => matchDayNumber)];
-        const sectionOf = ([number, group]: (typeof scopes)[number]) => (
-          <Section key={number ?? "season"} title={number === null ? "Season" : `Match day ${number}`}>
-            <ListCard>
-              {group.map((slot) => (
-                <SlotRow key={slot.category} {...props} slot={slot} />
-              ))}
-            </ListCard>
-          </Section>
+    <Loaded query={overview}>
+      {({ slots, matchDays, open }) => {
+        const sections = [...groupBy(slots, ({ matchDayNumber }) => matchDayNumber)].map(
+          ([number, group]) => (
+            <Section key={number ?? "season"} title={number === null ? "Season" : `Match day ${number}`}>
+              <ListCard>
+                {group.map((slot) => (
+                  <SlotRow key={slot.category} {...props} slot={slot} />
+                ))}
+              </ListCard>
+            </Section>
+          ),
         );
+        const ready =
+          open > 0 && !props.isClosed ? ` ${countOf(open, "award is", "awards are")} ready to give.` : "";
         return (
           <>
-            <Notice text="A player can win one award a season. A match-day MVP cannot also be season MVP." />
-            <ShowMore items={scopes.slice(0, -1)} step={12}>
-              {(shown) => shown.map(sectionOf)}
-            </ShowMore>
-            {scopes.slice(-1).map(sectionOf)}
+            <Notice
+              text={`A player can win one award a season. A match-day MVP cannot also be season MVP.${ready}`}
+            />
+            {sections.slice(0, -1)}
+            {more(matchDays.length)}
+            {sections.at(-1)}
           </>
         );
       }}

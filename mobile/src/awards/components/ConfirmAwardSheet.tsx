@@ -1,4 +1,4 @@
-import { awardTitle, endpoints, explainRating, type Candidate } from "@flag-league/domain";
+import { awardTitle, endpoints, explainRating, inSentence, type Candidate } from "@flag-league/domain";
 import { RequestError, useWrite } from "@/api";
 import { AppText, BottomSheet, Button, ListCard, ListRow, Loaded, Notice, Section } from "@/components/ui";
 import { useCreationId } from "@/lib/new-id";
@@ -7,12 +7,13 @@ import { useAwardCost, type SlotQuery } from "../hooks";
 type ConfirmAwardSheetProps = {
   slot: SlotQuery;
   title: string;
-  /** As the admin saw it. If the rating has changed since, the server refuses. */
+  /** Both as the admin saw them. If the rating or the leader has changed since, the server refuses. */
   candidate: Candidate;
+  leader: Candidate;
   onClose(refusal?: string): void;
 };
 
-export function ConfirmAwardSheet({ slot, title, candidate, onClose }: ConfirmAwardSheetProps) {
+export function ConfirmAwardSheet({ slot, title, candidate, leader, onClose }: ConfirmAwardSheetProps) {
   const { userId, displayName, rating, rank } = candidate;
   const id = useCreationId();
   const cost = useAwardCost(slot, userId);
@@ -32,15 +33,23 @@ export function ConfirmAwardSheet({ slot, title, candidate, onClose }: ConfirmAw
       </AppText>
       <AppText ink="muted">
         {explainRating(candidate)}
-        {rank > 1 && `\nThis player is ranked ${rank}, not top of the list.`}
+        {rank > 1 &&
+          `\nThis player is ranked ${rank}, not top of the list. Every member will see that ${leader.displayName} was passed over.`}
       </AppText>
       <Notice
         kind="warning"
         text={`${displayName} can win nothing else this season${slot.matchDayId ? ", not even season MVP" : ""}.`}
       />
       <Loaded query={cost} fresh>
-        {({ places }) => (
+        {({ places, namesakes }) => (
           <>
+            {namesakes.map((holder) => (
+              <Notice
+                key={holder.userId}
+                kind="problem"
+                text={`Another ${holder.displayName} is already the ${inSentence(awardTitle(holder.category, holder.matchDayNumber))}. If they are one person, choose someone else.`}
+              />
+            ))}
             {places.length > 0 && (
               <Section title="Places this gives up">
                 <ListCard>
@@ -58,7 +67,7 @@ export function ConfirmAwardSheet({ slot, title, candidate, onClose }: ConfirmAw
               label="Give the award"
               variant="gold"
               busy={give.busy}
-              onPress={() => give.run({ body: { id, ...slot, userId, rating } })}
+              onPress={() => give.run({ body: { id, ...slot, userId, rating, leaderId: leader.userId } })}
             />
           </>
         )}

@@ -8,7 +8,9 @@ beforeEach(async () => {
   server = freshServer();
   for (const userId of ["hawks-7", "owls-7"]) server.addUser({ userId, roles: NO_ROLES, gender: "men" });
   server.on(endpoints.awardSlots, () => ({
-    slots: [{ matchDayId: "day-1", matchDayNumber: 1, category: "men", status: "open", award: null }],
+    slots: [],
+    matchDays: [{ id: "day-1", number: 1 }],
+    open: 0,
   }));
   server.on(endpoints.awardCost, () => ({ places: [] }));
   startOnServer(server);

@@ -1,5 +1,6 @@
 import { awardTitle, CATEGORY_LABELS, type Candidate } from "@flag-league/domain";
 import { useState } from "react";
+import { View } from "react-native";
 import { Button, Chips, Loaded, Notice, optionsOf, Page, UnderlineTabs } from "@/components/ui";
 import type { AdminSeason } from "@/lib/admin-season";
 import { useParam, useUrlChoice } from "@/lib/url-state";
@@ -10,25 +11,28 @@ import { MvpList } from "./MvpList";
 const SEASON = "season";
 
 /** What the admin has done on one list. It means nothing on another. */
-type Progress = { list: string; chosenId?: string; confirming?: Candidate; refusal?: string };
+type Progress = {
+  list: string;
+  chosenId?: string;
+  confirming?: { candidate: Candidate; leader: Candidate };
+  refusal?: string;
+};
 
-export function MvpScreen({ season, league, subtitle, isClosed }: AdminSeason) {
-  const slots = useAwardSlots(season.id).data?.slots ?? [];
-  const days = new Map(
-    slots.flatMap(({ matchDayId, matchDayNumber }) => (matchDayId ? [[matchDayId, matchDayNumber]] : [])),
-  );
+export function MvpScreen({ season, subtitle, isClosed }: AdminSeason) {
+  const { leagueCategory } = season;
+  const days = useAwardSlots(season.id).overview.data?.matchDays ?? [];
   const scopes = [
-    ...[...days].map(([value, number]) => ({ value, label: `Day ${number}` })),
     { value: SEASON, label: "Season" },
+    ...days.map(({ id, number }) => ({ value: id, label: `Day ${number}` })),
   ];
   const [scope = SEASON, setScope] = useUrlChoice("scope", scopes, useParam("scope") ?? SEASON);
   const categories = optionsOf(CATEGORY_LABELS).filter(
-    ({ value }) => value !== "mixed" || league.category === "mixed",
+    ({ value }) => value !== "mixed" || leagueCategory === "mixed",
   );
-  const [category = league.category, setCategory] = useUrlChoice("category", categories, league.category);
+  const [category = leagueCategory, setCategory] = useUrlChoice("category", categories, leagueCategory);
 
   const slot = { seasonId: season.id, category, matchDayId: scope === SEASON ? undefined : scope };
-  const list = useCandidates(slot);
+  const { list, more } = useCandidates(slot);
   const listKey = `${scope} ${category}`;
   const [progress, setProgress] = useState<Progress>();
   const { chosenId, confirming, refusal } = progress?.list === listKey ? progress : ({} as Progress);
@@ -43,7 +47,22 @@ export function MvpScreen({ season, league, subtitle, isClosed }: AdminSeason) {
       subtitle={subtitle}
       pinned={
         <>
-          <Chips label="Match day or season" options={scopes} value={scope} onChange={setScope} scrolls />
+          <View className="flex-row gap-2">
+            <View className="w-20">
+              <Chips label="Whole season" options={scopes.slice(0, 1)} value={scope} onChange={setScope} />
+            </View>
+            <View className="flex-1">
+              {days.length > 0 && (
+                <Chips
+                  label="Match day"
+                  options={scopes.slice(1)}
+                  value={scope}
+                  onChange={setScope}
+                  scrolls
+                />
+              )}
+            </View>
+          </View>
           <UnderlineTabs label="Category" options={categories} value={category} onChange={setCategory} />
         </>
       }
@@ -52,7 +71,13 @@ export function MvpScreen({ season, league, subtitle, isClosed }: AdminSeason) {
           <Button
             label={isProvisional ? "Settle the games to confirm" : `Confirm ${chosen.displayName}`}
             disabled={isProvisional}
-            onPress={() => setProgress({ list: listKey, chosenId: chosen.userId, confirming: chosen })}
+            onPress={() =>
+              setProgress({
+                list: listKey,
+                chosenId: chosen.userId,
+                confirming: { candidate: chosen, leader: candidates[0] ?? chosen },
+              })
+            }
           />
         )
       }
@@ -66,6 +91,7 @@ export function MvpScreen({ season, league, subtitle, isClosed }: AdminSeason) {
             slot={slot}
             chosenId={chosen?.userId}
             revocable={!isClosed}
+            more={more(loaded.listed)}
             onChoose={(userId) => setProgress({ list: listKey, chosenId: userId })}
           />
         )}
@@ -73,8 +99,8 @@ export function MvpScreen({ season, league, subtitle, isClosed }: AdminSeason) {
       {confirming && (
         <ConfirmAwardSheet
           slot={slot}
-          title={awardTitle(category, days.get(scope) ?? null)}
-          candidate={confirming}
+          title={awardTitle(category, days.find(({ id }) => id === scope)?.number ?? null)}
+          {...confirming}
           onClose={(reason) =>
             setProgress({ list: listKey, chosenId: reason ? undefined : chosenId, refusal: reason })
           }

@@ -1,109 +1,111 @@
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { classes } from "@/lib/classes";
 import { useTone } from "@/theme";
-import { AppText, EVEN_DIGITS } from "./AppText";
+import { AppText } from "./AppText";
+import { layOutTable, type Column } from "./DataTable.layout";
+import { Touchable } from "./Touchable";
 
-export type Column<Row> = {
-  heading: string;
-  /** What a screen reader says for a short heading. */
-  spoken?: string;
-  width?: number;
-  /** The column that decides the order. */
-  deciding?: boolean;
-  /** Left out on a phone. */
-  wideOnly?: boolean;
-  cell(row: Row): string | number;
-};
+export type { Column };
 
 type DataTableProps<Row> = {
   label: string;
   nameHeading: string;
-  columns: Column<NoInfer<Row>>[];
-  rows: readonly Row[];
-  keyOf(row: Row): string;
+  columns: Column<Row>[];
+  keyOf(row: Row, index: number): string;
   nameOf(row: Row): string;
   detailOf?(row: Row): string | undefined;
+  /** A line in gold, for an honour. */
+  markOf?(row: Row): string | undefined;
+  placeOf?(row: Row, index: number): string | number;
   leadingOf?(row: Row, index: number): ReactNode;
   onPress?(row: Row): void;
 };
 
-export function DataTable<Row>({
-  label,
-  nameHeading,
-  columns,
-  rows,
-  keyOf,
-  nameOf,
-  detailOf,
-  leadingOf,
-  onPress,
-}: DataTableProps<Row>) {
+/** No figure wraps and no name is cut. Where they cannot share a line, each name goes above its figures. */
+export function DataTable<Row>(props: { rows: readonly Row[] } & NoInfer<DataTableProps<Row>>) {
+  const { label, nameHeading, rows, keyOf, nameOf, detailOf, markOf, placeOf, leadingOf, onPress } = props;
   const { card, line } = useTone();
-  const cellOf = ({ width = 30, wideOnly }: Column<Row>) => ({
-    className: classes("text-right md:min-w-12", wideOnly && "hidden md:flex md:justify-end"),
-    style: [EVEN_DIGITS, { width }],
-  });
-  const nameCell = (row: Row, index: number) => (
-    <>
-      {leadingOf?.(row, index)}
-      <View className="flex-1">
-        <AppText variant="label" numberOfLines={2}>
-          {nameOf(row)}
-        </AppText>
-        {detailOf?.(row) ? (
-          <AppText variant="caption" ink="muted">
-            {detailOf(row)}
+  const { columns, stacked, placeStyle } = layOutTable(props, useWindowDimensions());
+  const rowLayout = classes("flex-row items-center", stacked && "flex-wrap pb-2");
+  const nameLayout = classes("flex-row items-center gap-2 py-1 pr-1", stacked ? "min-h-11" : "min-h-12");
+
+  function nameCell(row: Row, index: number) {
+    const [detail, mark] = [detailOf?.(row), markOf?.(row)];
+    return (
+      <>
+        {leadingOf?.(row, index)}
+        {placeOf && (
+          <AppText variant="label" ink="muted" style={placeStyle}>
+            {placeOf(row, index)}
           </AppText>
-        ) : null}
-      </View>
-    </>
-  );
-  const nameLayout = "min-h-12 flex-row items-center gap-2 py-1.5 pr-1";
+        )}
+        {detail || mark ? (
+          <View className="flex-1">
+            <AppText variant="label">{nameOf(row)}</AppText>
+            {detail ? (
+              <AppText variant="caption" ink="muted">
+                {detail}
+              </AppText>
+            ) : null}
+            {mark ? (
+              <AppText variant="caption" ink="gold">
+                {mark}
+              </AppText>
+            ) : null}
+          </View>
+        ) : (
+          <AppText variant="label" className="flex-1">
+            {nameOf(row)}
+          </AppText>
+        )}
+      </>
+    );
+  }
 
   return (
     <View role="table" aria-label={label} className={classes("rounded-card px-3 pb-1", card)}>
-      <View role="row" className="flex-row items-center py-3">
-        <AppText role="columnheader" variant="overline" ink="muted" className="flex-1">
+      <View role="row" className={classes(rowLayout, stacked ? "gap-y-1 pt-3" : "py-3")}>
+        <AppText role="columnheader" variant="overline" ink="muted" className={stacked ? "w-full" : "flex-1"}>
           {nameHeading}
         </AppText>
-        {columns.map((column) => (
+        {columns.map(({ heading, spoken, style }) => (
           <AppText
-            key={column.heading}
+            key={heading}
             role="columnheader"
-            aria-label={column.spoken}
+            aria-label={spoken}
             variant="column"
             ink="muted"
-            {...cellOf(column)}
+            style={style}
           >
-            {column.heading}
+            {heading}
           </AppText>
         ))}
       </View>
       {rows.map((row, index) => (
-        <View key={keyOf(row)} role="row" className={classes("flex-row items-center border-t", line)}>
-          <View role="rowheader" className="flex-1">
+        <View key={keyOf(row, index)} role="row" className={classes(rowLayout, "border-t", line)}>
+          <View role="rowheader" className={classes(stacked ? "w-full" : "flex-1", !onPress && nameLayout)}>
             {onPress ? (
-              <Pressable
+              <Touchable
                 role="button"
                 onPress={() => onPress(row)}
                 className={`${nameLayout} active:opacity-60`}
               >
                 {nameCell(row, index)}
-              </Pressable>
+              </Touchable>
             ) : (
-              <View className={nameLayout}>{nameCell(row, index)}</View>
+              nameCell(row, index)
             )}
           </View>
-          {columns.map((column) => (
+          {columns.map(({ heading, deciding, cell, style }) => (
             <AppText
-              key={column.heading}
+              key={heading}
               role="cell"
-              variant={column.deciding ? "strong" : "body"}
-              ink={column.deciding ? "gold" : "plain"}
-              {...cellOf(column)}
+              variant={deciding ? "strong" : "body"}
+              ink={deciding ? "gold" : "plain"}
+              style={style}
             >
-              {column.cell(row)}
+              {cell(row)}
             </AppText>
           ))}
         </View>

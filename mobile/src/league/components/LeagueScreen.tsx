@@ -1,26 +1,39 @@
-import { STAGE_LABELS } from "@flag-league/domain";
+import { endpoints, STAGE_LABELS } from "@flag-league/domain";
 import { router } from "expo-router";
-import { AwardHistory } from "@/awards";
+import { useRead } from "@/api";
+import { AwardHistory, useRowLimit } from "@/awards";
 import { Button, Loaded, optionsOf, Page, UnderlineTabs, useSeasonChoice } from "@/components/ui";
 import { PagedNews } from "@/feed";
-import { useUrlChoice } from "@/lib/url-state";
+import { useParam, useUrlChoice } from "@/lib/url-state";
 import { Schedule } from "@/schedule";
 import { Standings } from "@/standings";
-import { useLeague } from "../hooks";
+import { Leaders } from "@/stats";
 
-const TABS = optionsOf({ standings: "Standings", schedule: "Schedule", awards: "Awards", feed: "Feed" });
+const TABS = optionsOf({
+  standings: "Standings",
+  schedule: "Schedule",
+  leaders: "Leaders",
+  awards: "Awards",
+  feed: "Feed",
+});
 
 export function LeagueScreen({ leagueId }: { leagueId: string }) {
-  const league = useLeague(leagueId);
+  const seasonId = useParam("season");
+  const { limit, more } = useRowLimit(10, seasonId);
+  const league = useRead(
+    endpoints.leaguePage,
+    { params: { id: leagueId }, query: { seasonId, limit } },
+    { keepPrevious: true },
+  );
   const [tab, setTab] = useUrlChoice("tab", TABS);
   const { season, selector } = useSeasonChoice(league.data?.seasons);
-  const isAdmin = league.data?.joinCode !== undefined;
+  const hasOtherTable = tab === "standings" && league.data?.table?.seasonId !== season?.id;
   return (
     <Page
       title={league.data?.name ?? "League"}
       subtitle={season && `${season.name} · ${STAGE_LABELS[season.status]}`}
       action={
-        isAdmin && (
+        league.data?.isAdmin && (
           <Button
             label="Season dashboard"
             icon="settings"
@@ -37,12 +50,13 @@ export function LeagueScreen({ leagueId }: { leagueId: string }) {
         </>
       }
     >
-      <Loaded query={league}>
-        {() =>
+      <Loaded query={hasOtherTable ? { ...league, data: undefined } : league}>
+        {({ table }) =>
           season && (
             <>
-              {tab === "standings" && <Standings season={season} />}
+              {tab === "standings" && table && <Standings table={table} more={more(table.total)} />}
               {tab === "schedule" && <Schedule seasonId={season.id} />}
+              {tab === "leaders" && <Leaders seasonId={season.id} />}
               {tab === "awards" && <AwardHistory seasonId={season.id} />}
               {tab === "feed" && <PagedNews leagueId={leagueId} />}
             </>

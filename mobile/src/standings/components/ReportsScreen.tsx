@@ -13,7 +13,8 @@ const TABS = optionsOf({
   awards: "Awards",
 });
 
-export function ReportsScreen({ season: { id, teams }, subtitle }: AdminSeason) {
+export function ReportsScreen({ season, subtitle }: AdminSeason) {
+  const [id, teams] = [season.id, [...season.teams, ...season.formerTeams]];
   const [tab, setTab] = useUrlChoice("tab", TABS);
   return (
     <Page

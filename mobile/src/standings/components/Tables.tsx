@@ -2,12 +2,13 @@ import {
   differenceOf,
   TABLE_ORDER,
   type ProjectedRow,
-  type Season,
+  type SeasonTable,
   type TableRow,
 } from "@flag-league/domain";
 import { router } from "expo-router";
-import { AppText, DataTable, EmptyState, Loaded, Section, type Column } from "@/components/ui";
-import { useProjection, useStandings } from "../hooks";
+import type { ReactNode } from "react";
+import { DataTable, EmptyState, Loaded, Section, ShowMore, type Column } from "@/components/ui";
+import { useProjection } from "../hooks";
 
 export const signed = (value: number): string => (value > 0 ? `+${value}` : String(value));
 
@@ -16,83 +17,79 @@ export const NoTeams = () => (
 );
 
 const STANDINGS: Column<TableRow>[] = [
-  { heading: "P", spoken: "Played", width: 24, cell: (row) => row.played },
-  { heading: "W", spoken: "Won", width: 24, cell: (row) => row.won },
-  { heading: "D", spoken: "Drawn", width: 22, cell: (row) => row.drawn },
-  { heading: "L", spoken: "Lost", width: 24, cell: (row) => row.lost },
+  { heading: "P", spoken: "Played", cell: (row) => row.played },
+  { heading: "W", spoken: "Won", cell: (row) => row.won },
+  { heading: "D", spoken: "Drawn", cell: (row) => row.drawn },
+  { heading: "L", spoken: "Lost", cell: (row) => row.lost },
   { heading: "For", wideOnly: true, cell: (row) => row.pointsFor },
   { heading: "Agst", spoken: "Against", wideOnly: true, cell: (row) => row.pointsAgainst },
-  { heading: "+/−", spoken: "Point difference", width: 42, cell: (row) => signed(differenceOf(row)) },
-  { heading: "Pts", spoken: "Points", width: 34, deciding: true, cell: (row) => row.points },
+  { heading: "+/−", spoken: "Point difference", cell: (row) => signed(differenceOf(row)) },
+  { heading: "Pts", spoken: "Points", deciding: true, cell: (row) => row.points },
 ];
 
 const PROJECTION: Column<ProjectedRow>[] = [
-  { heading: "Now", spoken: "Points now", width: 34, cell: (row) => row.currentPoints },
-  { heading: "Left", spoken: "Games left", width: 36, cell: (row) => row.remaining },
+  { heading: "Now", spoken: "Points now", cell: (row) => row.currentPoints },
+  { heading: "Left", spoken: "Games left", cell: (row) => row.remaining },
   {
     heading: "+/−",
     spoken: "Margin per game",
-    width: 48,
     cell: (row) => signed(Math.round(row.marginPerGame * 10) / 10),
   },
-  { heading: "Proj", spoken: "Projected points", width: 42, deciding: true, cell: (row) => row.points },
+  { heading: "Proj", spoken: "Projected points", deciding: true, cell: (row) => row.points },
 ];
 
-type TeamTableProps<Row> = {
-  title: string;
-  note: string;
-  seasonId: string;
-  columns: Column<Row>[];
-  rows: Row[];
-};
+export const withdrawnMark = ({ withdrawn }: { withdrawn: boolean }) => (withdrawn ? "Withdrawn" : undefined);
 
-function TeamTable<Row extends TableRow>({ title, note, seasonId, columns, rows }: TeamTableProps<Row>) {
-  if (rows.length === 0) return <NoTeams />;
+type TeamTableProps<Row> = { label: string; seasonId: string; columns: Column<Row>[]; rows: Row[] };
+
+function TeamTable<Row extends TableRow>({ seasonId, ...table }: TeamTableProps<Row>) {
   return (
-    <Section title={title} note={note}>
-      <DataTable
-        label={title}
-        nameHeading="Team"
-        columns={columns}
-        rows={rows}
-        keyOf={({ teamId }) => teamId}
-        nameOf={({ teamName }) => teamName}
-        leadingOf={(_, index) => (
-          <AppText variant="label" ink="muted" className="min-w-4">
-            {index + 1}
-          </AppText>
-        )}
-        onPress={({ teamId }) => router.push(`/teams/${teamId}?season=${seasonId}`)}
-      />
+    <DataTable
+      {...table}
+      nameHeading="Team"
+      keyOf={({ teamId }) => teamId}
+      placeOf={(_, index) => index + 1}
+      nameOf={({ teamName }) => teamName}
+      detailOf={withdrawnMark}
+      onPress={({ teamId }) => router.push(`/teams/${teamId}?season=${seasonId}`)}
+    />
+  );
+}
+
+export function Standings({
+  table: { seasonId, pointsRules, rows },
+  more,
+}: {
+  table: SeasonTable;
+  more: ReactNode;
+}) {
+  if (rows.length === 0) return <NoTeams />;
+  const note = `Final and forfeit games count: ${pointsRules.win} for a win, ${pointsRules.draw} for a draw, ${pointsRules.loss} for a loss. ${TABLE_ORDER}`;
+  return (
+    <Section title="Standings" note={note}>
+      <TeamTable label="Standings" seasonId={seasonId} columns={STANDINGS} rows={rows} />
+      {more}
     </Section>
   );
 }
 
-export function Standings({ season: { id, pointsRules } }: { season: Season }) {
-  const note = `Final and forfeit games count: ${pointsRules.win} for a win, ${pointsRules.draw} for a draw, ${pointsRules.loss} for a loss. ${TABLE_ORDER}`;
-  return (
-    <Loaded query={useStandings(id)}>
-      {({ rows }) => (
-        <TeamTable title="Standings" note={note} seasonId={id} columns={STANDINGS} rows={rows} />
-      )}
-    </Loaded>
-  );
-}
-
 export function Projection({ seasonId }: { seasonId: string }) {
+  const title = "Projected final standings";
   const note =
     "Each game left goes to the team with the better margin per final game (+/−), and is a draw where they are equal. Forfeits are left out of the margin.";
   return (
     <Loaded query={useProjection(seasonId)}>
-      {({ rows }) => (
-        <TeamTable
-          title="Projected final standings"
-          note={note}
-          seasonId={seasonId}
-          columns={PROJECTION}
-          rows={rows}
-        />
-      )}
+      {({ rows }) =>
+        rows.length === 0 ? (
+          <NoTeams />
+        ) : (
+          <Section title={title} note={note}>
+            <ShowMore items={rows} step={10}>
+              {(shown) => <TeamTable label={title} seasonId={seasonId} columns={PROJECTION} rows={shown} />}
+            </ShowMore>
+          </Section>
+        )
+      }
     </Loaded>
   );
 }

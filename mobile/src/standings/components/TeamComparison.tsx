@@ -6,6 +6,8 @@ import {
   type ComparedTeam,
   type NamedTeam,
 } from "@flag-league/domain";
+import { router } from "expo-router";
+import { useState } from "react";
 import { View } from "react-native";
 import { AppText, Card, EVEN_DIGITS, FormCard, Loaded, Notice, Section, Select } from "@/components/ui";
 import { FixtureList } from "@/game";
@@ -26,6 +28,9 @@ const MEASURES: [string, (team: ComparedTeam) => string | number][] = [
   ]),
   ["Attendance", (team) => formatRate(team.attendanceRate)],
 ];
+
+const nameOf = ({ teamName, withdrawn }: ComparedTeam): string =>
+  withdrawn ? `${teamName} (withdrawn)` : teamName;
 
 function Line({
   label,
@@ -64,9 +69,17 @@ function Line({
 
 export function TeamComparison({ seasonId, teams }: { seasonId: string; teams: NamedTeam[] }) {
   const options = teams.map(({ id, name }) => ({ value: id, label: name }));
-  const [firstId = "", setFirstId] = useUrlChoice("first", options);
+  // Chosen once, so that a team approved or renamed meanwhile does not take their place.
+  const [opening] = useState(() => teams.map(({ id }) => id));
+  const [firstId = ""] = useUrlChoice("first", options, opening[0]);
   const others = options.filter(({ value }) => value !== firstId);
-  const [secondId = firstId, setSecondId] = useUrlChoice("second", others);
+  const [secondId = firstId, setSecondId] = useUrlChoice(
+    "second",
+    others,
+    opening.find((id) => id !== firstId),
+  );
+  const setFirstId = (first: string) =>
+    router.setParams({ first, second: first === secondId ? firstId : secondId });
   return (
     <>
       <FormCard>
@@ -92,7 +105,7 @@ export function TeamComparison({ seasonId, teams }: { seasonId: string; teams: N
           <>
             <Card>
               <View role="table" aria-label="Comparison">
-                <Line isHead label="v" first={first.teamName} second={second.teamName} />
+                <Line isHead label="v" first={nameOf(first)} second={nameOf(second)} />
                 {MEASURES.map(([label, valueOf]) => (
                   <Line key={label} label={label} first={valueOf(first)} second={valueOf(second)} />
                 ))}

@@ -1,76 +1,82 @@
-import { STAT_NAMES, STAT_RULES, type PlayerGameLine } from "@flag-league/domain";
+import type { PlayerSeason } from "@flag-league/domain";
 import { router } from "expo-router";
-import { AwardCard } from "@/awards";
-import { Chips, DataTable, EmptyState, Loaded, Section, StatTiles } from "@/components/ui";
+import { AwardCard, type useRowLimit } from "@/awards";
+import { Chips, DataTable, EmptyState, Notice, Section, StatTiles } from "@/components/ui";
 import { STAT_COLUMNS, STAT_KEY } from "@/game";
 import { useUrlChoice } from "@/lib/url-state";
-import { palette } from "@/theme";
-import { usePlayerStats } from "../hooks";
+import { MEASURE_OPTIONS, tilesOf } from "../measures";
 import { GameChart } from "./GameChart";
 
-const STAT_OPTIONS = STAT_NAMES.map((name) => ({ value: name, label: STAT_RULES[name].title }));
+type SeasonStatsProps = {
+  stats: PlayerSeason;
+  /** Whether the reader can open the season's games and awards. */
+  readable: boolean;
+  rows: ReturnType<typeof useRowLimit>;
+};
 
-function ByGame({ games }: { games: PlayerGameLine[] }) {
-  const [stat = "td", setStat] = useUrlChoice("stat", STAT_OPTIONS);
+function ByGame({ stats: { games, gameCount }, readable, rows }: SeasonStatsProps) {
+  const [measure = "rating", setMeasure] = useUrlChoice("stat", MEASURE_OPTIONS);
   return (
     <>
-      <Section title="Charts">
-        <GameChart
-          title="Rating by game"
-          games={games}
-          valueOf={(game) => game.rating}
-          colour={palette.gold[400]}
+      <Section
+        title="Charts"
+        note={games.length < gameCount ? `The latest ${games.length} of ${gameCount} games.` : undefined}
+      >
+        <Chips
+          label="Stat to chart"
+          options={MEASURE_OPTIONS}
+          value={measure}
+          onChange={setMeasure}
+          scrolls
         />
-        <Chips label="Stat to chart" options={STAT_OPTIONS} value={stat} onChange={setStat} scrolls />
-        <GameChart
-          title={`${STAT_RULES[stat].title} by game`}
-          games={games}
-          valueOf={(game) => game[stat]}
-          colour={palette.purple[200]}
-        />
+        <GameChart games={games} measure={measure} />
       </Section>
       <Section title="Games" note={STAT_KEY}>
         <DataTable
           label="Stats by game"
           nameHeading="Against"
           columns={STAT_COLUMNS}
-          rows={games}
+          rows={games.slice(-rows.limit).reverse()}
           keyOf={({ gameId }) => gameId}
           nameOf={({ opponentName }) => opponentName}
           detailOf={(game) =>
-            `Day ${game.matchDayNumber} · ${game.pointsFor}–${game.pointsAgainst}${game.provisional ? "\nProvisional" : ""}`
+            `Day ${game.matchDayNumber} · ${game.pointsFor}–${game.pointsAgainst}${game.provisional ? " · Provisional" : ""}`
           }
-          onPress={({ gameId }) => router.push(`/games/${gameId}`)}
+          onPress={readable ? ({ gameId }) => router.push(`/games/${gameId}`) : undefined}
         />
+        {rows.more(gameCount)}
       </Section>
     </>
   );
 }
 
-export function SeasonStats({ userId, seasonId }: { userId: string; seasonId: string }) {
+export function SeasonStats(props: SeasonStatsProps) {
+  const {
+    stats: { totals, games, awards },
+    readable,
+  } = props;
   return (
-    <Loaded query={usePlayerStats(userId, seasonId)}>
-      {({ totals, games, awards }) => (
-        <>
-          {awards.map((award) => (
-            <AwardCard key={award.id} award={award} />
-          ))}
-          <Section title="Season totals" note="From final games in which the player was present.">
-            <StatTiles
-              tiles={[
-                { label: "Rating", value: totals.rating },
-                { label: "Games", value: totals.gamesPresent },
-                ...STAT_NAMES.map((name) => ({ label: STAT_RULES[name].title, value: totals[name] })),
-              ]}
-            />
-          </Section>
-          {games.length > 0 ? (
-            <ByGame games={games} />
-          ) : (
-            <EmptyState icon="chart" title="No games yet" text="Charts appear after the first game." />
-          )}
-        </>
+    <>
+      {!readable && (
+        <Notice text="You are no longer in this league. Your stats stay here, but its games and tables are for its members." />
       )}
-    </Loaded>
+      {awards.map((award) => (
+        <AwardCard key={award.id} award={award} leadsTo={readable ? ["explanation"] : []} />
+      ))}
+      <Section title="Season totals" note="From final games in which the player was present.">
+        <StatTiles
+          tiles={[
+            { label: "Rating", value: totals.rating },
+            { label: "Games", value: totals.gamesPresent },
+            ...tilesOf(totals),
+          ]}
+        />
+      </Section>
+      {games.length > 0 ? (
+        <ByGame {...props} />
+      ) : (
+        <EmptyState icon="chart" title="No games yet" text="Charts appear after the first game." />
+      )}
+    </>
   );
 }

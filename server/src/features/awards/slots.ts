@@ -105,7 +105,7 @@ export async function slotsOf(db: Db, season: SeasonRow, limit?: number) {
   const awardsById = new Map(awards.map((award) => [award.id, award]));
   return {
     slots: shown.map(({ awardId = "", ...slot }) => ({ ...slot, award: awardsById.get(awardId) ?? null })),
-    matchDays: days.length,
+    matchDays: days,
     open: all.filter(({ status }) => status === "open").length,
   };
 }

@@ -14,6 +14,7 @@ export async function attendanceOfSeason(
   db: Db,
   { id: seasonId, status }: SeasonRow,
   teams: readonly SeasonTeam[],
+  playersOf?: string,
 ) {
   const teamIds = anyOf(teams.map(({ id }) => id));
   const played = db
@@ -46,18 +47,16 @@ export async function attendanceOfSeason(
   const stillPlaying = new Set(
     teams.filter((team) => !team.withdrawn && status !== "closed").map(({ id }) => id),
   );
-  const players = entries
-    .flatMap((entry) => {
-      const { present = 0, games = 0 } = countsOf.get(`${entry.teamId} ${entry.userId}`) ?? {};
-      return games > 0 || (entry.status === "active" && stillPlaying.has(entry.teamId))
-        ? { ...entry, ...turnoutOf(present, games) }
-        : [];
-    })
-    .sort(byDisplayName);
+  const players = entries.flatMap((entry) => {
+    const { present = 0, games = 0 } = countsOf.get(`${entry.teamId} ${entry.userId}`) ?? {};
+    return games > 0 || (entry.status === "active" && stillPlaying.has(entry.teamId))
+      ? { ...entry, ...turnoutOf(present, games) }
+      : [];
+  });
 
   const playersByTeam = groupBy(players, ({ teamId }) => teamId);
   return {
-    players,
+    players: (playersOf ? (playersByTeam.get(playersOf) ?? []) : players).sort(byDisplayName),
     teams: teams.map(({ id, name, withdrawn }) => {
       const own = playersByTeam.get(id) ?? [];
       return {

@@ -1,13 +1,15 @@
 import { badInput, endpoints, leagueTable, projectedTable, type ComparedTeam } from "@flag-league/domain";
 import type { Db } from "../../platform/database/tables";
 import { selectGames } from "../game/summaries";
+import { leagueFor } from "../league/leagues";
+import { requireMember } from "../../platform/http/access";
 import type { Router } from "../../platform/http/router";
 import { teamsOfSeason } from "../season/season-teams";
 import { seasonForAdmin, seasonForMember, type SeasonRow } from "../season/seasons";
-import { teamTotals } from "../stats/team-totals";
+import { playersOfTeam, teamTotals } from "../stats/team-totals";
 import { attendanceOfSeason } from "./attendance";
 
-async function tableInputs(db: Db, season: SeasonRow) {
+async function tableInputs(db: Db, season: Pick<SeasonRow, "id" | "pointsRules">) {
   const games = await db
     .selectFrom("games")
     .select(["state", "homeTeamId", "awayTeamId", "homeScore", "awayScore"])
@@ -52,13 +54,31 @@ export function standingsRoutes({ route, store: { db } }: Router): void {
     rows: leagueTable(...(await tableInputs(db, await seasonForMember(db, actor, params.id)))),
   }));
 
+  route(endpoints.leaguePage, async ({ actor, params, query: { seasonId, limit } }) => {
+    requireMember(actor, params.id);
+    const { name, seasons, joinCode } = await leagueFor(db, actor, params.id);
+    const shown = seasons.find(({ id }) => id === seasonId) ?? seasons[0];
+    const rows = shown ? leagueTable(...(await tableInputs(db, shown))) : [];
+    const table = shown && { ...shown, seasonId: shown.id, rows: rows.slice(0, limit), total: rows.length };
+    return { name, isAdmin: joinCode !== undefined, seasons, table: table ?? null };
+  });
+
+  route(endpoints.teamStats, async ({ actor, params: { id }, query: { seasonId } }) => {
+    const rows = leagueTable(...(await tableInputs(db, await seasonForMember(db, actor, seasonId))));
+    return {
+      record: rows.find(({ teamId }) => teamId === id) ?? null,
+      totals: await teamTotals(db, seasonId, id),
+      players: await playersOfTeam(db, seasonId, id),
+    };
+  });
+
   route(endpoints.projections, async ({ actor, query }) => ({
     rows: projectedTable(...(await tableInputs(db, await seasonForAdmin(db, actor, query.seasonId)))),
   }));
 
-  route(endpoints.attendanceReport, async ({ actor, query: { seasonId } }) => {
+  route(endpoints.attendanceReport, async ({ actor, query: { seasonId, playersOf } }) => {
     const season = await seasonForAdmin(db, actor, seasonId);
-    return attendanceOfSeason(db, season, await teamsOfSeason(db, seasonId));
+    return attendanceOfSeason(db, season, await teamsOfSeason(db, seasonId), playersOf);
   });
 
   route(endpoints.comparison, async ({ actor, query }) =>

@@ -1,9 +1,8 @@
-import { endpoints, rankLeaders } from "@flag-league/domain";
+import { endpoints } from "@flag-league/domain";
 import type { Router } from "../../platform/http/router";
 import { selectGames } from "../game/summaries";
 import { seasonForMember } from "../season/seasons";
-import { playerSums } from "./player-sums";
-import { teamTotals } from "./team-totals";
+import { playersOfTeam } from "./team-totals";
 
 export function statsRoutes({ route, store }: Router): void {
   route(endpoints.teamSeason, async ({ actor, params: { id: teamId, seasonId } }) => {
@@ -12,11 +11,6 @@ export function statsRoutes({ route, store }: Router): void {
       .where("games.seasonId", "=", seasonId)
       .where((eb) => eb.or([eb("homeTeamId", "=", teamId), eb("awayTeamId", "=", teamId)]))
       .execute();
-    const players = await playerSums(store.db, { seasonId, teamId });
-    return {
-      games,
-      players: rankLeaders(players, "rating").map(({ player }) => player),
-      totals: await teamTotals(store.db, seasonId, teamId),
-    };
+    return { games, players: await playersOfTeam(store.db, seasonId, teamId) };
   });
 }

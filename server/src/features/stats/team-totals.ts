@@ -1,5 +1,10 @@
-import { NO_STATS, ratingOf, statsEarnedBy, type RatedStats } from "@flag-league/domain";
+import { NO_STATS, rankLeaders, ratingOf, statsEarnedBy, type RatedStats } from "@flag-league/domain";
 import type { Db } from "../../platform/database/tables";
+import { playerSums, type PlayerSum } from "./player-sums";
+
+/** What each player did for this team, best first. */
+export const playersOfTeam = async (db: Db, seasonId: string, teamId: string): Promise<PlayerSum[]> =>
+  rankLeaders(await playerSums(db, { seasonId, teamId }), "rating").map(({ player }) => player);
 
 /** From the team's plays in final games, so it also counts those that name nobody, or an absent player. */
 export async function teamTotals(db: Db, seasonId: string, teamId: string): Promise<RatedStats> {

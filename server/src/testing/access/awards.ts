@@ -1,8 +1,10 @@
 import { endpoints } from "@flag-league/domain";
-import { ADMIN, callers, inSeason, MEMBERS, season, team, world } from "./cast";
+import { ADMIN, callers, inSeason, league, MEMBERS, season, team, world } from "./cast";
 
 export const AWARDS = [
   [endpoints.standings, MEMBERS, season()],
+  [endpoints.leaguePage, MEMBERS, league({ query: {} })],
+  [endpoints.teamStats, MEMBERS, () => team(inSeason())()],
   [endpoints.teamSeason, MEMBERS, team()],
   [endpoints.player, MEMBERS, () => ({ params: { id: world.player.id } })],
   [endpoints.playerStats, MEMBERS, () => ({ params: { id: world.player.id }, ...inSeason() })],
