@@ -136,7 +136,7 @@ test("a season of seven days for eight teams takes 72 taps, with a day in view o
       await select(page, "Referee", "Ada Admin", row(page, 2));
     }
     for (const number of [1, 4]) await expect(row(page, number)).toBeInViewport({ ratio: 1 });
-    await press(page, day < 6 ? "Save and add the next day" : "Save match day");
+    await press(page, day < 6 ? "Save and add next" : "Save match day");
   }
   await see(page, "Edit match day 7");
   expect(await page.evaluate(() => window.taps)).toBe(72);

@@ -11,7 +11,7 @@ export function destinationOf(item: Partial<FeedItem>, roles: Roles): Href {
   if (refKind === "team") return [...roles.coach, ...roles.player].includes(refId) ? `/teams/${refId}` : "/";
 
   if (!leagueId || !roles.member.includes(leagueId)) return "/";
-  if (refKind === "award") return `/leagues/${leagueId}?season=${seasonId}&tab=awards`;
+  if (refKind === "award") return `/awards/${refId}`;
   if (type === "registrationRequest") return `/seasons/${refId}/registrations`;
   if (type === "scheduleChange")
     return `/leagues/${leagueId}?season=${seasonId}&tab=schedule&day=${matchDayId ?? ""}`;

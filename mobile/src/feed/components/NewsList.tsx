@@ -1,5 +1,6 @@
 import type { FeedItem } from "@flag-league/domain";
-import { Badge, ListCard, ListRow } from "@/components/ui";
+import { View } from "react-native";
+import { ListCard, ListRow } from "@/components/ui";
 import { showDayAndTime, showShortDay } from "@/lib/dates";
 import { openNews } from "../destination";
 import { NEWS_TYPES } from "../news-types";
@@ -13,6 +14,10 @@ function detailOf(item: FeedItem): string {
     : inOneLine(leagueName, `Posted ${showDayAndTime(createdAt)}`);
 }
 
+const UnreadDot = () => (
+  <View role="img" aria-label="Unread" className="-mx-1 h-3 w-3 rounded-full bg-gold-400" />
+);
+
 export type NewsListProps = { items: readonly FeedItem[]; unreadIds?: readonly string[] };
 
 export function NewsList({ items, unreadIds }: NewsListProps) {
@@ -24,7 +29,7 @@ export function NewsList({ items, unreadIds }: NewsListProps) {
           icon={NEWS_TYPES[item.type].icon}
           title={item.text}
           detail={detailOf(item)}
-          trailing={unreadIds?.includes(item.id) && <Badge label="New" ink="gold" />}
+          trailing={unreadIds?.includes(item.id) && <UnreadDot />}
           onPress={() => openNews(item)}
         />
       ))}

@@ -38,12 +38,12 @@ const COLUMNS = {
 
 /** A fixture's controls, for a card or for a row under headings. */
 function partsOf({ form, index, game, choices, warnings, onRemove }: FixtureFieldsProps, inRow: boolean) {
-  const bound = (column: keyof typeof COLUMNS) => ({
+  const bound = (column: keyof typeof COLUMNS, widthInCard = "sm:flex-1") => ({
     form,
     name: `fixtures.${index}.${column}` as const,
     label: COLUMNS[column].label,
     hideLabel: inRow,
-    className: inRow ? COLUMNS[column].width : "sm:flex-1",
+    className: inRow ? COLUMNS[column].width : widthInCard,
   });
   const started = isUnstarted(game) ? undefined : game;
   return {
@@ -56,14 +56,18 @@ function partsOf({ form, index, game, choices, warnings, onRemove }: FixtureFiel
         <SelectField {...bound("awayTeamId")} options={choices.teams} />
       </>
     ),
-    date: <MomentField {...bound("date")} mode="date" />,
-    slot: (
+    date: <MomentField {...bound("date", "")} mode="date" />,
+    place: (
       <>
-        <MomentField {...bound("startsAt")} mode="time" />
-        <SelectField {...bound("field")} options={choices.fields} typeYourOwn="Type a field’s name" />
-        <SelectField {...bound("refereeId")} options={refereeOptions(choices.officials, game)} />
+        <MomentField {...bound("startsAt", "flex-1")} mode="time" />
+        <SelectField
+          {...bound("field", "flex-1")}
+          options={choices.fields}
+          typeYourOwn="Type a field’s name"
+        />
       </>
     ),
+    referee: <SelectField {...bound("refereeId", "")} options={refereeOptions(choices.officials, game)} />,
     remove: !started && (
       <Button
         label={`Remove fixture ${index + 1}`}
@@ -79,7 +83,7 @@ function partsOf({ form, index, game, choices, warnings, onRemove }: FixtureFiel
 
 /** It has a date of its own on show whenever that is not the match day's. */
 export function FixtureCard(props: FixtureFieldsProps) {
-  const { group, fixedTeams, state, teams, date, slot, remove, notices } = partsOf(props, false);
+  const { group, fixedTeams, state, teams, date, place, referee, remove, notices } = partsOf(props, false);
   const [showsDate, setShowsDate] = useState(!props.isOnDay);
   if (!showsDate && !props.isOnDay) setShowsDate(true);
   return (
@@ -102,8 +106,9 @@ export function FixtureCard(props: FixtureFieldsProps) {
           {remove}
         </View>
         {!fixedTeams && <View className="gap-4 sm:flex-row">{teams}</View>}
-        {showsDate && <View className="sm:flex-row">{date}</View>}
-        <View className="gap-4 sm:flex-row">{slot}</View>
+        {showsDate && date}
+        <View className="flex-row gap-2 sm:gap-4">{place}</View>
+        {referee}
         {notices}
       </FormCard>
     </View>
@@ -123,7 +128,7 @@ export function FixtureHeadings() {
 }
 
 export function FixtureTableRow(props: FixtureFieldsProps) {
-  const { group, fixedTeams, state, teams, date, slot, remove, notices } = partsOf(props, true);
+  const { group, fixedTeams, state, teams, date, place, referee, remove, notices } = partsOf(props, true);
   return (
     <View {...group} className="gap-2">
       <View className="flex-row items-start gap-2">
@@ -138,7 +143,8 @@ export function FixtureTableRow(props: FixtureFieldsProps) {
           teams
         )}
         {date}
-        {slot}
+        {place}
+        {referee}
         <View className="w-12 pt-1">{remove}</View>
       </View>
       {notices}

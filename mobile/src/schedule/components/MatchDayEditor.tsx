@@ -1,9 +1,9 @@
-import { compareNames, countOf, type NamedTeam, type NumberedDay } from "@flag-league/domain";
+import { compareNames, type NamedTeam, type NumberedDay } from "@flag-league/domain";
 import { useIsFocused } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
-import { Button, FormCard, MomentField, Notice, TextField } from "@/components/ui";
+import { Button, FormCard, MomentField, Notice, Page, TextField } from "@/components/ui";
 import { isUnstarted } from "../match-day-draft";
 import { isWholeDate, today } from "../plain-dates";
 import { refereeOptions } from "../referee-options";
@@ -17,6 +17,7 @@ import { TeamPairing } from "./TeamPairing";
 const FIRST_FIELDS = ["Field 1", "Field 2", "Field 3"];
 
 type MatchDayEditorProps = EditedDay & {
+  heading: { title: string; subtitle: string };
   matchDays: readonly NumberedDay[];
   teams: readonly NamedTeam[];
   fields: readonly string[];
@@ -37,7 +38,7 @@ function useChoices({ teams, fields, officials }: MatchDayEditorProps, typedFiel
 }
 
 export function MatchDayEditor(props: MatchDayEditorProps) {
-  const { seasonId, dayId, matchDays, onLoadAfresh } = props;
+  const { heading, seasonId, dayId, matchDays, onLoadAfresh } = props;
   const { form, list, stored, games, addFixture, moveHere, save } = useMatchDayForm(props);
   const [date, fixtures, revision] = useWatch({
     control: form.control,
@@ -75,8 +76,14 @@ export function MatchDayEditor(props: MatchDayEditorProps) {
     };
   });
 
+  const footer = isOutdated ? (
+    <ChangedMeanwhile onLoad={onLoadAfresh} onKeep={() => form.setValue("revision", stored?.revision)} />
+  ) : (
+    <SaveBar cancels={leftOut.length} busy={isSubmitting} onSave={save} />
+  );
+
   return (
-    <>
+    <Page {...heading} wide footer={footer}>
       <FormCard>
         <View className="gap-4 lg:flex-row lg:gap-8">
           <View className="flex-row gap-3 lg:w-72">
@@ -112,31 +119,6 @@ export function MatchDayEditor(props: MatchDayEditorProps) {
           />
         )}
       </View>
-      {leftOut.length > 0 && (
-        <Notice
-          kind="warning"
-          text={`Saving cancels ${countOf(leftOut.length, "game")} that this list leaves out.`}
-        />
-      )}
-      {isOutdated ? (
-        <ChangedMeanwhile onLoad={onLoadAfresh} onKeep={() => form.setValue("revision", stored?.revision)} />
-      ) : (
-        <View className="gap-2 sm:flex-row-reverse">
-          <Button
-            label="Save match day"
-            className="sm:flex-1"
-            busy={isSubmitting}
-            onPress={() => save(false)}
-          />
-          <Button
-            label="Save and add the next day"
-            variant="quiet"
-            className="sm:flex-1"
-            disabled={isSubmitting}
-            onPress={() => save(true)}
-          />
-        </View>
-      )}
       {isMoving && (
         <MoveGameSheet
           seasonId={seasonId}
@@ -147,6 +129,6 @@ export function MatchDayEditor(props: MatchDayEditorProps) {
           onClose={() => setMoving(false)}
         />
       )}
-    </>
+    </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { endpoints, type Endpoints, type NumberedDay, type ReplyOf } from "@flag-league/domain";
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { isDenial, useRead } from "@/api";
 import { EmptyState, Loaded, Notice, Section } from "@/components/ui";
 import { FixtureList } from "@/game";
@@ -44,6 +44,12 @@ function SeasonSchedule({
   const [days, setDays] = useState<NumberedDay[]>(schedule.data?.matchDays ?? []);
   if (schedule.data && schedule.data.matchDays !== days) setDays(schedule.data.matchDays);
   const chosen = days.find(({ id }) => id === matchDayId) ?? schedule.data?.day;
+  // While the address names a deleted day, changes to the one shown in its place would go unnoticed.
+  const isGone =
+    matchDayId !== undefined && schedule.isFetched && schedule.isSuccess && chosen?.id !== matchDayId;
+  useEffect(() => {
+    if (isGone) router.setParams({ day: undefined });
+  }, [isGone]);
   return (
     <>
       {days.length > 0 && !isDenial(schedule.error) && (

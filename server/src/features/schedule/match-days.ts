@@ -11,7 +11,7 @@ import { anyOf, type Db } from "../../platform/database/tables";
 import { idTaken } from "../../platform/http/access";
 import { newId } from "../../platform/ids";
 import { seasonChanged } from "../../platform/live/publish";
-import { recheckAwards } from "../awards/recheck";
+import { awardsFollowMoves } from "../awards/follow-games";
 import { gameSummaryOf, publishGame, selectGames } from "../game/summaries";
 import { actForLeague } from "../recording/record-action";
 import type { SeasonRow } from "../season/seasons";
@@ -70,6 +70,10 @@ async function saveFixtures(tx: Tx, plan: IdentifiedPlan, stored: Stored): Promi
   return changed;
 }
 
+/** An MVP list counts a day's games, and breaks ties by their kickoffs. */
+const movesStartedGame = ({ before, after }: FixtureChange): boolean =>
+  after.startedAt !== null && (before?.startsAt !== after.startsAt || before.matchDayId !== after.matchDayId);
+
 async function tellOfChanges(tx: Tx, season: SeasonRow, day: NumberedDay, changes: FixtureChange[]) {
   for (const { before, after } of changes) if (before) publishGame(tx, after);
   await announceChanges(tx, { ...day, leagueId: season.leagueId, seasonId: season.id }, changes);
@@ -104,11 +108,11 @@ export async function saveMatchDay(
   const daysLeft = [...stored.games.values()].flatMap((game) =>
     game.matchDayId === id ? [] : game.matchDayId,
   );
-  if (daysLeft.length > 0) await recheckAwards(tx, season, [id, ...daysLeft]);
-
   const changes = games
     .filter((game) => changedIds.has(game.id))
     .map((after) => ({ before: stored.games.get(after.id), after }));
+  if (changes.some(movesStartedGame)) await awardsFollowMoves(tx, season, [id, ...daysLeft]);
+
   await tellOfChanges(tx, season, day, changes);
   if (stored.day && stored.day.date !== date)
     await announceDate(tx, { ...day, leagueId: season.leagueId }, date);
