@@ -1,90 +1,29 @@
-import {
-  checkInListOf,
-  refuseAction,
-  odditiesOf,
-  sidesOf,
-  type Attendee,
-  type Side,
-} from "@flag-league/domain";
-import { useState } from "react";
-import { ScrollView, View } from "react-native";
+import { marksFor, odditiesOf, refuseAction, type Attendee } from "@flag-league/domain";
+import { View } from "react-native";
 import { useActor, useIsOnline } from "@/api";
-import { AppText, askFirst, Button, Choosable, Icon, Notice } from "@/components/ui";
-import { SIDE_COLOURS } from "@/game";
-import { showDayAndTime } from "@/lib/dates";
-import { PAD, type RecorderView, type ViewProps } from "../views";
+import { askFirst, Button } from "@/components/ui";
+import { checkInListNow, timeNow } from "../clock";
+import { marksForAllPresent, wearerOf } from "../shirts";
+import { teamsOf } from "../sides";
+import { useLayout } from "../use-layout";
+import type { ViewProps } from "../views";
+import { JerseyArea, JerseyGrid } from "./JerseyGrid";
+import { TeamButton, TeamButtons, ViewHeading } from "./ViewParts";
 
 const START_UNCHECKED =
   "With no signal, this phone cannot tell whether that has changed. You can record anyway: if the server refuses, your sheet waits until an admin starts the game.";
 
-function PlayerToggle({ side, player, onPress }: { side: Side; player: Attendee; onPress(): void }) {
-  const { fill, onFill } = SIDE_COLOURS[side.side];
-  const ink = player.present ? onFill : "plain";
-  return (
-    <Choosable
-      role="checkbox"
-      aria-checked={player.present}
-      aria-label={`#${player.jersey} ${player.displayName}, ${side.name}`}
-      onPress={onPress}
-      className={`min-h-12 flex-row items-center gap-1.5 rounded-xl px-2 ${player.present ? fill : "bg-night-card active:bg-white/20"}`}
-    >
-      <AppText variant="strong" ink={ink} className="min-w-7">
-        #{player.jersey}
-      </AppText>
-      <AppText variant="caption" ink={ink} numberOfLines={2} className="flex-1">
-        {player.displayName}
-      </AppText>
-      {player.present ? (
-        <Icon name="done" size={18} ink={ink} />
-      ) : (
-        <View className="m-px h-4 w-4 rounded-full border border-night-muted" />
-      )}
-    </Choosable>
-  );
-}
+type CheckInProps = ViewProps & { onDone(): void };
 
-function TeamColumn({ side, recording: { sheet }, act }: ViewProps & { side: Side }) {
-  const players = checkInListOf(sheet, side.teamId, new Date().toISOString());
-  const mark = (marked: Attendee[], present: boolean) =>
-    act({ kind: "attendance", marks: marked.map(({ userId, teamId }) => ({ userId, teamId, present })) });
-  // Someone on both teams stays with the side that they are checked in for.
-  const toCheckIn = players.filter(
-    ({ userId }) => !sheet.attendance.some((entry) => entry.userId === userId && entry.present),
-  );
-  return (
-    <View className="flex-1 gap-1">
-      <AppText variant="label" ink={SIDE_COLOURS[side.side].text} className="text-center">
-        {players.filter(({ present }) => present).length} of {players.length} present
-      </AppText>
-      <Button
-        label="All present"
-        aria-label={`All present, ${side.name}`}
-        size="small"
-        variant="quiet"
-        disabled={toCheckIn.length === 0}
-        onPress={() => mark(toCheckIn, true)}
-      />
-      {players.map((player) => (
-        <PlayerToggle
-          key={player.userId}
-          side={side}
-          player={player}
-          onPress={() => mark([player], !player.present)}
-        />
-      ))}
-    </View>
-  );
-}
-
-export function CheckIn({ then, ...props }: ViewProps & { then: RecorderView }) {
-  const { recording, act, show, guard } = props;
-  const { sheet } = recording;
+function StartButton({ sheet, controls, onDone }: CheckInProps) {
   const [actor, isOnline] = [useActor(), useIsOnline()];
-  const [refused, setRefused] = useState<string>();
-  const start = () => act({ kind: "start" }) && show(PAD);
+  function start(): void {
+    controls.act({ kind: "start" });
+    onDone();
+  }
   function warnThenStart(): void {
-    const refusal = refuseAction(sheet, { kind: "start", clientId: "", at: new Date().toISOString() }, actor);
-    if (refusal && isOnline) return setRefused(refusal.message);
+    const refusal = refuseAction(sheet, { kind: "start", clientId: "", at: timeNow() }, actor);
+    if (refusal && isOnline) return controls.showProblem(refusal.message);
     const warnings = [
       ...odditiesOf(sheet).flatMap(({ kind, text }) => (kind === "shortSide" ? text : [])),
       ...(refusal ? [refusal.message, START_UNCHECKED] : []),
@@ -92,28 +31,66 @@ export function CheckIn({ then, ...props }: ViewProps & { then: RecorderView }) 
     if (warnings.length === 0) start();
     else askFirst({ title: "Before you start", text: warnings.join(" "), yes: "Start anyway", onYes: start });
   }
+  return <Button label="Start game" className="flex-1" onPress={warnThenStart} />;
+}
 
+export function CheckIn({ sheet, controls, onDone }: CheckInProps) {
+  const { sideColumns, isSideways } = useLayout();
+  const sides = teamsOf(sheet).map((team) => ({ team, players: checkInListNow(sheet, team.teamId) }));
+
+  function toggle(player: Attendee): void {
+    const { teamId, jersey, present } = player;
+    if (!present && wearerOf(sheet, teamId, jersey)) controls.open({ name: "keypad", teamId, player });
+    else controls.act({ kind: "attendance", marks: marksFor(player, { present: !present }) });
+  }
+
+  const heading = <ViewHeading title="Check-in" />;
   return (
-    <View className="flex-1 gap-2">
-      <View className="px-2 pt-1">
-        <AppText variant="heading" role="heading" aria-level={1}>
-          Check-in
-        </AppText>
-        <AppText variant="caption" ink="muted" numberOfLines={1}>
-          {showDayAndTime(sheet.startsAt)} · {sheet.field}
-        </AppText>
-      </View>
-      <ScrollView contentContainerClassName="flex-row gap-2">
-        {sidesOf(sheet).map((side) => (
-          <TeamColumn key={side.side} side={side} {...props} />
+    <View className="flex-1 gap-1">
+      {!isSideways && heading}
+      <JerseyArea>
+        {sides.map((side) => (
+          <JerseyGrid key={side.team.side} {...side} columns={sideColumns} checksIn onPick={toggle} />
         ))}
-      </ScrollView>
-      {refused && <Notice kind="problem" text={refused} />}
-      {sheet.state === "scheduled" ? (
-        <Button label="Start game" onPress={guard(warnThenStart)} />
-      ) : (
-        <Button label="Done" onPress={guard(() => show(then))} />
-      )}
+      </JerseyArea>
+      <View className="flex-row gap-2">
+        {sides.map(({ team, players }) => {
+          const present = players.filter((player) => player.present);
+          const marks = marksForAllPresent(sheet, players);
+          const walkOn = present.find((player) => player.walkOn);
+          return (
+            <TeamButtons key={team.side} team={team} caption={`${present.length} of ${players.length} present`}>
+              <TeamButton
+                team={team}
+                label="All present"
+                disabled={marks.length === 0}
+                onPress={() => controls.act({ kind: "attendance", marks })}
+              />
+              <TeamButton
+                team={team}
+                label="Other number"
+                onPress={() => controls.open({ name: "keypad", teamId: team.teamId })}
+              />
+              {walkOn && (
+                <TeamButton
+                  team={team}
+                  label={`Who is #${walkOn.jersey}?`}
+                  onPress={() => controls.open({ name: "walkOn", walkOn })}
+                />
+              )}
+            </TeamButtons>
+          );
+        })}
+      </View>
+      <View className="flex-row items-center gap-2 pt-1">
+        {isSideways && <View className="flex-1">{heading}</View>}
+        <Button label="No-show" variant="quiet" onPress={() => controls.open({ name: "noShow" })} />
+        {sheet.state === "scheduled" ? (
+          <StartButton sheet={sheet} controls={controls} onDone={onDone} />
+        ) : (
+          <Button label="Done" className="flex-1" onPress={onDone} />
+        )}
+      </View>
     </View>
   );
 }

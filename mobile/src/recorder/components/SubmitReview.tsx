@@ -1,38 +1,35 @@
-import { odditiesOf } from "@flag-league/domain";
+import { attendeeIn, type Oddity, type Sheet } from "@flag-league/domain";
 import { View } from "react-native";
-import { AppText, Button, Notice, PageScroll } from "@/components/ui";
-import { BoxScore } from "@/game";
-import { PAD, type ViewProps } from "../views";
+import { Button, FormCard, PageScroll } from "@/components/ui";
+import { BoxScore, OddityList } from "@/game";
+import { useNoteForm, type NoteDraft } from "../use-note-form";
+import type { RecorderView, ViewProps } from "../views";
+import { NoteField } from "./NoteField";
+import { ViewHeading } from "./ViewParts";
 
-export function SubmitReview({ recording: { sheet }, act, show, guard }: ViewProps) {
-  const oddities = odditiesOf(sheet).map(({ text }) => text);
+function viewThatFixes(sheet: Sheet, oddity: Oddity): RecorderView {
+  if ("playClientIds" in oddity) return { name: "log", only: oddity.playClientIds };
+  const walkOn = oddity.kind === "walkOn" && attendeeIn(sheet, oddity.userIds[0]);
+  return walkOn ? { name: "walkOn", walkOn } : { name: "checkIn" };
+}
+
+export function SubmitReview({ sheet, controls, draft }: ViewProps & { draft: NoteDraft }) {
+  const form = useNoteForm(draft, (note) => controls.act({ kind: "submit", note }));
   return (
     <View className="flex-1 gap-2">
-      <AppText variant="heading" role="heading" aria-level={1} className="px-2 pt-1">
-        Review the sheet
-      </AppText>
+      <ViewHeading title="Review the sheet" />
       <PageScroll style={{ flex: 1 }}>
-        <View className="gap-3">
-          {oddities.map((oddity) => (
-            <Notice key={oddity} kind="warning" text={oddity} />
-          ))}
-          {oddities.length === 0 && (
-            <Notice
-              kind="good"
-              text="Nothing looks odd. Once you submit, only an admin can reopen the game."
-            />
-          )}
+        <View className="gap-4">
+          <OddityList sheet={sheet} fixOf={(oddity) => () => controls.open(viewThatFixes(sheet, oddity))} />
+          <FormCard>
+            <NoteField form={form} />
+          </FormCard>
           <BoxScore sheet={sheet} />
         </View>
       </PageScroll>
       <View className="flex-row gap-2">
-        <Button label="Keep recording" variant="quiet" className="flex-1" onPress={guard(() => show(PAD))} />
-        <Button
-          label="Submit sheet"
-          variant="gold"
-          className="flex-1"
-          onPress={guard(() => act({ kind: "submit" }) && show(PAD))}
-        />
+        <Button label="Keep recording" variant="quiet" className="flex-1" onPress={controls.back} />
+        <Button label="Submit sheet" variant="gold" className="flex-1" onPress={form.submit} />
       </View>
     </View>
   );

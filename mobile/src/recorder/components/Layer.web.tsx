@@ -1,0 +1,30 @@
+import { useEffect, useRef } from "react";
+import { classes } from "@/lib/classes";
+import type { LayerProps } from "./Layer";
+
+const isLost = (focused: Element | null): boolean =>
+  !focused || focused === document.body || focused.closest("[aria-hidden=true]") !== null;
+
+/** When the focused control goes, the keyboard moves to the view in front: to where it was there, if it can. */
+export function Layer({ label, inFront, children }: LayerProps) {
+  const layer = useRef<HTMLDivElement>(null);
+  const lastFocused = useRef<HTMLElement>(null);
+  useEffect(() => {
+    for (const target of [lastFocused.current, layer.current]) {
+      if (inFront && isLost(document.activeElement)) target?.focus({ preventScroll: true });
+    }
+  });
+  return (
+    <div
+      ref={layer}
+      role="group"
+      aria-label={label}
+      aria-hidden={!inFront}
+      tabIndex={-1}
+      onFocus={(event) => (lastFocused.current = event.target)}
+      className={classes("absolute inset-0 flex flex-col outline-none [contain:size_layout]", !inFront && "invisible")}
+    >
+      {children}
+    </div>
+  );
+}

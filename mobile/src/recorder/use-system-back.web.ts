@@ -1,0 +1,41 @@
+import { useCallback, useEffect, useRef } from "react";
+import useLatestCallback from "use-latest-callback";
+import { goBack } from "@/lib/url-state";
+
+/**
+ * A browser's Back cannot be refused, so each open view has a spare history entry, at the same address, for Back
+ * to use up. A view that is closed by a tap leaves its entry for the next, so plays do not fill the history.
+ */
+export function useSystemBack(openViews: number, closeView: () => void): () => void {
+  const spare = useRef(0);
+
+  useEffect(() => {
+    for (; spare.current < openViews; spare.current += 1) history.pushState(history.state, "");
+  }, [openViews]);
+
+  const dropSpare = useCallback((then?: () => void) => {
+    if (spare.current === 0) return then?.();
+    addEventListener("popstate", () => setTimeout(() => then?.()), { once: true });
+    history.go(-spare.current);
+    spare.current = 0;
+  }, []);
+  const leave = useCallback(() => dropSpare(goBack), [dropSpare]);
+
+  const onBack = useLatestCallback(() => {
+    if (spare.current === 0) return;
+    spare.current -= 1;
+    if (openViews > 0) closeView();
+    else leave();
+  });
+
+  useEffect(() => {
+    const { pathname } = location;
+    const onPop = () => location.pathname === pathname && onBack();
+    addEventListener("popstate", onPop);
+    return () => {
+      removeEventListener("popstate", onPop);
+      if (location.pathname === pathname) dropSpare();
+    };
+  }, [onBack, dropSpare]);
+  return leave;
+}
