@@ -1,5 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useMemo, useState } from "react";
+import { useParam } from "@/lib/url-state";
 import { useRecordAction, type Recording } from "@/queue";
 import { useScreenAwake } from "./use-screen-awake";
 import { withoutSteps, type Controls, type RecorderView } from "./views";
@@ -11,7 +12,7 @@ const ignore = () => undefined;
 export function useControls({ sheet }: Recording) {
   const record = useRecordAction(sheet.id);
   const keepAwake = useScreenAwake();
-  const [views, setViews] = useState<RecorderView[]>([]);
+  const [views, setViews] = useState<RecorderView[]>(useParam("view") === "review" ? [{ name: "submit" }] : []);
   const [problem, setProblem] = useState<string>();
 
   // A reset takes away the plays and the check-in that the open views were about.

@@ -1,4 +1,4 @@
-import { sidesOf, STAT_NAMES, STAT_RULES, type RatedStats, type Sheet } from "@flag-league/domain";
+import { shirtAndName, sidesOf, STAT_NAMES, STAT_RULES, type RatedStats, type Sheet } from "@flag-league/domain";
 import { router } from "expo-router";
 import { View } from "react-native";
 import { AppText, DataTable, EmptyState, Section, type Column } from "@/components/ui";
@@ -33,7 +33,7 @@ export function BoxScore({ sheet, linked }: { sheet: Sheet; linked?: boolean }) 
         });
         const absent = roster
           .filter(({ present }) => !present)
-          .map(({ jersey, displayName }) => `#${jersey} ${displayName}`);
+          .map(shirtAndName);
         return (
           <Section
             key={teamId}
@@ -46,10 +46,10 @@ export function BoxScore({ sheet, linked }: { sheet: Sheet; linked?: boolean }) 
               columns={STAT_COLUMNS}
               rows={rows}
               keyOf={({ userId }) => userId}
-              nameOf={({ jersey, displayName }) => `#${jersey} ${displayName}`}
+              nameOf={shirtAndName}
               onPress={
                 linked
-                  ? ({ userId }) => router.push(`/players/${userId}?season=${sheet.seasonId}`)
+                  ? ({ userId }) => router.push(`/players/${userId}?seasonId=${sheet.seasonId}`)
                   : undefined
               }
             />

@@ -1,9 +1,10 @@
 import { fixtureTitle, scoreLine, sidesOf, type GameSummary } from "@flag-league/domain";
 import { router } from "expo-router";
-import { Pressable, View } from "react-native";
-import { AppText, Crest, EVEN_DIGITS, ListCard, ShowMore } from "@/components/ui";
+import { View } from "react-native";
+import { AppText, Crest, EVEN_DIGITS, ListCard, ShowMore, Touchable } from "@/components/ui";
 import { showDayAndTime, showShortDay, showTime } from "@/lib/dates";
 import { useLiveScore } from "@/live";
+import { useStoredGame } from "@/queue";
 import { useTone } from "@/theme";
 import { STATE_LABELS } from "../describe-play";
 import { LiveDot } from "./LiveDot";
@@ -13,7 +14,7 @@ export const hasScore = ({ state }: GameSummary): boolean => state !== "schedule
 type FixtureRowProps = { game: GameSummary; note?: string; onPress?(): void };
 
 export function FixtureRow({ game: loaded, note, onPress }: FixtureRowProps) {
-  const game = useLiveScore(loaded);
+  const game = useStoredGame(useLiveScore(loaded));
   const { state, startsAt, field } = game;
   const spoken = [
     hasScore(game) ? scoreLine(game) : fixtureTitle(game),
@@ -23,7 +24,7 @@ export function FixtureRow({ game: loaded, note, onPress }: FixtureRowProps) {
     note,
   ];
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={spoken.filter(Boolean).join(", ")}
       onPress={onPress ?? (() => router.push(`/games/${game.id}`))}
@@ -69,7 +70,7 @@ export function FixtureRow({ game: loaded, note, onPress }: FixtureRowProps) {
           )}
         </View>
       </View>
-    </Pressable>
+    </Touchable>
   );
 }
 

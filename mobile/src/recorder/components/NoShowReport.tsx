@@ -1,17 +1,17 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { View } from "react-native";
 import { AppText, Button, FormCard, PageScroll } from "@/components/ui";
 import { teamsOf } from "../sides";
-import { useNoteForm, type NoteDraft } from "../use-note-form";
+import { useNoteForm } from "../use-note-form";
 import type { ViewProps } from "../views";
 import { NoteField } from "./NoteField";
 import { RowButton, ViewHeading } from "./ViewParts";
 
-export function NoShowReport({ sheet, controls, draft }: ViewProps & { draft: NoteDraft }) {
+export function NoShowReport({ sheet, controls }: ViewProps) {
   const [missing, setMissing] = useState<string>();
   const teams = teamsOf(sheet);
   const teamIds = teams.filter(({ side }) => missing === side || missing === "both").map(({ teamId }) => teamId);
-  const form = useNoteForm(draft, (note) => controls.finish({ kind: "no-show", teamIds, note }));
+  const form = useNoteForm(useRef(""), (note) => controls.finish({ kind: "no-show", teamIds, note }));
   const options = [
     ...teams.map(({ side, shortName }) => ({ value: side, label: shortName })),
     { value: "both", label: "Both" },

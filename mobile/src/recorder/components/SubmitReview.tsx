@@ -20,7 +20,7 @@ export function SubmitReview({ sheet, controls, draft }: ViewProps & { draft: No
       <ViewHeading title="Review the sheet" />
       <PageScroll style={{ flex: 1 }}>
         <View className="gap-4">
-          <OddityList sheet={sheet} fixOf={(oddity) => () => controls.open(viewThatFixes(sheet, oddity))} />
+          <OddityList sheet={sheet} onFix={(oddity) => controls.open(viewThatFixes(sheet, oddity))} />
           <FormCard>
             <NoteField form={form} />
           </FormCard>

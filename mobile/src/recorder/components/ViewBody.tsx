@@ -45,7 +45,7 @@ export const ViewBody = memo(function ViewBody({ view, recording, controls, draf
     case "checkIn":
       return <CheckIn {...props} onDone={onCheckedIn} />;
     case "noShow":
-      return <NoShowReport {...props} draft={draft} />;
+      return <NoShowReport {...props} />;
     case "submit":
       return <SubmitReview {...props} draft={draft} />;
     case "syncProblem":
