@@ -75,8 +75,7 @@ export function GameScreen({ gameId }: { gameId: string }) {
   const game = useLiveGame(gameId);
   const stored = useRecording(gameId);
   const hasPending = stored !== undefined && stored.pending.length > 0;
-  const isConfirmed = game.isSuccess && game.isFetchedAfterMount;
-  const newest = stored && !isConfirmed && stored.sheet.version > (game.data?.version ?? -1) ? stored.sheet : game.data;
+  const newest = stored && stored.sheet.version > (game.data?.version ?? -1) ? stored.sheet : game.data;
   const sheet = useWhileInFront(hasPending ? stored.sheet : isDenial(game.error) ? undefined : newest);
   const isUnsent = useWhileInFront(hasPending);
   if (sheet) return <GamePage sheet={sheet} isUnsent={isUnsent} />;
