@@ -1,4 +1,11 @@
-import { shirtAndName, sidesOf, STAT_NAMES, STAT_RULES, type RatedStats, type Sheet } from "@flag-league/domain";
+import {
+  shirtAndName,
+  sidesOf,
+  STAT_NAMES,
+  STAT_RULES,
+  type RatedStats,
+  type Sheet,
+} from "@flag-league/domain";
 import { router } from "expo-router";
 import { View } from "react-native";
 import { AppText, DataTable, EmptyState, Section, type Column } from "@/components/ui";
@@ -31,9 +38,7 @@ export function BoxScore({ sheet, linked }: { sheet: Sheet; linked?: boolean }) 
           const stats = sheet.stats.find(({ userId }) => userId === player.userId);
           return stats ? { ...player, ...stats } : [];
         });
-        const absent = roster
-          .filter(({ present }) => !present)
-          .map(shirtAndName);
+        const absent = roster.filter(({ present }) => !present).map(shirtAndName);
         return (
           <Section
             key={teamId}
@@ -46,7 +51,7 @@ export function BoxScore({ sheet, linked }: { sheet: Sheet; linked?: boolean }) 
               columns={STAT_COLUMNS}
               rows={rows}
               keyOf={({ userId }) => userId}
-              nameOf={shirtAndName}
+              nameOf={(row) => shirtAndName(row)}
               onPress={
                 linked
                   ? ({ userId }) => router.push(`/players/${userId}?seasonId=${sheet.seasonId}`)

@@ -14,7 +14,9 @@ const LATE_MS = 120_000;
 function whoAndWhen({ userId, userName, at, receivedAt }: HistoryEntry): string {
   const isLate = at && receivedAt && Date.parse(receivedAt) - Date.parse(at) > LATE_MS;
   const who = userName ?? (userId ? "A former user" : "Automatic");
-  return [who, at && showDayAndTime(at), isLate && `arrived ${showDayAndTime(receivedAt)}`].filter(Boolean).join(" · ");
+  return [who, at && showDayAndTime(at), isLate && `arrived ${showDayAndTime(receivedAt)}`]
+    .filter(Boolean)
+    .join(" · ");
 }
 
 function HistoryRow({ line: { entry, title, details, isRoutine } }: { line: HistoryLine }) {
@@ -35,15 +37,23 @@ function HistoryRow({ line: { entry, title, details, isRoutine } }: { line: Hist
 
 /** Who did what to this game, and when, the latest first. */
 export function GameHistory({ sheet }: { sheet: Sheet }) {
-  const [scope, setScope] = useState<"changes" | "all">("changes");
+  const [scope, setScope] = useState("changes");
   return (
     <View className="gap-3">
       <Chips label="History" options={SCOPES} value={scope} onChange={setScope} />
       <Loaded query={useHistory(sheet)}>
         {({ actions }) => {
-          const lines = describeHistory(sheet, actions).filter(({ isRoutine }) => scope === "all" || !isRoutine);
+          const lines = describeHistory(sheet, actions).filter(
+            ({ isRoutine }) => scope === "all" || !isRoutine,
+          );
           if (lines.length === 0)
-            return <EmptyState icon="clock" title="Nothing yet" text="Each change to this game is listed here, with who made it." />;
+            return (
+              <EmptyState
+                icon="clock"
+                title="Nothing yet"
+                text="Each change to this game is listed here, with who made it."
+              />
+            );
           return (
             <ShowMore items={lines.reverse()} step={40}>
               {(shown) => (
