@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 export const MARGIN = 6;
 const TARGET = 48;
-const GAP = 4;
+const GAP = 2;
 const WIDEST = { upright: 560, sideways: 1000 };
 
 /** Below this height, the scoreboard's rows do not fit one above another. */
@@ -18,12 +18,12 @@ export function useLayout() {
     WIDEST[isSideways ? "sideways" : "upright"],
   );
   const across = (room: number, most: number) => Math.min(Math.floor((room + GAP) / (TARGET + GAP)), most);
-  const half = width / 2 - GAP;
+  const half = width / 2 - 2 * GAP;
   return {
     isSideways,
     width,
-    /** Jerseys in a row: of one team beside the other, and of the team that is offered. */
-    sideColumns: across(half, isSideways ? 6 : 3),
-    offerColumns: across(isSideways ? half : width, 6),
+    /** The most jerseys in a row: of one team beside the other, and of the team that is offered. */
+    sideColumns: across(half, isSideways ? 8 : 3),
+    offerColumns: across(isSideways ? half : width, 8),
   };
 }

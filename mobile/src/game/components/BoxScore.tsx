@@ -14,10 +14,10 @@ export const STAT_COLUMNS: Column<RatedStats>[] = [
   ...STAT_NAMES.map((name) => ({
     heading: STAT_RULES[name].short,
     spoken: STAT_RULES[name].title,
-    width: STAT_RULES[name].short.length > 2 ? 29 : 22,
+
     cell: (stats: RatedStats) => stats[name],
   })),
-  { heading: "RTG", spoken: "Rating", width: 42, deciding: true, cell: ({ rating }) => rating },
+  { heading: "RTG", spoken: "Rating", deciding: true, cell: ({ rating }) => rating },
 ];
 
 export const STAT_KEY = `${STAT_NAMES.map((name) => `${STAT_RULES[name].short} ${STAT_RULES[name].title.toLowerCase()}`).join(", ")}, RTG rating.`;

@@ -50,7 +50,14 @@ export function CheckIn({ sheet, controls, onDone }: CheckInProps) {
       {!isSideways && heading}
       <JerseyArea>
         {sides.map((side) => (
-          <JerseyGrid key={side.team.side} {...side} columns={sideColumns} checksIn onPick={toggle} />
+          <JerseyGrid
+            key={side.team.side}
+            {...side}
+            mostColumns={sideColumns}
+            checksIn
+            byName
+            onPick={toggle}
+          />
         ))}
       </JerseyArea>
       <View className="flex-row gap-2">
@@ -59,7 +66,11 @@ export function CheckIn({ sheet, controls, onDone }: CheckInProps) {
           const marks = marksForAllPresent(sheet, players);
           const walkOn = present.find((player) => player.walkOn);
           return (
-            <TeamButtons key={team.side} team={team} caption={`${present.length} of ${players.length} present`}>
+            <TeamButtons
+              key={team.side}
+              team={team}
+              caption={`${present.length} of ${players.length} present`}
+            >
               <TeamButton
                 team={team}
                 label="All present"

@@ -20,7 +20,13 @@ type ChoicesProps = {
 };
 
 /** The same for every play, so it is drawn once and waits behind the scoreboard. */
-const Choices = memo(function Choices({ sides, leftOut, onPick, onLateArrival, onOtherNumber }: ChoicesProps) {
+const Choices = memo(function Choices({
+  sides,
+  leftOut,
+  onPick,
+  onLateArrival,
+  onOtherNumber,
+}: ChoicesProps) {
   const { sideColumns } = useLayout();
   return (
     <>
@@ -29,7 +35,7 @@ const Choices = memo(function Choices({ sides, leftOut, onPick, onLateArrival, o
           <JerseyGrid
             key={side.team.side}
             {...side}
-            columns={sideColumns}
+            mostColumns={sideColumns}
             leftOut={leftOut}
             onPick={({ teamId, userId }) => onPick(teamId, userId)}
           />
@@ -66,7 +72,9 @@ export function JerseyPicker({ sheet, controls, blank }: ViewProps & { blank: Bl
           controls.finish(filling(sheet, blank, teamId, userId)),
         )}
         onLateArrival={useLatestCallback(() => controls.open({ name: "checkIn" }))}
-        onOtherNumber={useLatestCallback((teamId: string) => controls.open({ name: "keypad", teamId, blank }))}
+        onOtherNumber={useLatestCallback((teamId: string) =>
+          controls.open({ name: "keypad", teamId, blank }),
+        )}
       />
     </View>
   );

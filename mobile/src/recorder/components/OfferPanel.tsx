@@ -21,7 +21,13 @@ type ShortcutButtonProps = Pick<Controls, "act"> & {
   teamName?: string;
 };
 
-const ShortcutButton = memo(function ShortcutButton({ play, shortcut, side, teamName, act }: ShortcutButtonProps) {
+const ShortcutButton = memo(function ShortcutButton({
+  play,
+  shortcut,
+  side,
+  teamName,
+  act,
+}: ShortcutButtonProps) {
   const { fill, onFill } = SIDE_COLOURS[side];
   const label = `${play} by #${shortcut.player.jersey}`;
   return (
@@ -73,7 +79,7 @@ function FollowUp({ sheet, controls, offer: { heading, teamId, blank }, touchdow
         <JerseyGrid
           team={team}
           players={presentFor(sheet, teamId)}
-          columns={offerColumns}
+          mostColumns={offerColumns}
           leftOut={ruledOutOf(sheet, blank)}
           onPick={({ userId }) => controls.act(filling(sheet, blank, teamId, userId))}
         />
@@ -104,7 +110,9 @@ export function OfferPanel({ sheet, controls }: ViewProps) {
           const pass = passes.find(({ player }) => player.teamId === teamId);
           return (
             <View key={side} className="flex-1 flex-row">
-              {pass && <ShortcutButton play="Pass" shortcut={pass} side={side} teamName={name} act={controls.act} />}
+              {pass && (
+                <ShortcutButton play="Pass" shortcut={pass} side={side} teamName={name} act={controls.act} />
+              )}
             </View>
           );
         })}

@@ -24,10 +24,17 @@ function WhoWearsIt({ sheet, controls, teamId, blank, jersey }: AnswerProps) {
   return (
     <>
       {owner && ownMarks && (
-        <RowButton variant="gold" label={shirtAndName(owner).split(" ", 2).join(" ")} onPress={() => checkIn(ownMarks)} />
+        <RowButton
+          variant="gold"
+          label={shirtAndName(owner).split(" ", 2).join(" ")}
+          onPress={() => checkIn(ownMarks)}
+        />
       )}
       {owner?.walkOn && !blank && (
-        <RowButton label={`Who is #${jersey}?`} onPress={() => controls.open({ name: "walkOn", walkOn: owner })} />
+        <RowButton
+          label={`Who is #${jersey}?`}
+          onPress={() => controls.open({ name: "walkOn", walkOn: owner })}
+        />
       )}
       {!owner?.present && !owner?.walkOn && (
         <RowButton
@@ -74,15 +81,26 @@ export function OtherNumber({ view, ...props }: ViewProps & { view: ViewNamed<"k
   return (
     <View className="flex-1 flex-row gap-2">
       <View className="flex-1 justify-between gap-2">
-        <ViewHeading title={player?.displayName ?? "Other number"} detail={team.shortName} onCancel={controls.back} />
+        <ViewHeading
+          title={player?.displayName ?? "Other number"}
+          detail={team.shortName}
+          onCancel={controls.back}
+        />
         <View role="status" className="flex-row items-center gap-3 px-2">
-          <AppText variant="score" ink={SIDE_COLOURS[team.side].text} allowFontScaling={false} className="w-24">
+          <AppText
+            variant="score"
+            ink={SIDE_COLOURS[team.side].text}
+            allowFontScaling={false}
+            className="w-24"
+          >
             #{digits}
           </AppText>
           <AppText ink="muted" numberOfLines={2} maxFontSizeMultiplier={1.2} className="flex-1">
             {wearer
               ? `#${wearer.jersey} is worn by ${wearer.walkOn ? "a walk-on" : wearer.displayName}.`
-              : "Tap the number on the shirt."}
+              : digits && !player
+                ? "Who wears it?"
+                : "Tap the number on the shirt."}
           </AppText>
         </View>
         {!isSideways && pad}

@@ -6,6 +6,7 @@ import { PlayText } from "@/game";
 import { showTime } from "@/lib/dates";
 import { blankIn, type Blank } from "../intents";
 import { opponentOf } from "../sides";
+import { useLayout } from "../use-layout";
 import type { ViewNamed, ViewProps } from "../views";
 import { RowButton, ViewHeading } from "./ViewParts";
 
@@ -24,12 +25,19 @@ function PlayEdits({ sheet, controls, play }: ViewProps & { play: Play }) {
             onPress={() => pickPlayer(blankIn(play, position))}
           />
         ))}
-        <RowButton label="Change team" onPress={() => pickPlayer(blankIn(play, 0, opponentOf(sheet, play.teamId)))} />
+        <RowButton
+          label="Change team"
+          onPress={() => pickPlayer(blankIn(play, 0, opponentOf(sheet, play.teamId)))}
+        />
       </View>
       <View className="flex-row gap-1">
         <RowButton label="Change type" onPress={() => pickType("change")} />
         <RowButton label="Put in a play before" onPress={() => pickType("putInBefore")} />
-        <RowButton label="Undo play" variant="danger" onPress={() => controls.act({ kind: "undo", playClientId })} />
+        <RowButton
+          label="Undo play"
+          variant="danger"
+          onPress={() => controls.act({ kind: "undo", playClientId })}
+        />
       </View>
     </View>
   );
@@ -39,12 +47,14 @@ function PlayEdits({ sheet, controls, play }: ViewProps & { play: Play }) {
 export function PlayLog({ only, ...props }: ViewProps & { only?: string[] }) {
   const { sheet, controls } = props;
   const [openId, setOpenId] = useState(only?.at(-1));
+  const { isSideways } = useLayout();
+  const heading = <ViewHeading title={only ? "Plays to check" : "Play log"} />;
   const entries = sheet.plays
     .map((play, place) => ({ play, number: place + 1 }))
     .filter(({ play }) => only?.includes(play.clientId) ?? true);
   return (
-    <View className="flex-1 gap-1">
-      <ViewHeading title={only ? "Plays to check" : "Play log"} />
+    <View className={isSideways ? "flex-1 flex-row gap-2" : "flex-1 gap-1"}>
+      {!isSideways && heading}
       <FlatList
         data={entries.reverse()}
         keyExtractor={({ play }) => play.clientId}
@@ -81,7 +91,10 @@ export function PlayLog({ only, ...props }: ViewProps & { only?: string[] }) {
           );
         }}
       />
-      <Button label="Done" className="mt-1" onPress={controls.back} />
+      <View className="min-w-40 justify-between pt-1">
+        {isSideways && heading}
+        <Button label="Done" onPress={controls.back} />
+      </View>
     </View>
   );
 }

@@ -12,7 +12,9 @@ const ROWS: PlayType[][] = [
 
 function PlayButton({ type, onPress }: { type: PlayType; onPress(): void }) {
   const { label, points } = PLAY_RULES[type];
-  const fill = points > 0 ? "bg-purple-action active:bg-purple-400" : "bg-night-control active:bg-white/20";
+  // Neither gold nor purple, which here always mean a team.
+  const fill = points > 0 ? "bg-day-field active:bg-night-muted" : "bg-night-control active:bg-white/20";
+  const ink = points > 0 ? "onGold" : "white";
   return (
     <Touchable
       role="button"
@@ -20,11 +22,11 @@ function PlayButton({ type, onPress }: { type: PlayType; onPress(): void }) {
       onPress={onPress}
       className={`flex-1 items-center justify-center rounded-field border border-white/30 ${fill}`}
     >
-      <AppText variant="strong" ink="white" allowFontScaling={false} className="text-center">
+      <AppText variant="strong" ink={ink} allowFontScaling={false} className="text-center">
         {label}
       </AppText>
       {points > 0 && (
-        <AppText variant="label" ink="white" allowFontScaling={false}>
+        <AppText variant="label" ink={ink} allowFontScaling={false}>
           +{points}
         </AppText>
       )}

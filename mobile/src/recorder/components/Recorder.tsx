@@ -35,7 +35,8 @@ export function Recorder({ recording }: { recording: Recording }) {
   });
 
   const open = [isScheduled || isCheckingIn ? CHECK_IN : SCOREBOARD, ...views];
-  const drawn = open[0] === CHECK_IN || open.some(({ name }) => name === "picker") ? open : [...open, WAITING_PICKER];
+  const drawn =
+    open[0] === CHECK_IN || open.some(({ name }) => name === "picker") ? open : [...open, WAITING_PICKER];
   return (
     <Backdrop>
       <View
@@ -44,9 +45,15 @@ export function Recorder({ recording }: { recording: Recording }) {
       >
         <RecorderHeader recording={recording} controls={controls} problem={problem} onBack={onBack} />
         <View className="flex-1">
-          {drawn.map((view) => (
-            <Layer key={view.name} label={VIEW_LABELS[view.name]} inFront={view === open.at(-1)}>
-              <ViewBody view={view} recording={recording} controls={controls} draft={draft} onCheckedIn={onCheckedIn} />
+          {drawn.map((view, place) => (
+            <Layer key={place && view.name} label={VIEW_LABELS[view.name]} inFront={view === open.at(-1)}>
+              <ViewBody
+                view={view}
+                recording={recording}
+                controls={controls}
+                draft={draft}
+                onCheckedIn={onCheckedIn}
+              />
             </Layer>
           ))}
         </View>

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, Button } from "@/components/ui";
+import { AppText, Button, Touchable } from "@/components/ui";
 import type { ButtonProps } from "@/components/ui/Button";
 import { SIDE_COLOURS } from "@/game";
+import { classes } from "@/lib/classes";
 import type { Team } from "../sides";
 
 /** Nothing here may scroll, so text grows only a little with the system's setting. */
@@ -28,7 +29,9 @@ export function ViewHeading({ title, detail, onCancel }: ViewHeadingProps) {
           </AppText>
         )}
       </View>
-      {onCancel && <Button label="Cancel" size="small" variant="quiet" className="min-w-24" onPress={onCancel} />}
+      {onCancel && (
+        <Button label="Cancel" size="small" variant="quiet" className="min-w-24" onPress={onCancel} />
+      )}
     </View>
   );
 }
@@ -47,7 +50,29 @@ export function TeamButtons({ team, caption = team.shortName, children }: TeamBu
   );
 }
 
-/** A button that each team has, named for a screen reader with its team. */
-export function TeamButton({ team, ...button }: ButtonProps & { team: Team }) {
-  return <RowButton aria-label={`${button.label}, ${team.name}`} {...button} />;
+/** A button that each team has. It can be as narrow as a jersey. */
+export function TeamButton({
+  team,
+  label,
+  className = "flex-1",
+  disabled,
+  onPress,
+}: ButtonProps & { team: Team }) {
+  return (
+    <Touchable
+      role="button"
+      aria-label={`${label}, ${team.name}`}
+      disabled={disabled}
+      onPress={onPress}
+      className={classes(
+        "h-12 justify-center rounded-button bg-night-control active:bg-white/20",
+        disabled && "opacity-40",
+        className,
+      )}
+    >
+      <AppText variant="caption" allowFontScaling={false} className="text-center">
+        {label}
+      </AppText>
+    </Touchable>
+  );
 }

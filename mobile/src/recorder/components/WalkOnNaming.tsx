@@ -41,7 +41,7 @@ export function WalkOnNaming({
   const { sideColumns } = useLayout();
   const isOnline = useIsOnline();
   const [isTyping, setTyping] = useState(false);
-  const join = useWrite(endpoints.joinPlayer, {
+  const join = useWrite(endpoints.joinPlayers, {
     onDone: () => controls.finish(),
     onFailure(error) {
       controls.showProblem(error.message);
@@ -75,7 +75,8 @@ export function WalkOnNaming({
         <JerseyGrid
           team={teamOf(sheet, teamId)}
           players={checkInListNow(sheet, teamId).filter((player) => !player.walkOn)}
-          columns={sideColumns}
+          mostColumns={sideColumns}
+          byName
           onPick={pick}
         />
       </JerseyArea>

@@ -25,15 +25,20 @@ export function WearerPicker({ sheet, controls, view }: ViewProps & { view: View
     <View className="flex-1 gap-1">
       <ViewHeading
         title={`Who wears #${jersey}?`}
-        detail={wearer ? `They swap with ${wearer.walkOn ? "the walk-on" : wearer.displayName}` : "In this game only"}
+        detail={
+          wearer
+            ? `They swap with ${wearer.walkOn ? "the walk-on" : wearer.displayName}`
+            : "In this game only"
+        }
         onCancel={controls.back}
       />
       <JerseyArea>
         <JerseyGrid
           team={teamOf(sheet, teamId)}
           players={checkInListNow(sheet, teamId)}
-          columns={sideColumns}
+          mostColumns={sideColumns}
           leftOut={blank && ruledOutOf(sheet, blank)}
+          byName
           onPick={pick}
         />
       </JerseyArea>
