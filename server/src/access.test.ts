@@ -1,6 +1,6 @@
 import { API_BASE_PATH, endpoints } from "@flag-league/domain";
 import { beforeAll, expect, test } from "vitest";
-import { buildTeam } from "./api-client/api-league";
+import { askByLink, buildTeam, listPlayers } from "./api-client/api-league";
 import { callAs, ENTRIES } from "./testing/access/entries";
 import { callers, MEMBERS, world } from "./testing/access/cast";
 import { uploadPhoto } from "./testing/photo";
@@ -43,6 +43,9 @@ beforeAll(async () => {
     invite: await hawks.coach.call(endpoints.sendInvite, {
       body: { kind: "player", scopeId: hawks.id, targetEmail: "invited@example.com" },
     }),
+    listed: (await listPlayers(hawks.coach, hawks.id, [{ name: "Lis Ted" }]))[0],
+    requestId: await askByLink(await newUser(server), hawks),
+    teamCode: (await hawks.coach.call(endpoints.team, { params: { id: hawks.id } })).linkCode,
     award: await admin.call(endpoints.giveAward, {
       body: { seasonId, category: "men", userId: player.id, rating: 6 },
     }),
@@ -72,7 +75,7 @@ const ACCESS = ENTRIES.map(([endpoint, allowed, input]) => [
 /** What must not be in a reply to this role, whatever the route. */
 const secretsFrom = (role, endpoint) => [
   ...(role === "admin" ? [] : [world.joinCode]),
-  ...(role === "coach" ? [] : [world.invite.code]),
+  ...(role === "coach" ? [] : [world.invite.code, world.teamCode]),
   ...Object.values(callers).flatMap((user) => (user && user !== callers[role] ? [user.email] : [])),
   ...(endpoint.path.startsWith("/profile") ? [] : ["birthYear", "private-push-token", "notifyPrefs"]),
   ...(MEMBERS.includes(role) || role === "removed" || endpoint.open ? [] : [world.game.id]),

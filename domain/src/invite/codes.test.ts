@@ -28,6 +28,7 @@ test("only our own QR codes hold a code", () => {
     "ABC234",
     "ABCDEFGH23",
   ]);
+  expect(codeInQr(`${ORIGIN}/join-team?code=ABCDEFGH2345`)).toBe("ABCDEFGH2345");
   for (const foreign of [
     "BANANA",
     "https://menu.example/?code=ABC234",

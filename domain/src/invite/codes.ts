@@ -33,6 +33,6 @@ export const inviteCodeField = codeField(INVITE_CODE.length, "An invite code has
 
 /** The code in one of our QR codes. Any other has none, even if it happens to hold six letters. */
 export function codeInQr(text: string): string | undefined {
-  if (!/^\s*league:|\/(join|invite)\?code=/i.test(text)) return undefined;
-  return joinCodeField.safeParse(text).data ?? inviteCodeField.safeParse(text).data;
+  if (/^\s*league:/i.test(text)) return joinCodeField.safeParse(text).data;
+  return /\/(join|invite|join-team)\?code=\w{6,12}\b/i.test(text) ? cleanCode(text) : undefined;
 }

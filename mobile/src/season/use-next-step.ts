@@ -11,6 +11,7 @@ import {
 } from "@flag-league/domain";
 import { useState } from "react";
 import { reloadChanged, request, useTask, useWrite } from "@/api";
+import { closingWarnings } from "@/awards";
 import { askFirst } from "@/components/ui";
 
 /** What to ask before a step that is for good, from what the server says now. A blocked step has no question. */
@@ -35,12 +36,7 @@ async function startQuestion({ id }: Season): Promise<Question> {
 async function closeQuestion({ id: seasonId, name }: Season): Promise<Question> {
   const query = { seasonId, states: UNSETTLED_STATES.join(), limit: 0 };
   if (refuseClosing((await request(endpoints.seasonGames, { query })).total)) return undefined;
-  const { slots } = await request(endpoints.awardSlots, { query: { seasonId } });
-  const open = slots.filter(({ status }) => status === "open").length;
-  const warnings =
-    open > 0
-      ? [`${countOf(open, "MVP award has", "MVP awards have")} not been given, and cannot be afterwards.`]
-      : [];
+  const warnings = await closingWarnings(seasonId);
   return {
     title: `Close ${name}?`,
     text: [...warnings, "A closed season is read-only for good."].join(" "),

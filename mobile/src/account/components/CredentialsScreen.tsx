@@ -3,6 +3,7 @@ import { Redirect, router } from "expo-router";
 import { keepSession, request, useApiForm, useSession } from "@/api";
 import { AppText, Button, SubmitButton, TextField } from "@/components/ui";
 import { useCreationId } from "@/lib/new-id";
+import { InstallFirst } from "@/sync";
 import { useNextPath, withNextPath } from "../hooks";
 import { EntryFrame } from "./EntryFrame";
 
@@ -48,6 +49,7 @@ export function CredentialsScreen({ mode }: { mode: keyof typeof MODES }) {
         />
       }
     >
+      <InstallFirst />
       <TextField form={form} name="email" label="Email" kind="email" />
       <TextField form={form} name="password" label="Password" {...password} />
       <SubmitButton form={form} label={action} />

@@ -11,7 +11,7 @@ function useErasure() {
   const { queue } = useRecorder();
   const isUnanswered = useRef(false);
   const finish = useCallback(() => {
-    queue.gameIds().forEach(queue.forget);
+    void queue.eraseAll();
     toast("good", "Your account has been deleted");
   }, [queue]);
   useEffect(

@@ -2,6 +2,7 @@ import {
   endpoints,
   inviteCodeField,
   inviteStep,
+  teamCodeField,
   type ReceivedInvite,
   type TeamSummary,
 } from "@flag-league/domain";
@@ -33,12 +34,14 @@ function JoinForm({ teams, invites }: { teams: TeamSummary[]; invites: ReceivedI
     router.dismissTo(`/teams/${teamId}`);
   });
 
-  // People do not know which kind of code they hold, so an invite's is taken here too.
+  // People do not know which kind of code they hold, so any is taken here.
   function submit(): void {
     const typed = registration.getValues("joinCode");
     const inviteCode = inviteCodeField.safeParse(typed).data;
+    const teamCode = teamCodeField.safeParse(typed).data;
     const joinCode = endpoints.registerTeam.body.shape.joinCode.safeParse(typed).data;
     if (inviteCode) router.replace(`/invite?code=${inviteCode}`);
+    else if (teamCode) router.replace(`/join-team?code=${teamCode}`);
     else if (joinCode && teams.length === 0) router.replace(`/teams/new?code=${joinCode}`);
     else registration.submit();
   }
@@ -47,7 +50,8 @@ function JoinForm({ teams, invites }: { teams: TeamSummary[]; invites: ReceivedI
   return (
     <FormCard>
       <AppText ink="muted">
-        Enter a league’s 6-character code to ask for a place for your team, or the code of an invite.
+        Enter a league’s 6-character code to ask for a place for your team, or the code of an invite or a
+        team’s link.
       </AppText>
       <CodeField form={form} name="joinCode" label="Code" />
       {teams.length > 0 ? (

@@ -1,5 +1,6 @@
 import { countOf } from "@flag-league/domain";
 import { router } from "expo-router";
+import { FlaggedAwards } from "@/awards";
 import { Badge, Button, Chips, ListCard, ListRow, Page, Section } from "@/components/ui";
 import { FixtureList } from "@/game";
 import { JoinCode } from "@/league";
@@ -55,6 +56,7 @@ export function DashboardScreen(props: AdminSeason) {
     >
       <SeasonStatusCard key={season.id} {...props} />
       <ResultsToConfirm seasonId={season.id} />
+      {!isClosed && <FlaggedAwards seasonId={season.id} />}
       <ListCard>
         <ListRow
           icon="team"

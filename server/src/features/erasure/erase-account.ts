@@ -1,9 +1,12 @@
 import { conflict, FORMER_PLAYER, type Roles } from "@flag-league/domain";
 import type { Tx } from "../../platform/database/store";
 import type { Db } from "../../platform/database/tables";
+import { seasonChanged } from "../../platform/live/publish";
 import { leagueRow } from "../league/league-row";
 import { renewJoinCode } from "../league/leagues";
 import { membersOf } from "../league/members";
+import { registrationsWhere } from "../registration/registrations";
+import { eraseFromTeams } from "../roster/erasing";
 import { coachesOf, rosterOf, teamRow } from "../roster/teams";
 import { endRefereeRole, releaseGames } from "../referee/referees";
 import { changeProfile, profileChanged, profileOf } from "../account/profile";
@@ -19,7 +22,9 @@ async function requireSuccessors(db: Db, userId: string, roles: Roles): Promise<
     }
   }
   for (const teamId of roles.coach) {
-    const hasOthers = (await rosterOf(db, teamId)).some((player) => player.userId !== userId);
+    const hasOthers = (await rosterOf(db, teamId)).some(
+      (player) => player.hasAccount && player.userId !== userId,
+    );
     if (hasOthers && (await coachesOf(db, teamId)).length === 1) {
       const { name } = await teamRow(db, teamId);
       throw conflict("last_coach", `You are the only coach of ${name}. Make a player a coach first.`);
@@ -46,7 +51,7 @@ export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
   for (const table of ["leagueAdmins", "teamCoaches", "photos", "passwordResets", "notifications"] as const) {
     await db.deleteFrom(table).where("userId", "=", userId).execute();
   }
-  await db.updateTable("rosterEntries").set({ status: "removed" }).where("userId", "=", userId).execute();
+  await eraseFromTeams(tx, userId);
   for (const leagueId of roles.referee) await endRefereeRole(tx, leagueId, userId);
   for (const leagueId of roles.member) await releaseGames(tx, leagueId, userId);
   await changeProfile(db, userId, {
@@ -67,4 +72,8 @@ export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
     if ((await membersOf(db, leagueId)).length === 0) await renewJoinCode(tx, leagueId);
   }
   profileChanged(tx, { userId, roles });
+  // A league that has yet to answer their team is not among their own.
+  for (const teamId of roles.coach)
+    for (const entry of await registrationsWhere(db, "teamId", teamId))
+      seasonChanged(tx, entry, "registrations");
 }

@@ -1,11 +1,19 @@
 import { endpoints, FORMER_PLAYER } from "@flag-league/domain";
 import { describe, expect, test } from "vitest";
+import { buildTeam, listPlayers } from "../../api-client/api-league";
 import { PASSWORD, send } from "../../api-client/api-user";
 import { by, notificationsOf, smallLeague, verdict } from "../../testing/small-league";
 import { useTestServer } from "../../testing/test-server";
 
 const server = useTestServer();
 const open = (endpoint, body) => send(server.origin, endpoint, { body });
+
+async function everythingStored() {
+  const tables = (await server.db.introspection.getTables()).map(({ name }) => name);
+  return JSON.stringify(
+    await Promise.all(tables.map((table) => server.db.selectFrom(table).selectAll().execute())),
+  );
+}
 
 describe("deleting an account", () => {
   const erase = (user, password = PASSWORD) =>
@@ -29,12 +37,33 @@ describe("deleting an account", () => {
     );
     expect(await verdict(max.attempt(endpoints.profile))).toBe("401 signed_out");
 
-    const tables = (await server.db.introspection.getTables()).map(({ name }) => name);
-    const everything = JSON.stringify(
-      await Promise.all(tables.map((table) => server.db.selectFrom(table).selectAll().execute())),
-    );
+    const everything = await everythingStored();
     expect(everything).not.toContain(max.email);
     expect(everything).not.toContain(max.name);
+  });
+
+  test("leaves no name on a listed player or a walk-on that was joined to it", async () => {
+    const { admin, hawks, liveGame } = await smallLeague(server);
+    const [player] = hawks.players;
+    const [listed] = await listPlayers(hawks.coach, hawks.id, [{ name: "Quillon Listed" }]);
+    const game = await liveGame();
+    const walkOn = { userId: "walk-on", teamId: hawks.id, present: true, jersey: 23, walkOn: true };
+    await game.act({ kind: "attendance", marks: [{ ...walkOn, displayName: "Quillon Walking" }] });
+    await game.finish([["td", hawks.id, walkOn.userId]], admin);
+    for (const [id, userId] of [
+      [walkOn.userId, listed.id],
+      [listed.id, player.id],
+    ])
+      await hawks.coach.call(endpoints.joinPlayers, { params: { id }, body: { userId } });
+
+    expect(await everythingStored()).toContain("Quillon");
+    expect(await erase(player)).toBe("200");
+    expect((await everythingStored()).match(/.{60}Quillon.{20}/g)).toBeNull();
+  });
+
+  test("players with no account do not hold their last coach back", async () => {
+    const { coach } = await buildTeam(server.origin, { name: "Foxes", listed: [{ name: "Ana Díaz" }] });
+    expect(await erase(coach)).toBe("200");
   });
 
   test("the last admin and the last coach must name another first", async () => {

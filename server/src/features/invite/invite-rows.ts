@@ -29,6 +29,8 @@ export const selectInvites = (db: Db) =>
       "inviter.displayName as inviterName",
       "addressee.id as addresseeId",
       "listed.displayName as playerName",
+      "listed.sameAs as playerJoinedTo",
+      "listed.deletedAt as playerErasedAt",
       "teams.name as rosterName",
       "chosen.name as teamName",
       "seasons.status as seasonStatus",
@@ -58,6 +60,7 @@ function statusOf(row: Row, now: string): InviteStatus {
   if (row.acceptedBy) return "entering";
   // An invite ends with its maker's role, or they could let themselves back in.
   if (!(kind === "player" ? row.invitingCoach : row.invitingAdmin)) return "withdrawn";
+  if (row.playerJoinedTo || row.playerErasedAt) return "withdrawn";
   if (joinedAnotherWay(row)) return "accepted";
   return row.expiresAt > now ? "open" : "expired";
 }

@@ -1,6 +1,6 @@
 import { endpoints, INVITE_LIMITS, inviteLink } from "@flag-league/domain";
 import { beforeEach, describe, expect, test } from "vitest";
-import { buildTeam } from "../../api-client/api-league";
+import { askByLink, buildTeam, listPlayers } from "../../api-client/api-league";
 import { newUser, notificationsOf, smallLeague, verdict } from "../../testing/small-league";
 import { useTestServer } from "../../testing/test-server";
 import { DAY_MS } from "../../platform/time";
@@ -106,6 +106,43 @@ test("co-coaches share their invites", async () => {
   expect(await sent(second)).toEqual([made]);
   await second.call(endpoints.withdrawInvite, { params: made });
   expect(await sent()).toEqual([]);
+});
+
+test("joining by the team's link spends the invite, so that it cannot undo a removal", async () => {
+  const user = await newUser(server);
+  const { code } = await invite(user.email);
+  const params = { id: await askByLink(user, hawks) };
+  await hawks.coach.call(endpoints.answerRosterRequest, { params, body: { status: "approved" } });
+  expect([await sent(), await onHome(user)]).toEqual([[], []]);
+  await hawks.coach.call(endpoints.dropPlayer, { params: { id: hawks.id, userId: user.id } });
+  expect(await accept(user, code)).toBe("409 invite_used");
+});
+
+describe("an invite for a listed player", () => {
+  const listAna = async ({ coach, id }) =>
+    (await listPlayers(coach, id, [{ name: "Ana Díaz", jersey: 23 }]))[0].id;
+
+  test("makes them and the account one, on a full roster too, and voids any other invite for them", async () => {
+    const [sameAs, ana, other] = [await listAna(hawks), await newUser(server, "Ana"), await newUser(server)];
+    const body = { name: "Valley League", category: "mixed", rosterMax: 4 };
+    await league.admin.call(endpoints.saveLeague, { params: { id: league.leagueId }, body });
+    const [hers, mistaken] = [await invite(ana.email, { sameAs }), await invite(other.email, { sameAs })];
+    expect(hers.playerName).toBe("Ana Díaz");
+    expect([
+      await accept(ana, hers.code),
+      await accept(ana, hers.code),
+      await accept(other, mistaken.code),
+    ]).toEqual(["200", "200", "404 unknown_code"]);
+    const { roster } = await ana.call(endpoints.team, { params: hawks });
+    expect([roster.length, roster.at(-1)]).toMatchObject([4, { userId: ana.id, jersey: 23 }]);
+  });
+
+  test("cannot name an account, another team's player or a made-up one", async () => {
+    const others = await listAna(await buildTeam(server.origin, { name: "Foxes" }));
+    for (const sameAs of [hawks.players[0].id, others, "made-up"])
+      await expect(invite("ana@example.com", { sameAs })).rejects.toMatchObject({ code: "not_listed" });
+    expect(await sent()).toEqual([]);
+  });
 });
 
 describe("flooding", () => {

@@ -10,18 +10,15 @@ import type { Tx } from "../../platform/database/store";
 import type { Db } from "../../platform/database/tables";
 import { found, requireCoach } from "../../platform/http/access";
 import { WrongGuess } from "../../platform/http/throttles";
+import { admitToRoster } from "../identity/joining";
 import { addReferee } from "../referee/referees";
 import { askToJoin, requireMayAsk } from "../registration/asking";
-import { addToRoster } from "../roster/roster-changes";
 import { requireUnclosed, seasonRow } from "../season/seasons";
 import { inviteWhere, isUnderWay, readInvites, selectInvites, type InviteRow } from "./invite-rows";
 import { changeInvite, holdsInvitedRole, inviteChanged, lockInvite } from "./scopes";
 
 const INVITES_ON_HOME = 20;
 const BESIDE_CODE = { field: "code" };
-
-export const receivedInvites = (db: Db, userId: string, _email: string, now: string) =>
-  invitesOf(db, userId, now);
 
 export async function invitesOf(db: Db, userId: string, now: string): Promise<ReceivedInvite[]> {
   const unanswered = selectInvites(db)
@@ -65,7 +62,7 @@ function requireUnderWay({ kind, status, seasonStatus }: InviteRow): void {
 
 async function accept(tx: Tx, userId: string, invite: InviteRow): Promise<void> {
   const { kind, scopeId, targetEmail } = invite;
-  if (kind === "player") await addToRoster(tx, scopeId, userId);
+  if (kind === "player") await admitToRoster(tx, scopeId, userId, invite.sameAs);
   if (kind === "referee") await addReferee(tx, await seasonRow(tx.db, scopeId), userId);
   const acceptance = { acceptedBy: userId, acceptedAt: tx.now };
   // A team's invite is spent only when the team asks to join.

@@ -14,6 +14,7 @@ import { found, idTaken } from "../../platform/http/access";
 import { newCode, newId } from "../../platform/ids";
 import { shifted } from "../../platform/time";
 import { notify } from "../feed/news";
+import { requireListedPlayer } from "../roster/listed-players";
 import { requireRoom } from "../roster/roster-changes";
 import { requireUnclosed, seasonRow } from "../season/seasons";
 import { forgetOldInvites, isFlooded, requireAllowance } from "./allowance";
@@ -62,6 +63,8 @@ async function requirePlace(db: Db, wanted: Wanted): Promise<void> {
   const { kind, scopeId, targetEmail, sameAs } = wanted;
   if (sameAs && kind !== "player")
     throw badInput("bad_input", "Only a player’s invite can have sameAs.", "sameAs");
+  // The listed player's own place is handed over.
+  if (sameAs) return void (await requireListedPlayer(db, scopeId, sameAs));
   const addressee = await db
     .selectFrom("users")
     .select("id")

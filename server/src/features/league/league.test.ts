@@ -1,5 +1,6 @@
 import { endpoints, LIMITS, storedSettings } from "@flag-league/domain";
 import { describe, expect, test } from "vitest";
+import { listPlayers } from "../../api-client/api-league";
 import { listenAs } from "../../testing/event-stream";
 import { by, newUser, notificationsOf, smallLeague, verdict } from "../../testing/small-league";
 import { useTestServer } from "../../testing/test-server";
@@ -39,10 +40,12 @@ describe("a league", () => {
     expect((await standings()).map(({ points }) => points)).toEqual([2, 0]);
   });
 
-  test("can make only a member an admin", async () => {
+  test("can make only a member with an account an admin", async () => {
     const { admin, leagueId, hawks } = await smallLeague(server);
     const add = ({ id }) =>
       verdict(admin.attempt(endpoints.addAdmin, { params: { id: leagueId }, body: { userId: id } }));
+    const [listed] = await listPlayers(hawks.coach, hawks.id, [{ name: "Ana Díaz" }]);
+    expect(await add(listed)).toBe("409 not_a_member");
     expect([await add(await newUser(server)), await add(hawks.coach)]).toEqual(["409 not_a_member", "200"]);
     expect((await hawks.coach.call(endpoints.league, { params: { id: leagueId } })).joinCode).toHaveLength(6);
   });

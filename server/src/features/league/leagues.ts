@@ -30,25 +30,17 @@ export async function leagueFor(db: Db, actor: Actor, id: string): Promise<Leagu
   return { ...league, ...(isAdmin && { joinCode }), admins, seasons };
 }
 
-export const leaguesOf = (db: Db, actor: Actor): Promise<LeagueSummary[]> =>
-  leagueSummaries(db, actor.roles.member, actor);
-
-export async function leagueSummaries(
-  db: Db,
-  ids: readonly string[],
-  actor?: Actor,
-): Promise<LeagueSummary[]> {
+/** The user's leagues, each with the latest season that they may read. */
+export async function leaguesOf(db: Db, actor: Actor): Promise<LeagueSummary[]> {
   const rows = await db
     .selectFrom("leagues")
     .innerJoin("seasons", "seasons.leagueId", "leagues.id")
     .select(["leagueId", "leagues.name", "category", "status"])
     .select(["seasons.id as seasonId", "seasons.name as seasonName", "seasons.number as seasonNumber"])
-    .where("leagues.id", "in", anyOf(ids))
+    .where("leagues.id", "in", anyOf(actor.roles.member))
     .orderBy("seasons.number")
     .execute();
-  const latest = new Map(
-    rows.filter((row) => !actor || mayReadSeason(actor, row)).map((row) => [row.leagueId, row]),
-  );
+  const latest = new Map(rows.filter((row) => mayReadSeason(actor, row)).map((row) => [row.leagueId, row]));
   return [...latest.values()]
     .map(({ leagueId, name, category, seasonId, seasonName, status }) => ({
       id: leagueId,
