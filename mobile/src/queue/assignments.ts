@@ -29,6 +29,7 @@ export function createAssignments(
 ) {
   /** Soonest first. */
   let wanted: string[] = [];
+  let fetching: Promise<void> | undefined;
 
   /** A sheet that came without its history replaces only one that no action rests on, and that is no newer. */
   const storeSheet = (sheet: Sheet, asked: StoredGame | undefined): Promise<void> =>
@@ -37,6 +38,18 @@ export function createAssignments(
       if (stampOf(sheet) !== stampOf(game.latest ?? game.sheet)) delivery.doubt(sheet.id);
       return game;
     });
+
+  /** The soonest comes alone, so that a slow link has today's game ready first. */
+  async function fetchInTurn(): Promise<void> {
+    for (let count = 1; wanted.length > 0; count = SHEETS_PER_REQUEST) {
+      const asked = new Map(wanted.slice(0, count).map((id) => [id, storage.game(id)]));
+      const list = wanted;
+      const { sheets } = await api.assignments([...asked.keys()]);
+      await Promise.all(sheets.map((sheet) => storeSheet(sheet, asked.get(sheet.id))));
+      // A newer list may want newer sheets than these.
+      if (wanted === list) wanted = list.slice(count);
+    }
+  }
 
   return {
     /** For a sheet of any age, such as a saved page's. */
@@ -58,17 +71,7 @@ export function createAssignments(
       }
     },
 
-    /** The soonest comes alone, so that a slow link has today's game ready first. */
-    async fetchWanted(): Promise<void> {
-      for (let count = 1; wanted.length > 0; count = SHEETS_PER_REQUEST) {
-        const asked = new Map(wanted.slice(0, count).map((id) => [id, storage.game(id)]));
-        const list = wanted;
-        const { sheets } = await api.assignments([...asked.keys()]);
-        await Promise.all(sheets.map((sheet) => storeSheet(sheet, asked.get(sheet.id))));
-        // A newer list may want newer sheets than these.
-        if (wanted === list) wanted = list.slice(count);
-      }
-    },
+    fetchWanted: (): Promise<void> => (fetching ??= fetchInTurn().finally(() => (fetching = undefined))),
 
     /** It erases nothing that is in doubt, since the server may turn out to have lost it. */
     forgetIfDone: (gameId: string): Promise<void> =>

@@ -1,8 +1,25 @@
-import { afterActions, GAME_LIMITS, LIMITS, VERSION_CONFLICT, type Batch, type BatchReceipt } from "@flag-league/domain";
+import {
+  afterActions,
+  GAME_LIMITS,
+  LIMITS,
+  VERSION_CONFLICT,
+  type Batch,
+  type BatchReceipt,
+} from "@flag-league/domain";
 import { heldBy, type Refused } from "./holds";
-import { hasMovedOn, isBlocked, isSameChange, sentOf, type StepContext, type StoredGame } from "./stored-game";
+import {
+  hasMovedOn,
+  isBlocked,
+  isSameChange,
+  sentOf,
+  type StepContext,
+  type StoredGame,
+} from "./stored-game";
 
 const ENVELOPE_BYTES = 1000;
+
+/** More than the phone's idea of the server's clock can be out by, just after a reply. */
+const CLOCK_DOUBT_MS = 30_000;
 
 /** In UTF-8, at most. */
 const bytesOf = (text: string): number => text.length + 2 * text.replace(/[ -~]+/g, "").length;
@@ -26,7 +43,11 @@ export function afterReceipt(
   receipt: BatchReceipt,
   { actor, now }: StepContext,
 ): StoredGame | undefined {
-  const accepted = game.pending.slice(0, receipt.accepted);
+  // The server took a tap dated in the future as made now. Left so, it would hold every later tap time there too.
+  const latestAt = new Date(Date.parse(now) + CLOCK_DOUBT_MS).toISOString();
+  const accepted = game.pending
+    .slice(0, receipt.accepted)
+    .map((action) => (action.at > latestAt ? { ...action, at: latestAt } : action));
   const sheet = afterActions(game.sheet, accepted, actor.userId);
   if (isBlocked(game) || !isSameChange(sheet, receipt)) return undefined;
   const pending = game.pending.slice(receipt.accepted);
@@ -39,5 +60,9 @@ export const isStillAsked = (game: StoredGame, asked: StoredGame): boolean =>
   !hasMovedOn(asked, game) && game.pending[0]?.clientId === asked.pending[0]?.clientId;
 
 /** The game after its batch's first action was refused. There is none for a conflict, or if the queue has moved on. */
-export const afterRefusal = (game: StoredGame, asked: StoredGame, refusal: Refused): StoredGame | undefined =>
+export const afterRefusal = (
+  game: StoredGame,
+  asked: StoredGame,
+  refusal: Refused,
+): StoredGame | undefined =>
   isStillAsked(game, asked) && refusal.code !== VERSION_CONFLICT ? heldBy(game, refusal) : undefined;

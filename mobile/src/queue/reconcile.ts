@@ -2,6 +2,7 @@ import { playChanges, previewActions, type PlayChange, type Sheet } from "@flag-
 import { NO_ACCESS } from "@/api/request-error";
 import type { Refused } from "./holds";
 import { misfitOf, rebased } from "./rebase";
+import { sortedByHistory } from "./second-copy";
 import { isOnlyASheet, onSheet, playIdIn, sentOf, type StepContext, type StoredGame } from "./stored-game";
 
 /** A game on the server at one moment, with the clientIds of this user's actions in its history. */
@@ -21,25 +22,6 @@ export function unseenChangesOf(game: StoredGame, latest: Sheet, userId: string)
       : pending.some((action) => playIdIn(action) === each.play.clientId) && isAsSent(each);
   const neverCounted = ({ change, play }: PlayChange) => play.undone && change !== "undone";
   return changes.filter((each) => !neverCounted(each) && !isPutBack(each));
-}
-
-/** What the history holds is sent, though its reply was lost. What it lacks is pending, though it was acknowledged. */
-function sortedByHistory(
-  game: StoredGame,
-  clientIds: readonly string[],
-  { actor, now }: StepContext,
-): StoredGame {
-  const stored = new Set(clientIds);
-  const isStored = ({ clientId }: { clientId: string }) => stored.has(clientId);
-  const arrived = game.pending.filter(isStored);
-  if (arrived.length === 0 && sentOf(game).every(isStored)) return game;
-  const all = [...sentOf(game), ...game.pending];
-  return {
-    ...game,
-    sheet: previewActions(game.sheet, arrived, actor.userId),
-    sent: { actions: all.filter(isStored), at: now },
-    pending: all.filter((action) => !isStored(action)),
-  };
 }
 
 /** The game in the light of the server's copy: up to date, ready to send, held, or awaiting a review. */

@@ -43,7 +43,6 @@ export function createRecorderStore(userId: string) {
   /** The games whose recorder is open. */
   const open = new Set<string>();
   let loading: Promise<void> | undefined;
-  let fetching: Promise<void> | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let [failures, retryAt, hasNetwork, isRunning] = [0, Infinity, true, false];
 
@@ -85,10 +84,7 @@ export function createRecorderStore(userId: string) {
     await load();
     if (!isRunning) return;
     queue.gameIds().filter(needsSync).forEach(sync);
-    fetching ??= queue
-      .fetchWanted()
-      .catch(retryLater)
-      .finally(() => (fetching = undefined));
+    queue.fetchWanted().catch(retryLater);
   }
 
   return {

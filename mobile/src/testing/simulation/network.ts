@@ -1,7 +1,7 @@
 import { pick, Refusal, type Random } from "@flag-league/domain";
 import { RequestError, unreachable } from "@/api/request-error";
 
-type Packet = { arrive(): void; giveUp(): void };
+type Packet = { isRequest?: boolean; arrive(): void; giveUp(): void };
 
 /** Holds every request and reply until the schedule delivers it, loses it, or lets its sender time out. */
 export function createNetwork(random: Random) {
@@ -11,6 +11,11 @@ export function createNetwork(random: Random) {
   function deliver(packet: Packet): void {
     take(packet);
     packet.arrive();
+  }
+
+  function lose(packet: Packet): void {
+    take(packet);
+    packet.giveUp();
   }
 
   return {
@@ -29,20 +34,22 @@ export function createNetwork(random: Random) {
             });
           }
         }
-        packets.push({ arrive, giveUp });
+        packets.push({ isRequest: true, arrive, giveUp });
       });
     },
 
     misbehave(): void {
       if (packets.length === 0) return;
       const [packet, fate] = [pick(random, packets), random()];
-      if (fate < 0.84) return deliver(packet);
-      packet.giveUp();
-      // Otherwise it is still on its way, and arrives late.
-      if (fate < 0.92) take(packet);
+      if (fate < 0.86) deliver(packet);
+      else if (fate < 0.93) lose(packet);
+      // It is still on its way, and arrives late.
+      else packet.giveUp();
     },
 
-    deliverAll: (): void => [...packets].forEach(deliver),
+    /** A server that stops takes its connections with it, but not the replies that have left. */
+    loseRequests: (): void => packets.filter(({ isRequest }) => isRequest).forEach(lose),
+    deliverOldest: (): void => packets[0] && deliver(packets[0]),
     isQuiet: (): boolean => packets.length === 0,
   };
 }
