@@ -12,7 +12,7 @@ async function settle({ tabs, ledger }: World): Promise<void> {
   await new Promise<void>((resolve) => setImmediate(resolve));
   for (const tab of tabs.filter(({ hasChanged, queue }) => hasChanged && queue.isOnDisk(GAME))) {
     tab.hasChanged = false;
-    ledger.checkScreen(tab.phone.actor.userId, storedIn(tab), shownIn(tab));
+    ledger.checkScreen(tab.phone.actor.userId, storedIn(tab).sheet, shownIn(tab));
   }
 }
 
