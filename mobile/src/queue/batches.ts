@@ -12,6 +12,7 @@ import {
   isBlocked,
   isSameChange,
   sentOf,
+  type QueuedAction,
   type StepContext,
   type StoredGame,
 } from "./stored-game";
@@ -33,6 +34,12 @@ export function nextBatchOf({ sheet, pending }: StoredGame): Batch {
   return { version: sheet.version, after: sheet.lastChangeId, actions };
 }
 
+/** The server took a tap dated in the future as made now. Left so, it would hold every later tap time there too. */
+function notAfter(now: string, actions: readonly QueuedAction[]): QueuedAction[] {
+  const at = new Date(Date.parse(now) + CLOCK_DOUBT_MS).toISOString();
+  return actions.map((action) => (action.at > at ? { ...action, at } : action));
+}
+
 /**
  * The game after the server's answer to a batch. There is none unless the receipt names the very change that these
  * actions make on the stored sheet: the queue has moved on since, or they had been stored on another sheet before.
@@ -43,15 +50,11 @@ export function afterReceipt(
   receipt: BatchReceipt,
   { actor, now }: StepContext,
 ): StoredGame | undefined {
-  // The server took a tap dated in the future as made now. Left so, it would hold every later tap time there too.
-  const latestAt = new Date(Date.parse(now) + CLOCK_DOUBT_MS).toISOString();
-  const accepted = game.pending
-    .slice(0, receipt.accepted)
-    .map((action) => (action.at > latestAt ? { ...action, at: latestAt } : action));
+  const accepted = notAfter(now, game.pending.slice(0, receipt.accepted));
   const sheet = afterActions(game.sheet, accepted, actor.userId);
   if (isBlocked(game) || !isSameChange(sheet, receipt)) return undefined;
   const pending = game.pending.slice(receipt.accepted);
-  const next = { sheet, pending, sent: { actions: [...sentOf(game), ...accepted], at: now } };
+  const next = { sheet, pending, sent: { actions: [...notAfter(now, sentOf(game)), ...accepted], at: now } };
   const refused = { ...next, pending: asked.pending.slice(receipt.accepted) };
   return (receipt.refusal && afterRefusal(next, refused, receipt.refusal)) ?? next;
 }

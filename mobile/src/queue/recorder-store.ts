@@ -92,10 +92,6 @@ export function createRecorderStore(userId: string) {
     queue,
     sync,
 
-    changeQueue: (_: string, change: () => unknown) => change(),
-    record: (gameId: string, tap: Parameters<typeof queue.record>[1], _: unknown) =>
-      queue.record(gameId, tap).then(() => sync(gameId)),
-
     /** Keeps a game stored while its recorder is open, until the function returned is called. */
     holdOpen(gameId: string): () => void {
       open.add(gameId);

@@ -16,8 +16,7 @@ export type Recording = {
   heldReason?: string;
   /** Set if this one action is why the queue is held. */
   heldBy?: QueuedAction;
-  needsReview?: boolean;
-  review?: { conflict: object };
+  needsReview: boolean;
 };
 
 const lastPreviews = new WeakMap<Sheet, { applied: readonly QueuedAction[]; sheet: Sheet }>();
@@ -50,7 +49,6 @@ export function recordingOf(game: StoredGame, userId: string): Recording {
     lastNote: newestFirst.find((action) => action.kind === "submit")?.note,
     heldReason: hold?.reason,
     heldBy: causeOf(game),
-    review: latest && !hold ? { conflict: latest } : undefined,
     needsReview: latest !== undefined && !hold,
   };
 }

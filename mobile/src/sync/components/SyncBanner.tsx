@@ -5,20 +5,16 @@ import { useOfflineStart } from "@/lib/offline-web";
 import type { Recording } from "@/queue";
 import { useSyncStatus } from "../sync-status";
 
-export const STORAGE_FULL =
-  "This device's storage is full. Free some space to go on. What is recorded is safe.";
-
 export const SYNC_BANNER_HEIGHT = 28;
 
 type SyncBannerProps = {
   recording: Recording;
   /** Opens the review or the held queue. */
   onOpen?(): void;
-  onReview?(): void;
 };
 
 /** One line of one height, so that nothing the network does moves a button. */
-export function SyncBanner({ recording, onReview, onOpen = onReview }: SyncBannerProps) {
+export function SyncBanner({ recording, onOpen }: SyncBannerProps) {
   const { icon, text } = useSyncStatus(recording);
   const mustStayOpen = useOfflineStart() === "impossible";
   const opens = onOpen && (recording.needsReview || recording.heldReason !== undefined);

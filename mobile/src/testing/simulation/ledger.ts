@@ -1,6 +1,7 @@
 import {
   checkInsOf,
   PLAY_RULES,
+  playIn,
   recordedPlayersOf,
   sumOf,
   type Action,
@@ -50,13 +51,14 @@ export function createLedger(games: StandInGames, gameId: string) {
       "an action crossed a reset that its user never saw",
     );
     for (const play of before.plays) {
-      const seen = seenBeside.flatMap(
-        ({ plays }) => plays.find(({ clientId }) => clientId === play.clientId) ?? [],
-      );
+      const seen = seenBeside.flatMap((sheet) => playIn(sheet, play.clientId) ?? []);
       if (seen.includes(play) || (play.undone && seen.length === 0)) continue;
-      const isOwnDoing =
-        earlier.findLast(({ action }) => playIdIn(action) === play.clientId)?.userId === userId;
-      const isAsSeen = isOwnDoing || seen.some((each) => contentOf(each) === contentOf(play));
+      const asLeftByUser = earlier.flatMap((entry, place) =>
+        entry.userId === userId && playIdIn(entry.action) === play.clientId
+          ? (playIn(earlier[place + 1]?.before ?? before, play.clientId) ?? [])
+          : [],
+      );
+      const isAsSeen = [...seen, ...asLeftByUser].some((each) => contentOf(each) === contentOf(play));
       insist(isAsSeen, "an action was merged with changes that its user never saw");
     }
   }
