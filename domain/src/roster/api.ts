@@ -1,7 +1,6 @@
 import * as z from "zod";
 import type { EndpointTable } from "../api/endpoint";
 import { clientMadeId, created, done, id, idParams, typedText, wholeNumber } from "../api/fields";
-import { ratedStats } from "../game/rating";
 import { gameSummary } from "../game/sheet";
 import { playerSeasonLine } from "../stats/api";
 import { HIGHEST_JERSEY } from "./jerseys";
@@ -46,7 +45,7 @@ export const rosterEndpoints = {
     summary: "A team's games in one season, and its players' totals from the final ones",
     topics: ["schedule", "results", "registrations", "roster"],
     params: z.object({ id, seasonId: id }),
-    reply: z.object({ games: z.array(gameSummary), totals: ratedStats, players: z.array(playerSeasonLine) }),
+    reply: z.object({ games: z.array(gameSummary), players: z.array(playerSeasonLine) }),
   },
   joinOwnRoster: {
     method: "POST",

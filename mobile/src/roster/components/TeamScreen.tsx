@@ -14,9 +14,10 @@ import {
   useSeasonChoice,
 } from "@/components/ui";
 import { useUrlChoice } from "@/lib/url-state";
+import { TeamStats } from "@/stats";
 import { useTeam } from "../hooks";
 import { RosterTab } from "./RosterTab";
-import { TeamSeasonTab } from "./TeamSeasonTab";
+import { TeamSchedule } from "./TeamSchedule";
 
 const TABS = optionsOf({ roster: "Roster", schedule: "Schedule", stats: "Stats" });
 
@@ -64,7 +65,8 @@ export function TeamScreen({ teamId }: { teamId: string }) {
       <Loaded query={team}>
         {(loaded) => {
           if (tab === "roster") return <RosterTab team={loaded} isCoach={isCoach} />;
-          if (season) return <TeamSeasonTab team={loaded} seasonId={season.id} tab={tab} />;
+          const SeasonTab = tab === "stats" ? TeamStats : TeamSchedule;
+          if (season) return <SeasonTab teamId={teamId} seasonId={season.id} />;
           return (
             <EmptyState
               icon="admin"

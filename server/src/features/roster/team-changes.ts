@@ -45,6 +45,10 @@ export async function deleteTeam(tx: Tx, actor: Actor, teamId: string): Promise<
 
   const people = await peopleOfTeams(db, [teamId]);
   await rolesChanged(tx, people);
+  await db
+    .deleteFrom("notifications")
+    .where((eb) => eb.and({ type: "rosterRequest", refId: teamId }).and("userId", "in", people))
+    .execute();
   const others = people.filter((userId) => userId !== actor.userId);
   await tellOfTeam(tx, teamId, others, { type: "role", text: (team) => `${team} was deleted by its coach.` });
   for (const table of [
