@@ -7,7 +7,6 @@ export type Column<Row> = {
   heading: string;
   /** What a screen reader says for a short heading. */
   spoken?: string;
-  width?: number;
   /** The column that decides the order. */
   deciding?: boolean;
   /** Left out on a phone. */

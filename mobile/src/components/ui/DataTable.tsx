@@ -1,4 +1,3 @@
-import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { classes } from "@/lib/classes";
 import { useTone } from "@/theme";
@@ -18,13 +17,12 @@ type DataTableProps<Row> = {
   /** A line in gold, for an honour. */
   markOf?(row: Row): string | undefined;
   placeOf?(row: Row, index: number): string | number;
-  leadingOf?(row: Row, index: number): ReactNode;
   onPress?(row: Row): void;
 };
 
 /** No figure wraps and no name is cut. Where they cannot share a line, each name goes above its figures. */
 export function DataTable<Row>(props: { rows: readonly Row[] } & NoInfer<DataTableProps<Row>>) {
-  const { label, nameHeading, rows, keyOf, nameOf, detailOf, markOf, placeOf, leadingOf, onPress } = props;
+  const { label, nameHeading, rows, keyOf, nameOf, detailOf, markOf, placeOf, onPress } = props;
   const { card, line } = useTone();
   const { columns, stacked, placeStyle } = layOutTable(props, useWindowDimensions());
   const rowLayout = classes("flex-row items-center", stacked && "flex-wrap pb-2");
@@ -34,7 +32,6 @@ export function DataTable<Row>(props: { rows: readonly Row[] } & NoInfer<DataTab
     const [detail, mark] = [detailOf?.(row), markOf?.(row)];
     return (
       <>
-        {leadingOf?.(row, index)}
         {placeOf && (
           <AppText variant="label" ink="muted" style={placeStyle}>
             {placeOf(row, index)}

@@ -2,8 +2,7 @@ import { groupBy, recheckAward, type AwardChange, type Occasion } from "@flag-le
 import type { Tx } from "../../platform/database/store";
 import { anyOf } from "../../platform/database/tables";
 import { seasonChanged, type SeasonRef } from "../../platform/live/publish";
-import { retotalSeason } from "../stats/player-sums";
-import { eligibilityIn, fixCategories } from "./categories";
+import { eligibilityIn } from "./categories";
 import { contendersIn } from "./contenders";
 import { parseList, selectAwards, selectStanding } from "./history";
 import { personFinder } from "./records";
@@ -54,16 +53,4 @@ export async function reflagAwards(
       seasonChanged(tx, season, "awards");
     }
   }
-}
-
-export async function recheckAwards(
-  tx: Tx,
-  season: SeasonRef,
-  matchDayIds: readonly string[],
-): Promise<void> {
-  await tx.lock("league", season.leagueId);
-  const games = await tx.db.selectFrom("games").select("id").where("matchDayId", "in", matchDayIds).execute();
-  for (const { id } of games) await fixCategories(tx, { gameId: id });
-  await retotalSeason(tx, season.seasonId);
-  await reflagAwards(tx, season, { cause: "correction" }, [null, ...matchDayIds]);
 }
