@@ -12,6 +12,7 @@ import { useMatchDayForm, type EditedDay } from "../use-match-day-form";
 import { ChangedMeanwhile } from "./ChangedMeanwhile";
 import { Fixtures } from "./Fixtures";
 import { MoveGameSheet } from "./MoveGameSheet";
+import { SaveBar } from "./SaveBar";
 import { TeamPairing } from "./TeamPairing";
 
 const FIRST_FIELDS = ["Field 1", "Field 2", "Field 3"];
