@@ -42,7 +42,7 @@ export async function rosterOf(
     .selectFrom("rosterEntries")
     .innerJoin("users", "users.id", "rosterEntries.userId")
     .select([...PERSON_COLUMNS, "jersey", "gender", "listedTeamId"])
-    .where((eb) => eb.and({ teamId, status, sameAs: null, deletedAt: null }))
+    .where((eb) => eb.and({ teamId, status, ...(status === "removed" && { sameAs: null, deletedAt: null }) }))
     .orderBy("jersey")
     .orderBy("userId")
     .execute();
