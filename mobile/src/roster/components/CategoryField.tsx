@@ -1,8 +1,6 @@
-import type { Gender } from "@flag-league/domain";
+import { GENDER_LABELS, type Gender } from "@flag-league/domain";
 import type { FieldValues, Path } from "react-hook-form";
 import { ChoiceField, optionsOf, type BoundFieldProps } from "@/components/ui";
-
-export const GENDER_LABELS: Record<Gender, string> = { men: "Men", women: "Women", other: "Other" };
 
 export function CategoryField<Values extends FieldValues & { gender?: Gender }>({
   form,

@@ -1,7 +1,6 @@
-import type { Gender } from "@flag-league/domain";
+import { GENDER_LABELS, type Gender } from "@flag-league/domain";
 import { Icon, ListCard, ListRow, Notice, Section, ShowMore } from "@/components/ui";
 import type { RosterPreview } from "../roster-preview";
-import { GENDER_LABELS } from "./CategoryField";
 import { JerseyTile } from "./JerseyTile";
 
 /** What was understood of a list, before it is saved. */

@@ -29,12 +29,11 @@ async function openSeason(seed) {
   return { ...league, random: seededRandom(seed), records, joinedTo, personOf, read, games: [], scorers: [] };
 }
 
-const resultsOf = async ({ read, teams, seasonId }) => [
-  (await read(endpoints.standings)).rows,
-  ...(await Promise.all(teams.map(({ id }) => read(endpoints.teamSeason, { id, seasonId })))).map(
-    ({ games, totals }) => [games, totals],
-  ),
-];
+async function resultsOf({ read, teams: [home, away], seasonId }) {
+  const totalsOf = async ({ id }) => (await read(endpoints.teamStats, { id })).totals;
+  const { games } = await read(endpoints.teamSeason, { id: home.id, seasonId });
+  return [games, await read(endpoints.standings), await totalsOf(home), await totalsOf(away)];
+}
 
 const allThatShows = ({ read, teams, games }) =>
   Promise.all([
