@@ -24,6 +24,17 @@
       #root {
         display: flex;
       }
+      /* Shown until the app has arrived, in a font that needs no download. */
+      #splash {
+        display: flex;
+        align-items: center;
+        gap: 12px;
+        margin: auto;
+        color: #e6a817;
+        font:
+          700 30px system-ui,
+          sans-serif;
+      }
       * {
         scrollbar-width: thin;
         scrollbar-color: #52525b transparent;
@@ -32,6 +43,13 @@
   </head>
   <body>
     <noscript>Flag League needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <div id="splash">
+        <svg width="33" height="40" viewBox="14 10 23 29" aria-hidden="true">
+          <path d="M16 12v25" stroke="#fff" stroke-width="2.5" stroke-linecap="round" />
+          <path d="M19 12.5h16l-4.5 6.5 4.5 6.5H19z" fill="currentColor" /></svg
+        >Flag League
+      </div>
+    </div>
   </body>
 </html>

@@ -15,7 +15,7 @@ const faces = Object.entries(WEIGHTS).flatMap(([weight, family]) =>
   ["latin-ext", "latin"].map((subset) => {
     const file = `open-sans-${subset}-${weight}-normal.woff2`;
     copyFileSync(resolve(`@fontsource/open-sans/files/${file}`), inPublic(`fonts/${file}`));
-    return `@font-face{font-family:${family};font-display:swap;src:url(${file});unicode-range:${ranges[subset]}}`;
+    return `@font-face{font-family:${family};font-display:swap;src:url(/fonts/${file});unicode-range:${ranges[subset]}}`;
   }),
 );
 writeFileSync(inPublic("fonts/fonts.css"), faces.join("\n"));

@@ -1,9 +1,10 @@
 import type { Endpoint, InputOf, ReplyOf } from "@flag-league/domain";
-import { useIsFocused } from "@react-navigation/native";
-import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
+import { NavigationContext } from "@react-navigation/native";
+import { hashKey, keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
+import { use, useEffect } from "react";
 import { toast } from "@/lib/toast";
 import { queryClient } from "./query-cache";
-import { reloadChanged, reloadEverything } from "./reload";
+import { reloadChanged, reloadEverything, reloadIfStale } from "./reload";
 import { request } from "./request";
 import { useFailureToast } from "./use-failure-toast";
 
@@ -23,11 +24,15 @@ export function useRead<E extends Endpoint>(
     keepPrevious?: boolean;
   } = {},
 ) {
+  const navigation = use(NavigationContext);
+  const queryKey = queryKeyOf(endpoint, input);
+  const hash = hashKey(queryKey);
+  useEffect(() => navigation?.addListener("focus", () => reloadIfStale(hash)), [navigation, hash]);
   return useQuery<ReplyOf<E>>({
-    queryKey: queryKeyOf(endpoint, input),
+    queryKey,
     queryFn: () => request(endpoint, input),
-    subscribed: useIsFocused(),
-    enabled: options.enabled,
+    // Asked each time, since `useIsFocused` would redraw a screen as it is left, and so delay the next one.
+    enabled: () => options.enabled !== false && navigation?.isFocused() !== false,
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });
 }

@@ -1,6 +1,6 @@
 import { endpoints, isOutdatedBy, type Change, type Endpoint } from "@flag-league/domain";
 import type { Query } from "@tanstack/react-query";
-import { queryClient } from "./query-cache";
+import { FRESH_FOR_MS, queryClient } from "./query-cache";
 
 const READS = new Map<unknown, Endpoint>(
   Object.values<Endpoint>(endpoints).flatMap((endpoint) =>
@@ -36,3 +36,8 @@ export const reloadGameLists = (): Promise<void> =>
     ({ queryKey: [path] }) =>
       Boolean(READS.get(path)?.topics?.includes("schedule")) && !String(path).startsWith(endpoints.game.path),
   );
+
+export function reloadIfStale(queryHash: string): void {
+  const predicate = (query: Query) => query.queryHash === queryHash && query.isStaleByTime(FRESH_FOR_MS);
+  void queryClient.refetchQueries({ type: "active", predicate }, { cancelRefetch: false });
+}

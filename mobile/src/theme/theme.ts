@@ -30,6 +30,9 @@ export const palette = {
   fine: { onNight: "#86EFAC", onDay: "#166534" },
 } as const;
 
+/** Stripes 20 apart at 45° repeat every 28 along each edge. */
+export const STRIPES = { tile: 28, path: "M-7 7 7-7M0 28 28 0M21 35l14-14" };
+
 export const COLUMN_WIDTH = 760;
 
 export const FONT_FAMILIES = {

@@ -1,9 +1,9 @@
-import { ActivityIndicator } from "react-native";
 import { classes } from "@/lib/classes";
 import { useTone, type Ink } from "@/theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
+import { Spinner } from "./Spinner";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 /** Without a fill of its own, a button takes the surface's. */
@@ -60,7 +60,7 @@ export function Button({
       {...rest}
     >
       {busy ? (
-        <ActivityIndicator color={tone.ink[ink]} aria-hidden />
+        <Spinner color={tone.ink[ink]} aria-hidden />
       ) : (
         icon && <Icon name={icon} ink={ink} size={text ? 18 : 22} />
       )}

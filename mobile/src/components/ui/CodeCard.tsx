@@ -14,7 +14,12 @@ export function CodeCard({ label, code, qrText, link, message }: CodeCardProps) 
         <QRCode value={qrText} size={176} />
       </View>
       <View role="group" aria-label={label}>
-        <AppText variant="display" ink="gold" selectable className="tracking-[4px]">
+        <AppText
+          variant={code.length > 10 ? "title" : "display"}
+          ink="gold"
+          selectable
+          className="tracking-[4px]"
+        >
           {code}
         </AppText>
       </View>

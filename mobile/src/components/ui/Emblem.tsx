@@ -1,9 +1,9 @@
-import { Image } from "expo-image";
-import { useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useState } from "react";
+import { View } from "react-native";
 import { useSession } from "@/api/session";
 import { SERVER_ORIGIN } from "@/lib/server-origin";
 import { AppText } from "./AppText";
+import { Photo } from "./Photo";
 
 const initialsOf = (name: string): string =>
   name
@@ -41,20 +41,9 @@ export function Crest({ name, size = 40, gold = false }: EmblemProps & { gold?: 
   );
 }
 
-function Photo({ path, onLoad }: { path: string; onLoad(): void }) {
+function ProfilePhoto({ path, onLoad }: { path: string; onLoad(): void }) {
   const token = useSession(({ session }) => session?.accessToken);
-  const source = useMemo(
-    () => ({ uri: SERVER_ORIGIN + path, headers: { authorization: `Bearer ${token}` } }),
-    [path, token],
-  );
-  return (
-    <Image
-      onLoad={onLoad}
-      source={source}
-      style={StyleSheet.absoluteFill}
-      accessibilityLabel="Profile photo"
-    />
-  );
+  return <Photo uri={SERVER_ORIGIN + path} token={token} onLoad={onLoad} />;
 }
 
 export function Avatar({ name, size = 40, photoUrl }: EmblemProps & { photoUrl: string | null }) {
@@ -67,7 +56,7 @@ export function Avatar({ name, size = 40, photoUrl }: EmblemProps & { photoUrl: 
     >
       {/* They stand in until the photo has come, and would show through a transparent one. */}
       {loadedUrl !== photoUrl && <Initials name={name} size={size} ink="white" />}
-      {photoUrl && <Photo path={photoUrl} onLoad={() => setLoadedUrl(photoUrl)} />}
+      {photoUrl && <ProfilePhoto path={photoUrl} onLoad={() => setLoadedUrl(photoUrl)} />}
     </View>
   );
 }

@@ -1,10 +1,11 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 import { isDenial } from "@/api/query-cache";
 import { useTone } from "@/theme";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
+import { Spinner } from "./Spinner";
 
 type LoadedProps<Data> = {
   query: Pick<UseQueryResult<Data>, "data" | "error" | "isFetching"> & { refetch(): unknown };
@@ -34,7 +35,7 @@ export function Loaded<Data>({ query, fresh, children }: LoadedProps<Data>) {
   }
   return (
     <View className="items-center py-16">
-      <ActivityIndicator size="large" color={ink.gold} aria-label="Loading" />
+      <Spinner size="large" color={ink.gold} aria-label="Loading" />
     </View>
   );
 }

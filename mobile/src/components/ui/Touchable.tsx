@@ -13,8 +13,6 @@ export function Touchable({ onPress, repeatable, ...rest }: TouchableProps) {
   const [identity] = useState({});
   function press(event: GestureResponderEvent): void {
     if (acceptTap(event, repeatable ? identity : undefined)) onPress?.(event);
-    // A browser would still follow a link.
-    else event.preventDefault?.();
   }
   return <Pressable {...rest} onPress={press} />;
 }

@@ -3,9 +3,10 @@ import { DarkTheme, ThemeProvider } from "@react-navigation/native";
 import { focusManager, QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { AppState, Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
+import { create } from "zustand";
 import {
   currentSession,
   keepPagesSaved,
@@ -27,6 +28,9 @@ if (Platform.OS === "web") enableScreens();
 
 if (currentSession()) readAhead(endpoints.home);
 
+const useIsRestored = create(() => false);
+void restorePages().then(() => useIsRestored.setState(true));
+
 const THEME = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, background: palette.night.ground, primary: palette.gold[400] },
@@ -34,8 +38,7 @@ const THEME = {
 
 /** Waits for the saved pages, so that the first screen is drawn once and not again when they arrive. */
 function Screens() {
-  const [isRestored, setRestored] = useState(false);
-  useEffect(() => void restorePages().then(() => setRestored(true)), []);
+  const isRestored = useIsRestored();
   useEffect(() => (isRestored ? keepPagesSaved() : undefined), [isRestored]);
   return isRestored && <Stack screenLayout={withBoundary} screenOptions={{ headerShown: false }} />;
 }

@@ -20,7 +20,7 @@ function BackgroundWork() {
 function SendToEntry({ path, keepPlace }: { path: "/sign-in" | "/welcome"; keepPlace: boolean }) {
   const href = useUnstableGlobalHref();
   const [next] = useState(keepPlace ? href : "/");
-  const isNewcomer = path === "/sign-in" && next.startsWith("/invite");
+  const isNewcomer = path === "/sign-in" && /^\/(invite|join-team)/.test(next);
   return <Redirect href={withNextPath(isNewcomer ? "/sign-up" : path, next as Href)} />;
 }
 
