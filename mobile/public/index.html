@@ -22,7 +22,10 @@
         touch-action: manipulation;
       }
       #root {
+        position: relative;
         display: flex;
+        /* A hidden toast waits below the edge, and the page must not scroll to it. */
+        overflow: clip;
       }
       /* Shown until the app has arrived, in a font that needs no download. */
       #splash {
