@@ -2,70 +2,43 @@ import { CATEGORIES, endpoints, GENDERS, PLAY_TYPES } from "@flag-league/domain"
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { ApiGameDriver } from "../../api-client/api-game";
-import { MINUTE, smallLeague } from "../../testing/small-league";
+import { buildLeague } from "../../api-client/api-league";
+import { awardDesk } from "../../testing/award-desk";
+import { figuresOf, FIGURES, linesOf, ranked, recordOf, teamTotalsOf } from "../../testing/award-recount";
+import { MINUTE } from "../../testing/small-league";
 import { useTestServer } from "../../testing/test-server";
 
 const server = useTestServer();
 
-// The recount shares nothing with the product: these are the specification's weights, by play and position.
-const WORTH = {
-  td: [6, 0.5],
-  xp1: [2],
-  xp2: [2],
-  safety: [0],
-  int: [4],
-  flagPull: [1],
-  sack: [3],
-  completion: [0.5, 0],
-};
-
-function recount(sheets, isListed) {
-  const totals = new Map();
-  for (const { attendance, plays } of sheets.filter(({ state }) => state === "final")) {
-    for (const { userId } of attendance.filter((entry) => entry.present && isListed(entry.userId))) {
-      const total = totals.get(userId) ?? { userId, rating: 0, gamesPresent: 0, first: 9e15 };
-      total.gamesPresent += 1;
-      for (const { type, playerIds, createdAt } of plays.filter(
-        (play) => !play.undone && play.playerIds.includes(userId),
-      )) {
-        total.rating += WORTH[type][playerIds.indexOf(userId)];
-        total.first = Math.min(total.first, Date.parse(createdAt));
-      }
-      totals.set(userId, total);
-    }
-  }
-  const beats = (a, b) => (a.rating - b.rating || a.gamesPresent - b.gamesPresent || b.first - a.first) > 0;
-  const all = [...totals.values()];
-  return all
-    .map(
-      (row) =>
-        `${1 + all.filter((other) => beats(other, row)).length} ${row.userId} ${row.rating} ${row.gamesPresent}`,
-    )
-    .sort();
-}
-
-const index = fc.nat(999);
+const index = fc.noBias(fc.nat(999));
+const whoever = fc.option(index, { freq: 5, nil: undefined });
 const play = fc.record({
-  type: fc.constantFrom(...PLAY_TYPES),
+  type: fc.constantFrom("td", ...PLAY_TYPES),
   side: fc.nat(1),
-  who: fc.uniqueArray(fc.nat(2), { maxLength: 2 }),
+  first: whoever,
+  second: whoever,
 });
 const gamePlan = fc.record({
-  plays: fc.array(play, { maxLength: 6 }),
+  plays: fc.array(play, { maxLength: 8, size: "max" }),
   absent: fc.array(index, { maxLength: 2 }),
+  hoursAgo: fc.integer({ min: 3, max: 5 }),
+  hasWalkOn: fc.boolean(),
 });
+const KINDS = [
+  "award",
+  "award",
+  "award",
+  "revoke",
+  "correct",
+  "correct",
+  "reopen",
+  "void",
+  "remove",
+  "gender",
+  "adopt",
+];
 const step = fc.record({
-  kind: fc.constantFrom(
-    "award",
-    "award",
-    "award",
-    "revoke",
-    "correct",
-    "correct",
-    "void",
-    "remove",
-    "gender",
-  ),
+  kind: fc.noBias(fc.constantFrom(...KINDS)),
   first: index,
   second: index,
   third: index,
@@ -73,122 +46,219 @@ const step = fc.record({
 });
 const nth = (items, number) => items[number % items.length];
 
+/** Sends a play, and notes it in the test's own log. Nothing in that log is ever read back from the server. */
+async function record(game, { type, side, first, second }) {
+  const teamId = game.teamIds[side];
+  const squad = game.marks.filter((mark) => mark.teamId === teamId);
+  const [firstId, otherId] = [first, second].map((place) => nth(squad, place)?.userId);
+  const secondId = ["td", "completion"].includes(type) && otherId !== firstId ? otherId : undefined;
+  const named = firstId
+    ? { playerIds: [firstId, secondId].filter(Boolean) }
+    : { playerIds: [], secondPlayerId: secondId };
+  const clientId = `play-${game.plays.length}`;
+  await game.driver.act({ kind: "play", clientId, type, teamId, ...named });
+  game.plays.push({ clientId, type, teamId, firstId, secondId, at: game.driver.lastTap });
+}
+
+async function finish(game) {
+  await game.driver.actAll([{ kind: "submit" }, { kind: "confirm" }]);
+  game.state = "final";
+}
+
+async function checkIn(season, game, marks) {
+  await game.driver.act({ kind: "attendance", marks });
+  for (const person of season.people)
+    if (marks.some(({ userId, present }) => present && userId === person.id)) person.fixed ??= person.gender;
+}
+
+/** Four paper sheets on two match days, typed in an order that has nothing to do with their kickoffs. */
 async function playSeason(plans) {
-  const league = await smallLeague(server, { teams: 3 });
+  const squad = (team) =>
+    ["men", "women", "men"].map((gender, jersey) => ({ name: `${team} ${jersey}`, gender, jersey }));
+  const league = await buildLeague(server.origin, {
+    teams: ["Hawks", "Owls", "Bears"].map((name) => ({ name, listed: squad(name) })),
+  });
   const people = league.teams.flatMap((team) =>
-    team.players.map((user, place) => ({ user, team, gender: place === 1 ? "women" : "men" })),
+    team.listed.map(({ id, jersey }) => ({ id, team, gender: jersey === 1 ? "women" : "men" })),
   );
-  const games = [];
-  for (const [number, { plays, absent }] of plans.entries()) {
-    const sides = [nth(league.teams, number), nth(league.teams, number + 1)];
-    const fixture = { home: sides[0], away: sides[1], kickoff: server.now() - (90 - number) * MINUTE };
-    const scripted = ({ type, side, who }) => [
-      type,
-      sides[side].id,
-      ...who.slice(0, WORTH[type].length).map((place) => sides[side].players[place].id),
-    ];
-    games.push({ fixture, scripted, plays, absent: absent.map((chosen) => nth(people, chosen).user.id) });
+  const season = { ...league, desk: awardDesk(league), people, games: [], awards: [] };
+  const now = server.now();
+  for (const numbers of [
+    [0, 1],
+    [2, 3],
+  ]) {
+    const fixtures = numbers.map((number) => ({
+      home: nth(league.teams, number),
+      away: nth(league.teams, number + 1),
+      kickoff: now - plans[number].hoursAgo * 60 * MINUTE,
+    }));
+    const day = await league.addMatchDay(fixtures);
+    for (const [place, { home, away, kickoff }] of fixtures.entries()) {
+      const [{ plays, absent, hasWalkOn }, { id }] = [plans[numbers[place]], day.games[place]];
+      const marks = [home, away].flatMap((team) =>
+        team.listed.map((player) => ({ userId: player.id, teamId: team.id, present: true })),
+      );
+      for (const chosen of absent) nth(marks, chosen).present = false;
+      if (hasWalkOn)
+        marks.push({ userId: `walk-on-${id}`, teamId: home.id, present: true, jersey: 23, walkOn: true });
+      const driver = Object.assign(await ApiGameDriver.open(league.admin, id), {
+        lastTap: now - (60 - 10 * numbers[place]) * MINUTE,
+      });
+      const game = { driver, day, kickoff, teamIds: [home.id, away.id], marks, plays: [] };
+      await checkIn(season, game, marks);
+      await driver.act({ kind: "start" });
+      for (const next of plays) await record(game, next);
+      await finish(game);
+      season.games.push(game);
+    }
   }
-  const days = [
-    await league.addMatchDay(games.slice(0, 2).map(({ fixture }) => fixture)),
-    await league.addMatchDay(games.slice(2).map(({ fixture }) => fixture)),
+  const scopes = [season.games[0], season.games[2], undefined];
+  return { ...season, slots: scopes.flatMap((scope) => CATEGORIES.map((category) => ({ scope, category }))) };
+}
+
+const gamesIn = ({ games }, scope, states = ["final"]) =>
+  games.filter(({ state, day }) => states.includes(state) && (!scope || day === scope.day));
+
+function expectedList(season, { scope, category }) {
+  const isListed = ({ userId }) =>
+    season.people.some(({ id, fixed }) => id === userId && [fixed, "mixed"].includes(category)) &&
+    !season.awards.some((award) => award.userId === userId);
+  return ranked(linesOf(gamesIn(season, scope)).filter(isListed));
+}
+
+async function take(season, { kind, first, second, third, play: added }) {
+  const { admin, desk, seasonId, awards } = season;
+  const [person, game, slot] = [
+    nth(season.people, second),
+    nth(season.games, first),
+    nth(season.slots, first),
   ];
-  for (const [number, { id }] of days.flatMap((day) => day.games).entries()) {
-    const game = Object.assign(games[number], { driver: await ApiGameDriver.open(league.admin, id) });
-    await (await game.driver.begin(game.absent)).finish(game.plays.map(game.scripted), league.admin);
-  }
-  const slots = [...days.map(({ id }) => id), undefined].flatMap((matchDayId) =>
-    CATEGORIES.map((category) => ({ seasonId: league.seasonId, matchDayId, category })),
-  );
-  const awards = async () =>
-    (await league.admin.call(endpoints.awards, { query: { seasonId: league.seasonId } })).awards;
-  return { admin: league.admin, people, games, slots, awards };
-}
-
-async function take({ admin, people, games, slots, awards }, { kind, first, second, third, play: added }) {
-  const person = nth(people, second);
-  const { driver, scripted } = nth(games, first);
+  const { id: userId, team } = person;
   if (kind === "award") {
-    const { candidates } = await admin.call(endpoints.candidates, { query: nth(slots, first) });
-    const rating = candidates.find(({ userId }) => userId === person.user.id)?.rating ?? 0;
-    await admin.attempt(endpoints.giveAward, {
-      body: { ...nth(slots, first), userId: person.user.id, rating },
+    const rating = expectedList(season, slot).find((row) => row.userId === userId)?.rating;
+    const isOpen =
+      !awards.some((award) => award.slot === slot) && gamesIn(season, slot.scope, ["live"]).length === 0;
+    const { status, body } = await admin.attempt(endpoints.giveAward, {
+      body: { ...desk.slot(slot.scope, slot.category), userId, rating: rating ?? 0 },
     });
+    expect(status).toBe(isOpen && rating !== undefined ? 200 : 409);
+    if (status === 200) awards.push({ id: body.id, userId, slot, list: expectedList(season, slot) });
   } else if (kind === "revoke") {
-    await admin.attempt(endpoints.revokeAward, {
-      params: { id: nth(await awards(), first)?.id ?? "none" },
-      body: { reason: "Random" },
-    });
+    for (const award of awards.splice(first % 4, 1)) await desk.revoke(award);
   } else if (kind === "remove") {
-    await person.team.coach.call(endpoints.dropPlayer, {
-      params: { id: person.team.id, userId: person.user.id },
-    });
-  } else if (kind === "gender") {
-    person.gender = nth(GENDERS, third);
-    await person.user.call(endpoints.saveProfile, {
-      body: { displayName: person.user.name, gender: person.gender },
-    });
+    await team.coach.call(endpoints.dropPlayer, { params: { id: team.id, userId } });
+  } else if (kind === "gender" || kind === "adopt") {
+    const body = { gender: (person.gender = nth(GENDERS, third)) };
+    await team.coach.call(endpoints.editListedPlayer, { params: { id: userId }, body });
+    if (kind === "gender" || !person.fixed) return;
+    await admin.call(endpoints.adoptCategory, { params: { id: seasonId, userId }, body });
+    person.fixed = person.gender;
   } else {
-    await driver.act({ kind: "reopen", reason: "Random" });
-    if (kind === "void") return driver.act({ kind: "cancel" });
-    const { plays, attendance } = await driver.sheet();
-    const { userId, teamId, present } = nth(attendance, second);
-    if (third % 3 === 0)
-      await driver.act({ kind: "attendance", marks: [{ userId, teamId, present: !present }] });
-    if (third % 2 === 0 && plays.length > 0)
-      await driver.act({ kind: "undo", playClientId: nth(plays, second).clientId });
-    await driver.finish([scripted(added)], admin);
+    if (game.state !== "live") await game.driver.act({ kind: "reopen", reason: "Random" });
+    game.state = kind === "void" ? "cancelled" : "live";
+    if (kind === "void") await game.driver.act({ kind: "cancel" });
+    if (kind !== "correct") return;
+    const [mark, struck] = [nth(game.marks, second), nth(game.plays, second)];
+    if (third % 3 === 0) await checkIn(season, game, [Object.assign(mark, { present: !mark.present })]);
+    if (third % 2 === 0 && struck) {
+      await game.driver.act({ kind: "undo", playClientId: struck.clientId });
+      struck.undone = true;
+    }
+    await record(game, added);
+    await finish(game);
   }
-  return undefined;
 }
 
-async function check({ admin, people, games, slots, awards }) {
-  const standing = (await awards()).filter(({ revokedAt }) => revokedAt === null);
-  const holders = standing.map(({ userId }) => userId);
-  expect(new Set(holders).size).toBe(standing.length);
-  expect(new Set(standing.map(({ matchDayId, category }) => matchDayId + category)).size).toBe(
-    standing.length,
-  );
+const byPlayer = (rows, ...more) =>
+  Object.fromEntries(rows.map((row) => [row.userId, figuresOf(row, ...more)]));
 
-  const sheets = await Promise.all(games.map(({ driver }) => driver.sheet()));
-  for (const slot of slots) {
-    const fits = (userId) =>
-      slot.category === "mixed" || people.find(({ user }) => user.id === userId).gender === slot.category;
-    const inScope = sheets.filter(({ matchDayId }) => !slot.matchDayId || matchDayId === slot.matchDayId);
-    const { candidates } = await admin.call(endpoints.candidates, { query: slot });
-    const listed = candidates.map(
-      ({ rank, userId, rating, gamesPresent }) => `${rank} ${userId} ${rating} ${gamesPresent}`,
+async function checkStats(season, by) {
+  const { admin, seasonId, teams } = season;
+  const finals = gamesIn(season);
+  const lines = linesOf(finals);
+  for (const game of season.games)
+    expect(byPlayer((await game.driver.sheet()).stats)).toEqual(
+      byPlayer(linesOf(game.state === "cancelled" ? [] : [game])),
     );
-    expect(listed.toSorted()).toEqual(
-      recount(inScope, (userId) => fits(userId) && !holders.includes(userId)),
-    );
-    expect(candidates.map(({ rank }) => rank)).toEqual(
-      candidates.map(({ rank }) => rank).sort((a, b) => a - b),
+
+  for (const { id } of season.people) {
+    const { stats } = await admin.call(endpoints.playerPage, { params: { id }, query: { seasonId } });
+    const own = (games) => linesOf(games).filter(({ userId }) => userId === id);
+    expect(stats.totals).toEqual(figuresOf(own(finals)[0] ?? {}, "gamesPresent"));
+    expect(Object.fromEntries(stats.games.map((line) => [line.gameId, figuresOf(line)]))).toEqual(
+      Object.fromEntries(
+        gamesIn(season, undefined, ["final", "live"]).flatMap((game) =>
+          own([game]).map((line) => [game.driver.id, figuresOf(line)]),
+        ),
+      ),
     );
   }
-  for (const { matchDayId, userId, ratingNow } of standing) {
-    const [line = "0 0 0"] = recount(
-      sheets.filter((sheet) => !matchDayId || sheet.matchDayId === matchDayId),
-      (id) => id === userId,
+
+  for (const [place, { id }] of teams.entries()) {
+    const team = await admin.call(endpoints.teamStats, { params: { id }, query: { seasonId } });
+    const { first } = await admin.call(endpoints.comparison, {
+      query: { seasonId, firstTeamId: id, secondTeamId: nth(teams, place + 1).id },
+    });
+    expect([team.totals, first.stats]).toEqual(Array(2).fill(teamTotalsOf(finals, id)));
+    expect([team.record, first]).toMatchObject(Array(2).fill(recordOf(finals, id)));
+    expect(byPlayer(team.players, "gamesPresent")).toEqual(
+      byPlayer(
+        lines.filter(({ teamId }) => teamId === id),
+        "gamesPresent",
+      ),
     );
-    expect(ratingNow).toBe(Number(line.split(" ")[2]));
   }
-  return standing.length;
+
+  const { players } = await admin.call(endpoints.leaders, { params: { id: seasonId }, query: { by } });
+  const leaders = lines.map((line) => ({
+    ...line,
+    games: line.gamesPresent,
+    rank: 1 + lines.filter((other) => other[by] > line[by]).length,
+  }));
+  expect(byPlayer(players, "games", "rank")).toEqual(byPlayer(leaders, "games", "rank"));
+  expect(players).toEqual(players.toSorted((a, b) => a.rank - b.rank));
+  for (const { userId, award } of players)
+    expect(award?.id).toBe(season.awards.find((held) => held.userId === userId)?.id);
 }
 
-test("in random seasons no player holds two awards, no slot has two, and every list equals a recount from the plays", async () => {
+async function checkAwards(season) {
+  const { desk, awards } = season;
+  for (const slot of season.slots) {
+    const { candidates } = await desk.listOf(slot.scope, slot.category);
+    expect(byPlayer(candidates, "gamesPresent", "rank")).toEqual(
+      byPlayer(expectedList(season, slot), "gamesPresent", "rank"),
+    );
+    expect(candidates).toEqual(candidates.toSorted((a, b) => a.rank - b.rank));
+  }
+  for (const { id, userId, slot, list } of awards) {
+    const { award, stats, listed, rows, passedOver } = await desk.explain({ id });
+    const won = list.find((row) => row.userId === userId);
+    expect([stats, listed, rows.find(({ isWinner }) => isWinner).rank, passedOver.length > 0]).toEqual([
+      figuresOf(won),
+      list.length,
+      won.rank,
+      won.rank > 1,
+    ]);
+    if (gamesIn(season, slot.scope, ["live"]).length > 0) continue;
+    expect(award.ratingNow).toBe(byPlayer(linesOf(gamesIn(season, slot.scope)))[userId]?.rating ?? 0);
+  }
+}
+
+test("in random seasons, every figure on every screen equals a recount from the plays alone", async () => {
   let mostHeld = 0;
-  const season = fc.asyncProperty(
+  const seasons = fc.asyncProperty(
     fc.array(gamePlan, { minLength: 4, maxLength: 4 }),
-    fc.array(step, { minLength: 20, maxLength: 20 }),
+    fc.array(step, { minLength: 24, maxLength: 24 }),
     async (plans, steps) => {
-      const played = await playSeason(plans);
-      for (const next of steps) {
-        await take(played, next);
-        mostHeld = Math.max(mostHeld, await check(played));
+      const season = await playSeason(plans);
+      for (const [count, next] of steps.entries()) {
+        await take(season, next);
+        mostHeld = Math.max(mostHeld, season.awards.length);
+        if (count % 3 === 2)
+          await Promise.all([checkStats(season, nth(FIGURES, next.third)), checkAwards(season)]);
       }
     },
   );
-  await fc.assert(season, { seed: 20_270_106, numRuns: 8, endOnFailure: true });
+  await fc.assert(seasons, { seed: 20_270_106, numRuns: 8, endOnFailure: true });
   expect(mostHeld).toBeGreaterThan(2);
 });

@@ -89,7 +89,7 @@ async function changesBehindFlag(db: Kysely<unknown>, award: OldAward) {
   const { rows } = await sql<{ cause: string }>`
     select distinct min(case when text like '% was reopened: %' then 'correction' else 'gamesAdded' end) as cause
     from "feedItems" join games on games.id = "refId"
-    where games."seasonId" = ${seasonId} and "matchDayId" = coalesce(${matchDayId}, "matchDayId")
+    where games."seasonId" = ${seasonId} and games."matchDayId" = coalesce(${matchDayId}, games."matchDayId")
       and type = 'result' and text not like '% won by forfeit.' and "createdAt" > ${awardedAt}
     group by games.id order by cause`.execute(db);
   const finding = { ratingNow, leaderChanged: leaderChanged === 1, otherCategory: false };
