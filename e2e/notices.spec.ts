@@ -58,7 +58,7 @@ test("a referee's notification reaches its game offline, and none interrupts the
   link.set("down");
   await press(page, "Notifications");
   await press(page, /^You referee Hawks v Owls on match day 1/);
-  await press(page, /recorder/i);
+  await press(page, "Record this game");
   await see(page, "Check-in");
 
   await newGame();
