@@ -1,4 +1,4 @@
-import { readFileSync, rmSync } from "node:fs";
+import { copyFileSync, readFileSync, rmSync } from "node:fs";
 import { build } from "esbuild";
 
 const { dependencies } = JSON.parse(readFileSync("package.json", "utf8"));
@@ -14,3 +14,4 @@ await build({
   target: "node20",
   external: Object.keys(dependencies),
 });
+copyFileSync("server/src/features/photo/portrait-process.mjs", "dist/server/portrait-process.mjs");

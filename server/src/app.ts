@@ -1,7 +1,7 @@
 import { endpoints, LIMITS, notFound } from "@flag-league/domain";
 import fastifyCompress from "@fastify/compress";
 import Fastify, { LogController, type FastifyInstance } from "fastify";
-import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import { serializerCompiler } from "fastify-type-provider-zod";
 import { createAccessTokens } from "./platform/http/access-tokens";
 import { photoRoutes } from "./features/photo/routes";
 import { accountRoutes } from "./features/account/routes";
@@ -12,6 +12,7 @@ import { recordingRoutes } from "./features/recording/routes";
 import { identityRoutes } from "./features/identity/routes";
 import { homeRoutes } from "./features/home/routes";
 import { answerError } from "./platform/http/errors";
+import { readJsonBodies } from "./platform/http/json-bodies";
 import { createRouter } from "./platform/http/router";
 import { createThrottles } from "./platform/http/throttles";
 import { serveWebApp } from "./platform/http/web-app";
@@ -60,13 +61,6 @@ export type AppOptions = {
   prepare?: (app: FastifyInstance) => unknown;
 };
 
-function acceptEmptyJsonBodies(app: FastifyInstance): void {
-  const parseJson = app.getDefaultJsonParser("error", "error");
-  app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body: string, done) =>
-    body === "" ? done(null, undefined) : parseJson(request, body, done),
-  );
-}
-
 export async function buildApp(
   store: Store,
   settings: Settings,
@@ -84,11 +78,10 @@ export async function buildApp(
     routerOptions: { maxParamLength: HEADER_BYTES },
     frameworkErrors: answerError,
   });
-  app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((_request, reply) => reply.status(404).send(notFound("address").toBody()));
-  acceptEmptyJsonBodies(app);
+  readJsonBodies(app);
   if (settings.logLevel === "debug") {
     app.addHook("onResponse", async ({ log, method, routeOptions }, { statusCode, elapsedTime }) =>
       log.debug({ method, route: routeOptions.url, statusCode, elapsedTime }, "request"),

@@ -43,7 +43,10 @@ const BAD_VALUES = [
   ...BAD_NUMBERS,
 ];
 
-let user, known;
+/** Tried in turn where a field's name and type do not say what it takes. */
+const OTHER_GOOD_VALUES = ["5", "ABCDEFGHJKMN", "live", "2027-03-21", "2027-03-21T10:00:00Z", 30, undefined];
+
+let user, known, idsByPath;
 
 /** One user is admin, coach and player, so that the input gets past every access check. */
 beforeAll(async () => {
@@ -58,16 +61,17 @@ beforeAll(async () => {
     body: { seasonId, matchDayId: final.day.id, category: "men", userId, rating: 6 },
   });
   const [registration] = (await admin.call(endpoints.registrations, { query: { seasonId } })).registrations;
+  idsByPath = {
+    leagues: leagueId,
+    seasons: seasonId,
+    teams: hawks.id,
+    games: live.id,
+    players: userId,
+    awards: award.id,
+    registrations: registration.id,
+    "match-days": final.day.id,
+  };
   known = {
-    ids: {
-      leagues: leagueId,
-      seasons: seasonId,
-      teams: hawks.id,
-      games: live.id,
-      players: userId,
-      awards: award.id,
-      registrations: registration.id,
-    },
     ...{
       leagueId,
       seasonId,
@@ -135,12 +139,25 @@ function withValueAt(value, [key, ...rest], bad) {
 
 const partsOf = (endpoint) => ["params", "query", "body"].filter((part) => endpoint[part]);
 
+function withValidFields(schema, sample) {
+  const faultsOf = (value) => schema.safeParse(value).error?.issues.map(({ path }) => path) ?? [];
+  return faultsOf(sample).reduce(
+    (value, path) =>
+      OTHER_GOOD_VALUES.map((other) => withValueAt(value, path, other)).find(
+        (mended) => !faultsOf(mended).map(String).includes(String(path)),
+      ) ?? value,
+    sample,
+  );
+}
+
 /** Returns a maker of good input, with new ids each time. */
 function goodInputsOf(endpoint) {
   const schemas = partsOf(endpoint).map((part) => [part, z.toJSONSchema(endpoint[part], { io: "input" })]);
   return () => {
-    const input = Object.fromEntries(schemas.map(([part, schema]) => [part, sampleOf(schema, part)]));
-    if (input.params?.id) input.params.id = known.ids[endpoint.path.split("/")[1]] ?? "none";
+    const input = Object.fromEntries(
+      schemas.map(([part, schema]) => [part, withValidFields(endpoint[part], sampleOf(schema, part))]),
+    );
+    if (input.params?.id) input.params.id = idsByPath[endpoint.path.split("/")[1]] ?? "none";
     return input;
   };
 }

@@ -13,9 +13,16 @@ export async function startServer(settings: Settings, options: AppOptions & { cl
     await stopTimers();
     await store.close();
   });
+
+  /** Requests under way get a moment to finish. A socket that has yet to send one would be waited for for minutes. */
+  function stop(graceMs = 2000): Promise<void> {
+    const cutOff = setTimeout(() => app.server.closeAllConnections(), graceMs);
+    return app.close().finally(() => clearTimeout(cutOff));
+  }
+
   try {
-    const origin = await app.listen({ port: settings.port, host: settings.host });
-    return { origin, app, store, stop: () => app.close() };
+    const origin = await app.listen({ port: settings.port, host: settings.host, backlog: 4096 });
+    return { origin, app, store, stop };
   } catch (error) {
     await app.close();
     throw error;

@@ -1,17 +1,8 @@
-import {
-  chmodSync,
-  closeSync,
-  copyFileSync,
-  existsSync,
-  fsyncSync,
-  mkdirSync,
-  openSync,
-  renameSync,
-  rmSync,
-} from "node:fs";
-import { dirname, resolve } from "node:path";
+import { copyFileSync, existsSync, renameSync } from "node:fs";
+import { resolve } from "node:path";
 import Database from "better-sqlite3";
 import { sqliteFileIn } from "../platform/database/sqlite";
+import { copyDatabase, writeWhole } from "../platform/database/sqlite-copies";
 import type { Settings } from "../platform/settings";
 
 function databaseFileOf({ databaseUrl, dataDir }: Settings, postgresTool: string): string {
@@ -32,35 +23,13 @@ function withConnection<Result>(
   }
 }
 
-function syncToDisk(path: string): void {
-  const descriptor = openSync(path, "r");
-  fsyncSync(descriptor);
-  closeSync(descriptor);
-}
-
-/** The file appears whole and private, or not at all. */
-function writeWhole(target: string, fill: (draft: string) => void): void {
-  const draft = `${target}.partial`;
-  mkdirSync(dirname(target), { recursive: true, mode: 0o700 });
-  closeSync(openSync(draft, "w", 0o600));
-  try {
-    fill(draft);
-    chmodSync(draft, 0o600);
-    syncToDisk(draft);
-    renameSync(draft, target);
-    syncToDisk(dirname(target));
-  } finally {
-    rmSync(draft, { force: true });
-  }
-}
-
 /** Copies one moment of the database, photos and signing key included, while the server goes on writing. */
 export function backup(settings: Settings, path: string): void {
   const [source, target] = [databaseFileOf(settings, "pg_dump"), resolve(path)];
   if (!existsSync(source))
     throw new Error(`There is no database at ${source}. Set DATA_DIR as the server has it.`);
   if (existsSync(target)) throw new Error(`${target} already exists. Name a new file.`);
-  writeWhole(target, (draft) => withConnection(source, {}, (db) => db.prepare("vacuum into ?").run(draft)));
+  withConnection(source, {}, (db) => copyDatabase(db, target));
   console.log(`Backed up to ${target}`);
 }
 

@@ -12,11 +12,9 @@ export function useTestServer({ env = {}, prepare } = {}) {
   let running;
 
   async function start(port = "0") {
-    running = await startServer(readSettings({ ...database.env, PORT: port, ...env }), {
-      clock: server.now,
-      prepare,
-    });
-    Object.assign(server, { origin: running.origin, store: running.store, db: running.store.db });
+    const settings = readSettings({ ...database.env, PORT: port, ...env });
+    running = await startServer(settings, { clock: server.now, prepare });
+    Object.assign(server, { settings, origin: running.origin, store: running.store, db: running.store.db });
   }
 
   const server = {
@@ -28,8 +26,8 @@ export function useTestServer({ env = {}, prepare } = {}) {
     },
     travel: (milliseconds) => server.travelTo(server.now() + milliseconds),
     async restart() {
-      await running.stop();
-      // Lets fetch notice that its kept-alive sockets have closed.
+      await running.stop(0);
+      // Lets clients notice that their kept-alive sockets have closed.
       await setTimeout(100);
       await start(new URL(server.origin).port);
     },
@@ -40,7 +38,7 @@ export function useTestServer({ env = {}, prepare } = {}) {
     await start();
   });
   afterAll(async () => {
-    await running.stop();
+    await running.stop(0);
     database.remove();
   });
   return server;

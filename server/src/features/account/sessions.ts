@@ -9,10 +9,24 @@ import { rolesOf } from "./roles";
 /** A sign-in ends after this long unused. It outlasts a break between seasons. */
 const IDLE_LIMIT_MS = 365 * DAY_MS;
 
+/** Past this many, a new sign-in ends the one that has gone unused the longest. */
+export const MOST_SESSIONS = 1000;
+
 /** Returns the refresh token. It never rotates, so a refresh whose reply is lost can be sent again. */
 export async function beginSession({ db, now }: Tx, userId: string): Promise<string> {
   const refreshToken = newSecret();
-  await db.deleteFrom("sessions").where("userId", "=", userId).where("expiresAt", "<=", now).execute();
+  const surplus = db
+    .selectFrom("sessions")
+    .select("id")
+    .where("userId", "=", userId)
+    .orderBy("expiresAt", "desc")
+    .limit(MOST_SESSIONS)
+    .offset(MOST_SESSIONS - 1);
+  await db
+    .deleteFrom("sessions")
+    .where("userId", "=", userId)
+    .where((eb) => eb("expiresAt", "<=", now).or("id", "in", surplus))
+    .execute();
   await db
     .insertInto("sessions")
     .values({

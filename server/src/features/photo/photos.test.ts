@@ -1,3 +1,4 @@
+import { request } from "node:http";
 import { API_BASE_PATH, endpoints, LIMITS } from "@flag-league/domain";
 import sharp from "sharp";
 import { expect, test } from "vitest";
@@ -6,6 +7,7 @@ import { newUser } from "../../testing/small-league";
 import { useTestServer } from "../../testing/test-server";
 
 const server = useTestServer();
+const FILE_PART = '--x\r\ncontent-disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\n';
 const download = (user, path) =>
   fetch(server.origin + path, { headers: { authorization: `Bearer ${user.session.accessToken}` } });
 
@@ -46,6 +48,7 @@ test.each([
   ["application/json", "{}"],
   ["multipart/form-data", "no boundary"],
   ["multipart/form-data; boundary=x", "--x\r\ncut short"],
+  ["multipart/form-data; boundary=x", `${FILE_PART}cut short`],
 ])("a %s body without a file is refused", async (type, body) => {
   const headers = {
     authorization: `Bearer ${(await newUser(server)).session.accessToken}`,
@@ -55,4 +58,26 @@ test.each([
     (await fetch(server.origin + API_BASE_PATH + endpoints.savePhoto.path, { method: "PUT", headers, body }))
       .status,
   ).toBe(400);
+});
+
+test("stalled uploads hold up nobody else, are limited, and free their places when they are cut", async () => {
+  const [user, other] = [await newUser(server), await newUser(server)];
+  const headers = {
+    authorization: `Bearer ${user.session.accessToken}`,
+    "content-type": "multipart/form-data; boundary=x",
+  };
+  const url = server.origin + API_BASE_PATH + endpoints.savePhoto.path;
+  const stalled = [];
+  const stallOneMoreAndProbe = async () => {
+    stalled.push(request(url, { method: "PUT", headers }).on("error", () => undefined));
+    stalled.at(-1).write(`${FILE_PART}the first bytes`);
+    return (await user.attempt(endpoints.savePhoto)).body.code;
+  };
+  await expect.poll(stallOneMoreAndProbe, { timeout: 20_000 }).toBe("server_busy");
+  expect((await uploadPhoto(other)).status).toBe(200);
+
+  for (const upload of stalled) upload.destroy();
+  const uploadAll = () =>
+    Promise.all(Array.from({ length: LIMITS.uploadsPerUser }, async () => (await uploadPhoto(user)).status));
+  await expect.poll(uploadAll, { timeout: 20_000 }).toEqual(Array(LIMITS.uploadsPerUser).fill(200));
 });

@@ -1,89 +1,56 @@
 import fastifyMultipart from "@fastify/multipart";
-import { badInput, endpoints, LIMITS } from "@flag-league/domain";
-import type { FastifyInstance, FastifyRequest } from "fastify";
-import type * as z from "zod";
+import { endpoints, LIMITS, type Actor } from "@flag-league/domain";
+import type { FastifyInstance } from "fastify";
 import { found } from "../../platform/http/access";
 import type { Router } from "../../platform/http/router";
 import { newId } from "../../platform/ids";
 import { requireAcquaintance } from "../account/people";
-import { changeProfile } from "../account/profile";
+import { changeProfile, profileChanged } from "../account/profile";
+import { toPortrait } from "./portrait";
+import { createUploads } from "./upload";
 
-const PHOTO_SIDE = 512;
-const PHOTO_FORMATS = ["Jpeg", "Png", "Webp", "Nsgif", "Heif"];
-
-/** Loaded on first use, since libvips takes more memory than the rest of an idle server. */
-async function loadSharp() {
-  const { default: sharp } = await import("sharp");
-  sharp.cache(false);
-  // An SVG or a PDF is a program of sorts, and no photo.
-  sharp.block({ operation: ["VipsForeignLoad"] });
-  sharp.unblock({ operation: PHOTO_FORMATS.map((format) => `VipsForeignLoad${format}Buffer`) });
-  return sharp;
-}
-
-/** Turns the picture upright and square. sharp writes none of the original's metadata, its location included. */
-async function toPortrait(upload: Buffer): Promise<Buffer> {
-  const sharp = await loadSharp();
-  try {
-    const image = sharp(upload, { limitInputPixels: LIMITS.photoPixels, autoOrient: true });
-    return await image.resize(PHOTO_SIDE, PHOTO_SIDE).webp().toBuffer();
-  } catch (error) {
-    if (String(error).includes("pixel limit")) {
-      throw badInput(
-        "too_many_pixels",
-        `A photo can have at most ${LIMITS.photoPixels / 1e6} megapixels.`,
-        "photo",
-      );
-    }
-    throw badInput("not_an_image", "That file is not an image. Choose a JPEG, PNG or WebP photo.", "photo");
-  }
-}
-
-async function uploadOf(request: FastifyRequest): Promise<Buffer> {
-  const missing = badInput("no_file", "Send the photo as the one file of a multipart form.", "photo");
-  try {
-    const file = await request.file();
-    if (file) return await file.toBuffer();
-  } catch (error) {
-    if ((error as { statusCode?: number }).statusCode === 413) throw error;
-  }
-  throw missing;
-}
+const PHOTO_FILE = {
+  method: "GET",
+  path: "/photos/:id",
+  summary: "A profile photo, as WebP",
+  params: endpoints.player.params,
+} as const;
 
 export async function photoRoutes(
   app: FastifyInstance,
   { route, rawRoute, store, throttles }: Router,
 ): Promise<void> {
-  await app.register(fastifyMultipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 0 } });
+  await app.register(fastifyMultipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 0 }, throwFileSizeLimit: false });
+  const withUpload = createUploads();
 
-  const replacePhoto = (userId: string, image?: Buffer) =>
-    store.write(async ({ db, lock }) => {
-      await lock("user", userId);
-      const photoId = image ? newId() : null;
-      await db.deleteFrom("photos").where("userId", "=", userId).execute();
-      if (image && photoId) await db.insertInto("photos").values({ id: photoId, userId, image }).execute();
-      return changeProfile(db, userId, { photoId });
+  const replacePhoto = (actor: Actor, image?: Buffer) =>
+    store.write(async (tx) => {
+      const { userId } = actor;
+      await tx.lock("user", userId);
+      await tx.db.deleteFrom("photos").where("userId", "=", userId).execute();
+      const id = newId();
+      const profile = await changeProfile(tx.db, userId, { photoId: image ? id : null });
+      // An account that was deleted during the upload has taken no photo.
+      if (image && profile.photoUrl) await tx.db.insertInto("photos").values({ id, userId, image }).execute();
+      profileChanged(tx, actor);
+      return profile;
     });
 
   route(endpoints.savePhoto, async ({ actor, request }) => {
     await throttles.spend("photosPerUser", actor.userId);
-    return replacePhoto(actor.userId, await toPortrait(await uploadOf(request)));
+    const portrait = await store.turns.standAside(() => withUpload(request, actor.userId, toPortrait));
+    return replacePhoto(actor, portrait);
   });
 
-  route(endpoints.removePhoto, ({ actor }) => replacePhoto(actor.userId));
+  route(endpoints.removePhoto, ({ actor }) => replacePhoto(actor));
 
-  rawRoute({
-    method: "GET",
-    url: "/photos/:id",
-    schema: { summary: "A profile photo, as WebP", params: endpoints.player.params },
-    async handler({ params, caller }, reply) {
-      const { id } = params as z.output<typeof endpoints.player.params>;
-      const photo = found(
-        await store.db.selectFrom("photos").selectAll().where("id", "=", id).executeTakeFirst(),
-        "photo",
-      );
-      await requireAcquaintance(store.db, caller, photo.userId);
-      return reply.type("image/webp").header("cache-control", "private, max-age=86400").send(photo.image);
-    },
+  rawRoute(PHOTO_FILE, async ({ params, actor }, reply) => {
+    const photo = found(
+      await store.db.selectFrom("photos").selectAll().where("id", "=", params.id).executeTakeFirst(),
+      "photo",
+    );
+    await requireAcquaintance(store.db, actor, photo.userId);
+    reply.type("image/webp").header("cache-control", "private, max-age=86400");
+    return photo.image;
   });
 }

@@ -21,11 +21,15 @@ const MIGRATIONS = {
   "008-upkeep": upkeep,
 };
 
-export async function migrate(db: Db, dialect: Dialect): Promise<void> {
+/** Calls `beforeUpgrade` if the database holds an earlier release's data, before changing it. */
+export async function migrate(db: Db, dialect: Dialect, beforeUpgrade?: (nextMigration: string) => void): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, up]) => [name, { up: (on: Kysely<unknown>) => up(on, dialect) }]),
   );
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const known = await migrator.getMigrations();
+  const next = known.find(({ executedAt }) => !executedAt);
+  if (next && next !== known[0]) beforeUpgrade?.(next.name);
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;
 }

@@ -1,83 +1,61 @@
-import { Kysely, PostgresDialect, sql } from "kysely";
+import { Socket } from "node:net";
+import { Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
-import type { Change, ChangeListener, Engine, EngineTransaction } from "./engine";
-import { advisoryLocks, LockedOutOfOrder } from "./locks";
+import type { Turns } from "../turns";
+import type { ChangeListener, Engine } from "./engine";
 import { migrate } from "./migrate";
+import { listenForChanges } from "./postgres-changes";
+import { postgresCommits } from "./postgres-commit";
 import type { Tables } from "./tables";
 
-const CHANNEL = "flag_league";
-const RELISTEN_MS = 1000;
+const DIALECT = { serial: "bigint generated always as identity primary key", bytes: "bytea", clustered: "" };
+
+/** A connection can die without a word. Each end gives up on the other after this long. */
+const SILENCE_MS = 8000;
+
+/** With these the database ends a dead process's transaction, and so frees its locks. */
+const GIVE_UP_ON_US = `
+  set idle_in_transaction_session_timeout = ${SILENCE_MS};
+  set tcp_user_timeout = ${SILENCE_MS};
+  set tcp_keepalives_idle = 4; set tcp_keepalives_interval = 2; set tcp_keepalives_count = 2;`;
+
+const SHORT_QUERIES = `set statement_timeout = ${SILENCE_MS};`;
+
+/** A write that waits longer for a row starts again. So it sits on no connection, and no deadlock lasts. */
+const SHORT_WAITS = `set lock_timeout = 10;`;
 
 // Counts and sums would arrive as strings.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-/** Hears every process's changes on a connection of its own, and gets it back when it drops. */
-async function listen(config: pg.ClientConfig, onChange: ChangeListener): Promise<() => Promise<void>> {
-  let client: pg.Client;
-  let retry: NodeJS.Timeout | undefined;
-  let stopped = false;
-
-  async function connect(): Promise<void> {
-    client = new pg.Client(config);
-    client.on("notification", ({ payload }) => onChange(JSON.parse(payload ?? "") as Change));
-    // An error is always followed by "end".
-    client.on("error", () => undefined);
-    client.on("end", () => {
-      if (!stopped) retry = setTimeout(() => connect().catch(() => client.end()), RELISTEN_MS);
-    });
-    await client.connect();
-    await client.query(`listen ${CHANNEL}`);
-    onChange({ kind: "gap" });
-  }
-
-  await connect();
-  return () => {
-    stopped = true;
-    clearTimeout(retry);
-    return client.end();
-  };
+function socketThatGivesUp(): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(SILENCE_MS, () => socket.destroy(new Error("PostgreSQL stopped answering.")));
 }
 
-async function commit<Result>(
-  pool: Kysely<Tables>,
-  work: (transaction: EngineTransaction) => Promise<Result>,
-  firstLocks: string[] = [],
-): Promise<Result> {
-  try {
-    return await pool.transaction().execute(async (db) => {
-      const payloads: string[] = [];
-      const lock = await advisoryLocks(db, firstLocks);
-      const result = await work({ db, lock, publish: (change) => payloads.push(JSON.stringify(change)) });
-      if (payloads.length > 0) {
-        await sql`select pg_notify(${CHANNEL}, text) from unnest(${payloads}::text[]) as text`.execute(db);
-      }
-      return result;
-    });
-  } catch (error) {
-    if (error instanceof LockedOutOfOrder) return commit(pool, work, error.keys);
-    throw error;
-  }
-}
-
-export async function openPostgres(connectionString: string, onChange: ChangeListener): Promise<Engine> {
-  const config = { connectionString, connectionTimeoutMillis: 5000, keepAlive: true };
-  const pool = new pg.Pool(config);
-  // A connection that drops fails its own query. Unheard, its error event would end the process as well.
+function openPool(config: pg.PoolConfig, sessionSettings: string): Kysely<Tables> {
+  const pool = new pg.Pool({ ...config, onConnect: (client) => client.query(sessionSettings) });
+  // A connection that drops fails its own query. With no listener, its error event would end the process as well.
   pool.on("error", () => undefined).on("connect", (client) => client.on("error", () => undefined));
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-  await migrate(db, {
-    serial: "bigint generated always as identity primary key",
-    bytes: "bytea",
-    clustered: "",
-  });
-  const stopListening = await listen(config, onChange);
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}
 
+export async function openPostgres(
+  connectionString: string,
+  onChange: ChangeListener,
+  turns: Turns,
+): Promise<Engine> {
+  const patient = { connectionString, connectionTimeoutMillis: 5000 };
+  // A migration may rightly be silent for minutes, or wait for another process's.
+  const migrating = openPool(patient, GIVE_UP_ON_US);
+  await migrate(migrating, DIALECT).finally(() => migrating.destroy());
+
+  const config = { ...patient, stream: socketThatGivesUp, idleTimeoutMillis: 5000, max: 8 };
+  const reads = openPool(config, GIVE_UP_ON_US + SHORT_QUERIES);
+  const writes = openPool(config, GIVE_UP_ON_US + SHORT_QUERIES + SHORT_WAITS);
+  const stopListening = await listenForChanges(config, onChange);
   return {
-    db,
-    commit: (work) => commit(db, work),
-    async close() {
-      await stopListening();
-      await db.destroy();
-    },
+    db: reads,
+    commit: postgresCommits(writes, turns),
+    close: async () => void (await Promise.all([stopListening(), reads.destroy(), writes.destroy()])),
   };
 }

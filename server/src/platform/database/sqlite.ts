@@ -6,6 +6,7 @@ import { LRUCache } from "lru-cache";
 import type { Change, ChangeListener, Engine } from "./engine";
 import { groupCommits } from "./group-commit";
 import { migrate } from "./migrate";
+import { copyDatabase } from "./sqlite-copies";
 import type { Tables } from "./tables";
 
 export const sqliteFileIn = (dataDir: string): string => join(dataDir, "league.db");
@@ -29,6 +30,20 @@ function watchForLoss(files: string[]): () => void {
   };
 }
 
+/** On a connection of its own, since SQLite copies nothing from within a transaction. */
+function backUpBeforeUpgrade(file: string, nextMigration: string): void {
+  const target = `${file}.before-${nextMigration}`;
+  const reader = new Database(file, { readonly: true });
+  try {
+    copyDatabase(reader, target);
+  } catch (error) {
+    throw new Error(`The database was not upgraded, since it could not be copied to ${target}: ${String(error)}`);
+  } finally {
+    reader.close();
+  }
+  console.log(`Upgrading the database. A backup of it is kept as ${target}`);
+}
+
 export async function openSqlite(dataDir: string, onChange: ChangeListener): Promise<Engine> {
   const file = sqliteFileIn(dataDir);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -47,7 +62,7 @@ export async function openSqlite(dataDir: string, onChange: ChangeListener): Pro
   const dialect = { serial: "integer primary key autoincrement", bytes: "blob", clustered: "without rowid" };
   // Kysely leaves SQLite's migrations outside a transaction.
   connection.exec("begin immediate");
-  await migrate(db, dialect);
+  await migrate(db, dialect, (next) => backUpBeforeUpgrade(file, next));
   connection.exec("commit");
 
   const assertNotLost = watchForLoss([file, `${file}-wal`]);

@@ -1,5 +1,6 @@
 import { Refusal, type Actor, type Roles } from "@flag-league/domain";
 import { errors, jwtVerify, SignJWT } from "jose";
+import { sql } from "kysely";
 import { LRUCache } from "lru-cache";
 import type { Store } from "../database/store";
 
@@ -15,7 +16,8 @@ export const signedOut = (): Refusal => new Refusal(401, "signed_out", "Sign in 
 
 export async function createAccessTokens(store: Store) {
   const { signingKey } = await store.db.selectFrom("server").select("signingKey").executeTakeFirstOrThrow();
-  const key = new TextEncoder().encode(signingKey);
+  const secret = new TextEncoder().encode(signingKey);
+  const key = await crypto.subtle.importKey("raw", secret, { name: "HMAC", hash: "SHA-256" }, false, ["sign", "verify"]);
   const nowInSeconds = () => Math.floor(store.clock() / 1000);
   // Checking a signature costs more than recording a play. Expiry and revocation are checked every time.
   const verified = new LRUCache<string, Claims>({ max: 5000 });
@@ -36,13 +38,11 @@ export async function createAccessTokens(store: Store) {
   }
 
   async function isCurrent({ sessionId, rolesVersion }: Caller): Promise<boolean> {
-    const owner = await store.db
-      .selectFrom("sessions")
-      .innerJoin("users", "users.id", "sessions.userId")
-      .select("rolesVersion")
-      .where("sessions.id", "=", sessionId)
-      .executeTakeFirst();
-    return owner?.rolesVersion === rolesVersion;
+    // Every request runs this, and the query builder would cost more than the query.
+    const { rows } = await sql<{ rolesVersion: number }>`
+      select "rolesVersion" from sessions join users on users.id = "userId" where sessions.id = ${sessionId}
+    `.execute(store.db);
+    return rows[0]?.rolesVersion === rolesVersion;
   }
 
   return {

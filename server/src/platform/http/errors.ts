@@ -1,17 +1,11 @@
-import { LIMITS, Refusal, refusalOfIssue } from "@flag-league/domain";
+import { conflict, Refusal } from "@flag-league/domain";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
-import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
+import { isClash } from "../database/clashes";
 import { Throttled } from "./throttles";
 
 function refusalOf(error: FastifyError): Refusal | undefined {
   if (error instanceof Refusal) return error;
-  if (hasZodFastifySchemaValidationErrors(error) && error.validation[0]) {
-    const { instancePath, message = "" } = error.validation[0];
-    return refusalOfIssue({ path: instancePath.split("/").filter(Boolean), message });
-  }
-  if (error.code === "FST_REQ_FILE_TOO_LARGE") {
-    return new Refusal(413, "too_large", `A photo can be at most ${LIMITS.photoBytes / 2 ** 20} MB.`);
-  }
+  if (isClash(error)) return conflict("clash", "That clashes with something already saved. Reload and try again.");
   if (error.statusCode === 413) return new Refusal(413, "too_large", "That request is too large.");
   if (error.statusCode && error.statusCode < 500) {
     return new Refusal(

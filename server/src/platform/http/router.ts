@@ -1,27 +1,20 @@
-import { API_BASE_PATH, type Endpoint, type ParsedInputOf, type ReplyOf } from "@flag-league/domain";
-import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from "fastify";
+import { API_BASE_PATH, refusalOfIssue, type Endpoint, type ParsedInputOf, type ReplyOf } from "@flag-league/domain";
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import * as z from "zod";
 import type { AccessTokens, Caller } from "./access-tokens";
 import type { Store } from "../database/store";
 import type { Settings } from "../settings";
+import { requestTurns } from "./request-turns";
 import type { Throttles } from "./throttles";
-
-declare module "fastify" {
-  interface FastifyRequest {
-    caller: Caller;
-  }
-}
 
 export type Services = { store: Store; tokens: AccessTokens; throttles: Throttles; settings: Settings };
 
-type Call<E extends Endpoint> = ParsedInputOf<E> & {
+type Call<E extends RawEndpoint> = ParsedInputOf<E & Pick<Endpoint, "reply">> & {
   actor: E extends { open: true } ? undefined : Caller;
   request: FastifyRequest;
 };
 
-type RawRoute = Pick<RouteOptions, "method" | "url" | "schema"> & {
-  handler(request: FastifyRequest, reply: FastifyReply): Promise<unknown>;
-};
+type RawEndpoint = Omit<Endpoint, "reply">;
 
 export type Router = ReturnType<typeof createRouter>;
 
@@ -32,28 +25,47 @@ const errorBody = z.object({
   games: z.array(z.object({ id: z.string() })).optional(),
 });
 
+function parsed(schema: z.ZodType | undefined, input: unknown): unknown {
+  const result = schema?.safeParse(input ?? null);
+  const issue = result?.error?.issues[0];
+  if (issue) throw refusalOfIssue(issue);
+  return result?.data;
+}
+
 export function createRouter(app: FastifyInstance, services: Services) {
-  const { tokens, throttles } = services;
-  app.decorateRequest("caller");
+  const { store, tokens, throttles } = services;
+  const inTurn = requestTurns(app, store.turns);
+  // Input is checked below, once the request has its turn and its caller is known.
+  app.setValidatorCompiler(() => () => true);
 
-  async function authenticate(request: FastifyRequest): Promise<void> {
-    request.caller = await tokens.callerOf(request.headers.authorization);
-    await throttles.spend("requestsPerUser", request.caller.userId);
+  async function admit({ open }: RawEndpoint, request: FastifyRequest): Promise<Caller | undefined> {
+    if (open) return void (await throttles.spend("openRequestsPerAddress", request.ip));
+    const caller = await tokens.callerOf(request.headers.authorization);
+    await throttles.spend("requestsPerUser", caller.userId);
+    return caller;
   }
 
-  const admitAnyone = (request: FastifyRequest) => throttles.spend("openRequestsPerAddress", request.ip);
-
-  /** A signed-in route whose reply is not JSON. */
-  function rawRoute({ url, ...options }: RawRoute): void {
-    app.route({ ...options, url: API_BASE_PATH + url, onRequest: authenticate });
-  }
-
-  /** Every route is signed-in unless its endpoint says `open`, and its reply holds only what the schema lists. */
-  function route<E extends Endpoint>(
+  /** For a reply that is not JSON. Every route is signed-in unless its endpoint says `open`. */
+  function rawRoute<E extends RawEndpoint & Partial<Endpoint>>(
     endpoint: E,
-    handler: (call: Call<E>) => Promise<ReplyOf<E> | void>,
+    handler: (call: Call<E>, response: FastifyReply) => Promise<unknown>,
   ): void {
     const { method, path, summary, open, params, query, body, reply } = endpoint;
+    const mayAddData = method !== "GET" && method !== "DELETE";
+
+    async function answer(request: FastifyRequest, response: FastifyReply): Promise<unknown> {
+      const actor = await admit(endpoint, request);
+      const call = {
+        params: parsed(params, request.params),
+        body: parsed(body, request.body),
+        query: parsed(query, request.query),
+        actor,
+        request,
+      };
+      const handle = () => handler(call as unknown as Call<E>, response);
+      return actor && mayAddData ? throttles.saving(actor.userId, request.bodyBytes, handle) : handle();
+    }
+
     app.route({
       method,
       url: API_BASE_PATH + path,
@@ -63,20 +75,20 @@ export function createRouter(app: FastifyInstance, services: Services) {
         ...(params && { params }),
         ...(query && { querystring: query }),
         ...(body && { body }),
-        response: { 200: reply, "4xx": errorBody },
+        ...(reply && { response: { 200: reply, "4xx": errorBody } }),
       },
-      onRequest: open ? admitAnyone : authenticate,
-      async handler(request, response) {
-        response.header("cache-control", "no-store");
-        const call = {
-          params: request.params,
-          query: request.query,
-          body: request.body,
-          actor: request.caller,
-          request,
-        };
-        return (await handler(call as unknown as Call<E>)) ?? {};
-      },
+      handler: (request, response) => inTurn(request, () => answer(request, response)),
+    });
+  }
+
+  /** The reply holds only what the endpoint's schema lists. */
+  function route<E extends Endpoint>(
+    endpoint: E,
+    handler: (call: Call<E>) => Promise<ReplyOf<E> | void>,
+  ): void {
+    rawRoute(endpoint, async (call, response) => {
+      response.header("cache-control", "no-store");
+      return (await handler(call)) ?? {};
     });
   }
 

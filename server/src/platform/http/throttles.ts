@@ -5,6 +5,7 @@ const RATES = {
   requestsPerUser: { points: 20_000, minutes: 1 },
   openRequestsPerAddress: { points: 6000, minutes: 1 },
   signUpsPerAddress: { points: 1000, minutes: 15 },
+  kilobytesSavedPerUser: { points: 20_000, minutes: 24 * 60 },
   photosPerUser: { points: 30, minutes: 15 },
   invitesPerUser: { points: 500, minutes: 60 },
   failuresPerAccountAndAddress: { points: 10, minutes: 15 },
@@ -14,10 +15,19 @@ const RATES = {
 
 type Rate = keyof typeof RATES;
 
+function waitInWords(seconds: number): string {
+  if (seconds > 2 * 3600) return `${Math.ceil(seconds / 3600)} hours`;
+  return seconds > 60 ? `${Math.ceil(seconds / 60)} minutes` : "a minute";
+}
+
 export class Throttled extends Refusal {
-  constructor(readonly retryAfterSeconds: number) {
-    const wait = retryAfterSeconds > 60 ? `${Math.ceil(retryAfterSeconds / 60)} minutes` : "a minute";
-    super(429, "too_many_requests", `Too many attempts. Try again in ${wait}.`);
+  constructor(
+    rate: Rate,
+    readonly retryAfterSeconds: number,
+  ) {
+    const cause =
+      rate === "kilobytesSavedPerUser" ? "This account has saved as much as it may in a day" : "Too many attempts";
+    super(429, "too_many_requests", `${cause}. Try again in ${waitInWords(retryAfterSeconds)}.`);
   }
 }
 
@@ -34,12 +44,12 @@ export function createThrottles(scale: number) {
     ]),
   ) as Record<Rate, RateLimiterMemory>;
 
-  async function spend(rate: Rate, key: string): Promise<void> {
+  async function spend(rate: Rate, key: string, points = 1): Promise<void> {
     try {
-      await limiters[rate].consume(key);
+      await limiters[rate].consume(key, points);
     } catch (refused) {
       throw refused instanceof RateLimiterRes
-        ? new Throttled(Math.ceil(refused.msBeforeNext / 1000))
+        ? new Throttled(rate, Math.ceil(refused.msBeforeNext / 1000))
         : refused;
     }
   }
@@ -70,5 +80,17 @@ export function createThrottles(scale: number) {
     }
   }
 
-  return { spend, guess };
+  /** Charges a change by its size, whatever it is to, so that no route lets one account fill the disk. */
+  async function saving<Result>(userId: string, bytes: number, save: () => Promise<Result>): Promise<Result> {
+    const kilobytes = Math.ceil(bytes / 1000) || 1;
+    try {
+      await spend("kilobytesSavedPerUser", userId, kilobytes);
+      return await save();
+    } catch (error) {
+      await limiters.kilobytesSavedPerUser.reward(userId, kilobytes);
+      throw error;
+    }
+  }
+
+  return { spend, guess, saving };
 }

@@ -8,26 +8,19 @@ export function liveRoutes(app: FastifyInstance, { rawRoute, store, tokens }: Ro
   store.onChange(viewers.deliver);
   app.addHook("preClose", async () => viewers.close());
 
-  rawRoute({
-    method: "GET",
-    url: LIVE_PATH,
-    schema: {
-      summary:
-        "Server-sent events for the user's leagues: game, league and ping. Closes when their roles change",
-    },
-    async handler({ caller }, reply) {
-      viewers.requireRoomFor(caller);
-      reply.hijack();
-      const stream = reply.raw;
-      if (stream.destroyed) return;
-      stream.writeHead(200, {
-        "content-type": "text/event-stream",
-        "cache-control": "no-store, no-transform",
-        "x-accel-buffering": "no",
-      });
-      viewers.add(caller, stream);
-      // A role lost while the token was being checked would have closed no stream.
-      if (!(await tokens.isCurrent(caller).catch(() => false))) stream.end();
-    },
+  const summary = "Server-sent events: game, league, team, user and ping. Closes when the user's roles change";
+  rawRoute({ method: "GET", path: LIVE_PATH, summary }, async ({ actor }, reply) => {
+    viewers.requireRoomFor(actor);
+    reply.hijack();
+    const stream = reply.raw;
+    if (stream.destroyed) return;
+    stream.writeHead(200, {
+      "content-type": "text/event-stream",
+      "cache-control": "no-store, no-transform",
+      "x-accel-buffering": "no",
+    });
+    viewers.add(actor, stream);
+    // A role lost while the token was being checked would have closed no stream.
+    if (!(await tokens.isCurrent(actor).catch(() => false))) stream.end();
   });
 }

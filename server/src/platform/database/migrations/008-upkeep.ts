@@ -1,4 +1,5 @@
 import type { Kysely } from "kysely";
 import { runStatements } from "./statements";
 
-export const upkeep = (db: Kysely<unknown>): Promise<void> => runStatements(db, ``);
+export const upkeep = (db: Kysely<unknown>): Promise<void> =>
+  runStatements(db, `create index notifications_age on notifications ("createdAt", "userId")`);
