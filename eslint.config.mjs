@@ -82,4 +82,19 @@ export default defineConfig([
     ["**/server/**", "@flag-league/server", "node:*"],
     "Share it through the domain.",
   ),
+  {
+    files: ["mobile/{src,app}/**/*.{ts,tsx}"],
+    ignores: [...TESTS, "mobile/src/components/ui/Touchable.tsx"],
+    rules: {
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        {
+          name: "react-native",
+          importNames: ["Pressable", "TouchableOpacity", "TouchableHighlight", "TouchableWithoutFeedback"],
+          message: "Use Touchable, which drops the second half of a double tap.",
+          allowTypeImports: true,
+        },
+      ],
+    },
+  },
 ]);
