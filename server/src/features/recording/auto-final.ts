@@ -13,12 +13,10 @@ export async function finaliseOverdueGames(store: Store): Promise<void> {
       .where("state", "=", "submitted")
       .where("submittedAt", "<=", shifted(store.now(), -AUTO_FINAL_MS));
 
-  for (const { id, leagueId } of await overdue(store.db).execute()) {
-    await store.write(async (tx) => {
-      await tx.lock("league", leagueId);
-      await tx.lock("game", id);
-      const stillOverdue = await overdue(tx.db).where("games.id", "=", id).executeTakeFirst();
-      if (stillOverdue) await actForLeague(tx, id, { kind: "confirm" });
-    });
-  }
+  await store.writeEach(await overdue(store.db).execute(), async (tx, { id, leagueId }) => {
+    await tx.lock("league", leagueId);
+    await tx.lock("game", id);
+    const stillOverdue = await overdue(tx.db).where("games.id", "=", id).executeTakeFirst();
+    if (stillOverdue) await actForLeague(tx, id, { kind: "confirm" });
+  });
 }

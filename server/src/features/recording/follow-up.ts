@@ -5,7 +5,7 @@ import { awardsFollowBatch } from "../awards/follow-games";
 import { publishGame } from "../game/summaries";
 import { announceStep, askWhoWalkedOn, tellAdmins } from "./announce-action";
 
-/** Past this, viewers reload the sheet instead. It also keeps an event within a PostgreSQL notification. */
+/** Past this, viewers reload the sheet instead. */
 const MOST_EVENT_BYTES = 6000;
 
 type Recorded = {
