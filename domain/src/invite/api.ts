@@ -6,8 +6,11 @@ import { inviteCodeField } from "./codes";
 const inviteKind = z.enum(["team", "player", "referee"], "An invite is for a team, a player or a referee.");
 export type InviteKind = z.output<typeof inviteKind>;
 
-/** A team invite is `entering` from when its code is given until a team has asked to join. */
-const inviteStatus = z.enum(["open", "entering", "accepted", "declined", "withdrawn", "expired"]);
+/**
+ * A team invite is `entering` from when its code is given until a team has asked to join. It has `lapsed` once
+ * its season has started, as a referee's has once that is closed.
+ */
+const inviteStatus = z.enum(["open", "entering", "accepted", "declined", "withdrawn", "expired", "lapsed"]);
 export type InviteStatus = z.output<typeof inviteStatus>;
 
 const invite = z.object({

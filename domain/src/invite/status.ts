@@ -18,5 +18,6 @@ export function inviteStep({ status, teamName }: Pick<ReceivedInvite, "status" |
     declined: "You have declined this invite",
     withdrawn: "This invite was withdrawn",
     expired: "This invite has expired. Ask for a new one",
+    lapsed: "It is too late for this invite’s season",
   }[status];
 }

@@ -25,10 +25,16 @@ async function startQuestion({ id }: Season): Promise<Question> {
     pointsRules,
   } = await request(endpoints.season, { params: { id } });
   if (refuseStarting(teams.length)) return undefined;
+  const { invites } = await request(endpoints.sentInvites, { query: { kind: "team", scopeId: id } });
+  const missing = invites.filter(({ status }) => status === "open" || status === "entering").length;
+  const warning =
+    missing > 0
+      ? `${countOf(missing, "invited team has", "invited teams have")} not asked to join yet. `
+      : "";
   const kept = `category (${showSetting({ category }, "category")}) and table points (${showSetting({ pointsRules }, "pointsRules")})`;
   return {
     title: `Start ${name} with ${countOf(teams.length, "team")}?`,
-    text: `This cannot be undone. No other team can ask to join, though you can still answer those that have asked. The season keeps its ${kept}.`,
+    text: `${warning}Starting cannot be undone. No other team can ask to join, though you can still answer those that have asked. The season keeps its ${kept}.`,
     yes: "Start now",
   };
 }

@@ -12,6 +12,7 @@ const BADGES: Record<InviteStatus, string> = {
   declined: "Declined",
   withdrawn: "Withdrawn",
   expired: "Expired",
+  lapsed: "Expired",
 };
 
 /** A roster's main action is Add players. */

@@ -2,6 +2,7 @@ import {
   endpoints,
   findDoubleBookings,
   fixtureTitle,
+  groupBy,
   namesIn,
   RECORDABLE_STATES,
   type BookingWarning,
@@ -40,6 +41,14 @@ function RefereeSelect({
   );
 }
 
+function Warnings({ warnings }: { warnings?: BookingWarning[] }) {
+  return (
+    warnings && (
+      <Notice kind="warning" text={[...new Set(warnings.map(({ message }) => message))].join("\n")} />
+    )
+  );
+}
+
 function AssignmentList({ games, officials, gameMinutes }: Choices & { games: GameSummary[] }) {
   const [last, setLast] = useState<Assigned>({ warnings: [] });
   const names = new Map(namesIn(games));
@@ -50,16 +59,13 @@ function AssignmentList({ games, officials, gameMinutes }: Choices & { games: Ga
     ...last.warnings.filter(({ gameIds }) => !gameIds.every(isListed)),
   ];
   const placeOf = ({ gameIds }: BookingWarning) => gameIds.find((id) => id === last.gameId) ?? gameIds.at(-1);
-  const messagesAt = (id: string) =>
-    new Set(warnings.filter((warning) => placeOf(warning) === id).map(({ message }) => message));
+  const warningsAt = groupBy(warnings, placeOf);
   return (
     <FormCard>
       {games.map((game) => (
         <Fragment key={game.id}>
           <RefereeSelect game={game} officials={officials} onAssigned={setLast} />
-          {[...messagesAt(game.id)].map((message) => (
-            <Notice key={message} kind="warning" text={message} />
-          ))}
+          <Warnings warnings={warningsAt.get(game.id)} />
         </Fragment>
       ))}
     </FormCard>

@@ -56,7 +56,7 @@ const joinedAnotherWay = ({ kind, sameAs, entryStatus, joinedAt, expiresAt }: Ro
 function statusOf(row: Row, now: string): InviteStatus {
   const { kind, seasonStatus } = row;
   if (row.outcome) return row.outcome;
-  if (seasonStatus === "closed" || (kind === "team" && seasonStatus === "active")) return "expired";
+  if (seasonStatus === "closed" || (kind === "team" && seasonStatus === "active")) return "lapsed";
   if (row.acceptedBy) return "entering";
   // An invite ends with its maker's role, or they could let themselves back in.
   if (!(kind === "player" ? row.invitingCoach : row.invitingAdmin)) return "withdrawn";

@@ -228,6 +228,24 @@ describe("a team's invite", () => {
     expect([await onHome(coach), await accept(coach, code)]).toEqual([[], "409 invite_used"]);
   });
 
+  test("lapses when the season starts, and cannot be made then", async () => {
+    const { admin, seasonId, joinCode, moveTo } = league;
+    const [late, owls] = [await newUser(server), await buildTeam(server.origin, { name: "Owls" })];
+    const send = () =>
+      admin.attempt(endpoints.sendInvite, {
+        body: { kind: "team", scopeId: seasonId, targetEmail: late.email },
+      });
+    const { code } = (await send()).body;
+    const params = await owls.coach.call(endpoints.registerTeam, { body: { joinCode, teamId: owls.id } });
+    await admin.call(endpoints.decideRegistration, { params, body: { status: "approved" } });
+    await moveTo("active");
+    expect([await onHome(late), await accept(late, code), await verdict(send())]).toEqual([
+      [],
+      "409 registration_closed",
+      "409 registration_closed",
+    ]);
+  });
+
   test("accepted before registration opens enters the team when it does, however much later", async () => {
     const { inviteTeam, open, entered } = await invitedEarly();
     const { coach, choose } = await inviteTeam("Foxes");

@@ -13,9 +13,9 @@ import { WrongGuess } from "../../platform/http/throttles";
 import { admitToRoster } from "../identity/joining";
 import { addReferee } from "../referee/referees";
 import { askToJoin, requireMayAsk } from "../registration/asking";
-import { requireUnclosed, seasonRow } from "../season/seasons";
+import { seasonRow } from "../season/seasons";
 import { inviteWhere, isUnderWay, readInvites, selectInvites, type InviteRow } from "./invite-rows";
-import { changeInvite, holdsInvitedRole, inviteChanged, lockInvite } from "./scopes";
+import { changeInvite, holdsInvitedRole, inviteChanged, lockInvite, requireInviting } from "./scopes";
 
 const INVITES_ON_HOME = 20;
 const BESIDE_CODE = { field: "code" };
@@ -51,13 +51,9 @@ function requireUnderWay({ kind, status, seasonStatus }: InviteRow): void {
   if (status === "accepted") throw conflict("invite_used", "This invite has already been used.", BESIDE_CODE);
   if (status === "declined")
     throw conflict("invite_declined", "You declined this invite. Ask for a new one.", BESIDE_CODE);
-  if (status !== "expired") return;
-  if (seasonStatus) requireUnclosed({ status: seasonStatus });
-  const message =
-    kind === "team" && seasonStatus === "active"
-      ? "This invite ended when the season started."
-      : "This invite has expired. Ask for a new one.";
-  throw conflict("invite_expired", message, BESIDE_CODE);
+  if (status === "expired")
+    throw conflict("invite_expired", "This invite has expired. Ask for a new one.", BESIDE_CODE);
+  if (seasonStatus) requireInviting(kind, seasonStatus);
 }
 
 async function accept(tx: Tx, userId: string, invite: InviteRow): Promise<void> {

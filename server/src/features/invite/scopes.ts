@@ -1,4 +1,4 @@
-import type { Actor, InviteKind } from "@flag-league/domain";
+import { conflict, type Actor, type InviteKind, type SeasonStage } from "@flag-league/domain";
 import type { Updateable } from "kysely";
 import type { Tx } from "../../platform/database/store";
 import type { Db, Tables } from "../../platform/database/tables";
@@ -6,7 +6,7 @@ import { requireCoach } from "../../platform/http/access";
 import { seasonChanged, teamChanged, userChanged } from "../../platform/live/publish";
 import { refereesOf } from "../referee/referees";
 import { rosterOf } from "../roster/teams";
-import { seasonForAdmin, seasonRow } from "../season/seasons";
+import { requireUnclosed, seasonForAdmin, seasonRow } from "../season/seasons";
 import { inviteWhere, type InviteRow } from "./invite-rows";
 
 /** A player is invited to a team; a team or a referee, to a season. */
@@ -15,6 +15,12 @@ export type InviteScope = { kind: InviteKind; scopeId: string };
 export async function requireInviter(db: Db, actor: Actor, { kind, scopeId }: InviteScope): Promise<void> {
   if (kind === "player") requireCoach(actor, scopeId);
   else await seasonForAdmin(db, actor, scopeId);
+}
+
+export function requireInviting(kind: InviteKind, status: SeasonStage): void {
+  requireUnclosed({ status });
+  if (kind === "team" && status === "active")
+    throw conflict("registration_closed", "The season has started, so no more teams can ask to join.");
 }
 
 export async function holdsInvitedRole(

@@ -16,7 +16,7 @@ import { shifted } from "../../platform/time";
 import { notify } from "../feed/news";
 import { requireListedPlayer } from "../roster/listed-players";
 import { requireRoom } from "../roster/roster-changes";
-import { requireUnclosed, seasonRow } from "../season/seasons";
+import { seasonRow } from "../season/seasons";
 import { forgetOldInvites, isFlooded, requireAllowance } from "./allowance";
 import {
   INVITE_LIFE_MS,
@@ -33,6 +33,7 @@ import {
   lockInvite,
   lockScope,
   requireInviter,
+  requireInviting,
   type InviteScope,
 } from "./scopes";
 
@@ -71,14 +72,12 @@ async function requirePlace(db: Db, wanted: Wanted): Promise<void> {
     .where("email", "=", targetEmail)
     .executeTakeFirst();
   const season = kind === "player" ? undefined : await seasonRow(db, scopeId);
-  if (season) requireUnclosed(season);
+  if (season) requireInviting(kind, season.status);
   if (addressee && (await holdsInvitedRole(db, addressee.id, wanted))) {
     const role = season ? "one of this season’s referees" : "on this team’s roster";
     throw conflict("already_joined", `That person is already ${role}.`, { field: "targetEmail" });
   }
   if (kind === "player") await requireRoom(db, scopeId);
-  if (kind === "team" && season?.status === "active")
-    throw conflict("registration_closed", "The season has started, so no more teams can ask to join.");
 }
 
 async function announce(tx: Tx, invite: InviteRow): Promise<void> {
