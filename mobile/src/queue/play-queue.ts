@@ -94,6 +94,9 @@ export function createPlayQueue(setup: QueueSetup) {
     discardHeld: (gameId: string, shown: readonly QueuedAction[]): Promise<void> =>
       byUser(gameId, (game) => withoutHeld(game, shown)).then(() => delivery.doubt(gameId)),
 
+    /** Writes what lasted only in memory while storage was full. */
+    storeAgain: (gameId: string): Promise<void> => storage.change(gameId, (game) => game),
+
     /** Erases a sheet, unless actions are kept with it. */
     forget: (gameId: string): Promise<void> =>
       storage.change(gameId, (game) => (game && isOnlyASheet(game) ? undefined : game)),

@@ -71,7 +71,7 @@ export function createRecorderStore(userId: string) {
 
   const sync = (gameId: string): Promise<void> =>
     queue.sync(gameId).then(
-      () => (open.has(gameId) ? undefined : queue.forgetIfDone(gameId)),
+      () => (open.has(gameId) ? queue.storeAgain(gameId) : queue.forgetIfDone(gameId)),
       (error: unknown) => retryLater(error, Boolean(queue.stored(gameId)?.pending.length)),
     );
 

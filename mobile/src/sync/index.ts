@@ -1,5 +1,5 @@
 export { AssignedGamesScreen } from "./components/AssignedGamesScreen";
 export { InstallFirst } from "./components/InstallFirst";
-export { SYNC_BANNER_HEIGHT, SyncBanner } from "./components/SyncBanner";
+export { SyncBanner } from "./components/SyncBanner";
 export { SyncProblem } from "./components/SyncProblem";
 export { UnsentGames } from "./components/UnsentGames";

@@ -22,7 +22,9 @@ export function whatWaits({ pending, pendingPlays }: Recording): string {
   if (lastHandIn) return ACTION_NAMES[lastHandIn.kind];
   // A play that was undone before it was sent changes nothing, so it is named only if nothing else waits.
   const ids = new Set<string | undefined>(pending.map(({ clientId }) => clientId));
-  const kinds = new Set<string>(pending.filter((action) => !ids.has(playIdIn(action))).map(({ kind }) => kind));
+  const kinds = new Set<string>(
+    pending.filter((action) => !ids.has(playIdIn(action))).map(({ kind }) => kind),
+  );
   return Object.entries(ACTION_NAMES).find(([kind]) => kinds.has(kind))?.[1] ?? ACTION_NAMES.undo;
 }
 
@@ -37,7 +39,9 @@ export function useSyncStatus(recording: Recording): { icon: IconName; text: str
   if (recording.needsReview) return { icon: "alert", text: `Needs review – ${pending}` };
   if (storageFailed) return { icon: "alert", text: `Storage is full – ${pending}` };
   if (!isOnline) return { icon: "offline", text: `Offline – ${pending}` };
-  if (isOutOfDate) return { icon: "alert", text: `This app is out of date – ${pending}` };
+  if (isOutOfDate) return { icon: "alert", text: `App out of date – ${pending}` };
   if (own) return { icon: "sending", text: `Sending ${own}…` };
-  return others ? { icon: "sending", text: `This game is sent – ${pending}` } : { icon: "synced", text: "Everything is sent" };
+  return others
+    ? { icon: "sending", text: `This game is sent – ${pending}` }
+    : { icon: "synced", text: "Everything is sent" };
 }

@@ -5,8 +5,6 @@ import { useOfflineStart } from "@/lib/offline-web";
 import type { Recording } from "@/queue";
 import { useSyncStatus } from "../sync-status";
 
-export const SYNC_BANNER_HEIGHT = 28;
-
 type SyncBannerProps = {
   recording: Recording;
   /** Opens the review or the held queue. */
@@ -25,9 +23,8 @@ export function SyncBanner({ recording, onOpen }: SyncBannerProps) {
 
   const bar = (
     <View
-      style={{ height: SYNC_BANNER_HEIGHT }}
       className={classes(
-        "flex-row items-center justify-center gap-1.5 rounded-lg px-2",
+        "h-7 flex-row items-center justify-center gap-1.5 rounded-lg px-2",
         opens ? "bg-purple-action" : standsOut && "bg-gold-200",
       )}
     >
