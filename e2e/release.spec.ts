@@ -5,6 +5,7 @@ import { startServer } from "../server/src/start-server";
 import { scratchDatabase } from "../server/src/testing/scratch-database";
 import { smallLeague } from "../server/src/testing/small-league";
 import { expect, test } from "./support/fixtures";
+import { durableEntries } from "./support/offline";
 import { recordPlay, see, storedForOffline } from "./support/screen";
 
 test("the web app can be added to a home screen", async ({ open }) => {
@@ -26,10 +27,11 @@ test("a new release is picked up, and the queue is left as it was", async ({ ope
   const game = await liveGame();
   const page = await open(referee, `/games/${game.id}/record`, { origin: server.origin });
   await storedForOffline(page);
-  await page.context().route("**/plays", (route) => route.abort());
+  await page.context().route("**/actions", (route) => route.abort());
   await recordPlay(page, "Touchdown", "Max Hawk");
-  const queued = () =>
-    page.evaluate(() => Object.entries(localStorage).filter(([key]) => key.includes("/action/")));
+  await see(page, /1 play/);
+  const queued = async () =>
+    Object.entries(await durableEntries(page)).filter(([key]) => key.includes("/pending/"));
   const before = await queued();
 
   appendFileSync(join(webRoot, "index.html"), '<meta name="release" content="next">');
@@ -42,7 +44,7 @@ test("a new release is picked up, and the queue is left as it was", async ({ ope
   await see(page, /1 play/);
   expect([before.length, await queued()]).toEqual([1, before]);
 
-  await page.context().unroute("**/plays");
+  await page.context().unroute("**/actions");
   await expect.poll(() => game.sheet(), { timeout: 45_000 }).toMatchObject({ homeScore: 6 });
   await page.close();
   await server.stop();

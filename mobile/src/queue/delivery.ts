@@ -1,4 +1,5 @@
 import {
+  afterGameEvent,
   stampOf,
   type Batch,
   type BatchReceipt,
@@ -10,7 +11,7 @@ import { RequestError } from "@/api/request-error";
 import { afterReceipt, afterRefusal, isStillAsked, nextBatchOf } from "./batches";
 import type { GameStorage } from "./game-storage";
 import { reconciled, unreadable, type ServerCopy } from "./reconcile";
-import { hasMovedOn, isBlocked, type StepContext, type StoredGame } from "./stored-game";
+import { hasMovedOn, isBlocked, onSheet, type StepContext, type StoredGame } from "./stored-game";
 
 export type Assignments = ReplyOf<typeof endpoints.assignedGames>;
 
@@ -22,8 +23,6 @@ export type RecorderApi = {
   assignments(gameIds: readonly string[]): Promise<Assignments>;
 };
 
-type News = Pick<GameEvent, "gameId" | "version" | "lastChangeId">;
-
 /** A sign-in that has ended says nothing about the request, which waits for the next one. */
 function refusalIn(error: unknown): RequestError {
   if (error instanceof RequestError && !error.isTemporary && error.status !== 401) return error;
@@ -34,7 +33,7 @@ function refusalIn(error: unknown): RequestError {
 export function createDelivery(storage: GameStorage, api: RecorderApi, context: () => StepContext) {
   /** Games whose server's copy may differ from what the phone knows of it. */
   const doubted = new Set<string>();
-  const news = new Map<string, News>();
+  const news = new Map<string, GameEvent>();
   const runs = new Map<string, Promise<void>>();
 
   async function send(gameId: string, asked: StoredGame): Promise<void> {
@@ -43,7 +42,9 @@ export function createDelivery(storage: GameStorage, api: RecorderApi, context: 
     const isRefused = answer instanceof RequestError;
     let next: StoredGame | undefined;
     await storage.change(gameId, (game) => {
-      next = game && (isRefused ? afterRefusal(game, asked, answer) : afterReceipt(game, asked, answer, context()));
+      next =
+        game &&
+        (isRefused ? afterRefusal(game, asked, answer) : afterReceipt(game, asked, answer, context()));
       return next ?? game;
     });
     // The server fixes a game's roster at Start, from what it knows and the phone may not.
@@ -52,7 +53,8 @@ export function createDelivery(storage: GameStorage, api: RecorderApi, context: 
 
     await compare(gameId);
     const game = storage.game(gameId);
-    if (game && !isBlocked(game) && isStillAsked(game, asked)) throw new Error("The same batch would meet the same answer.");
+    if (game && !isBlocked(game) && isStillAsked(game, asked))
+      throw new Error("The same batch would meet the same answer.");
   }
 
   async function compare(gameId: string): Promise<void> {
@@ -104,7 +106,15 @@ export function createDelivery(storage: GameStorage, api: RecorderApi, context: 
     /** Has the next `sync` compare the game with the server's copy. */
     doubt: (gameId: string): void => void doubted.add(gameId),
     isDoubted: (gameId: string): boolean => doubted.has(gameId) || news.has(gameId),
-    noteNews: (event: News): void => void news.set(event.gameId, event),
+
+    /** With nothing pending, an event that follows on from the stored sheet is applied with no request. */
+    noteNews(event: GameEvent): Promise<void> {
+      return storage.change(event.gameId, (game) => {
+        news.set(event.gameId, event);
+        const next = game?.pending.length === 0 && afterGameEvent(game.sheet, event);
+        return next && next !== game.sheet ? onSheet(game, next) : game;
+      });
+    },
 
     /** Sends what can be sent, then checks a game that is in doubt. It rejects if it should be tried again later. */
     sync(gameId: string): Promise<void> {

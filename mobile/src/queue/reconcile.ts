@@ -1,4 +1,4 @@
-import { playChanges, previewActions, type PlayChange, type Sheet } from "@flag-league/domain";
+import { playChanges, previewActions, type Play, type PlayChange, type Sheet } from "@flag-league/domain";
 import { NO_ACCESS } from "@/api/request-error";
 import type { Refused } from "./holds";
 import { misfitOf, rebased } from "./rebase";
@@ -14,13 +14,15 @@ export function unseenChangesOf(game: StoredGame, latest: Sheet, userId: string)
   if (changes.length === 0) return changes;
   const { pending } = game;
   const asSent = previewActions({ ...latest, plays: [] }, sentOf(game), userId).plays;
+  const isTouched = ({ clientId }: Play) => pending.some((action) => playIdIn(action) === clientId);
   const isAsSent = ({ play }: PlayChange) =>
     playChanges(asSent, [play]).every(({ change }) => change === "missing");
   const isPutBack = (each: PlayChange) =>
     each.change === "missing"
       ? pending.some(({ clientId }) => clientId === each.play.clientId)
-      : pending.some((action) => playIdIn(action) === each.play.clientId) && isAsSent(each);
-  const neverCounted = ({ change, play }: PlayChange) => play.undone && change !== "undone";
+      : isTouched(each.play) && isAsSent(each);
+  const neverCounted = ({ change, play }: PlayChange) =>
+    play.undone && change !== "undone" && !isTouched(play);
   return changes.filter((each) => !neverCounted(each) && !isPutBack(each));
 }
 

@@ -124,9 +124,7 @@ export function createRecorderStore(userId: string) {
         // A tab that was frozen in the background has missed what the others wrote.
         onStreamStart(() => queue.gameIds().forEach(queue.refresh)),
         onGameEvent((event) => {
-          if (!queue.stored(event.gameId)) return;
-          queue.noteNews(event);
-          void sync(event.gameId);
+          if (queue.stored(event.gameId)) void queue.noteNews(event).then(() => sync(event.gameId));
         }),
       ];
       return () => {

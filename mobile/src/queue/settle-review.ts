@@ -1,5 +1,5 @@
 import { naming, personOf, playersOf, playIn, type Play, type Sheet } from "@flag-league/domain";
-import { rebased } from "./rebase";
+import { misfitOf, rebased } from "./rebase";
 import { isUndecided, type Review, type ReviewItem } from "./review";
 import {
   hasMovedOn,
@@ -69,7 +69,8 @@ export const outcomeOf = (review: Review, context: StepContext): StoredGame =>
 /** It changes nothing unless every line is decided, and the review shows the very queue and sheet that are stored. */
 export function settled(game: StoredGame, review: Review, context: StepContext): StoredGame {
   const isAsShown = !hasMovedOn(review.game, game) && idsOf(review.game.pending) === idsOf(game.pending);
-  return isAsShown && !game.hold && !review.items.some(isUndecided)
-    ? outcomeOf({ ...review, game }, context)
-    : game;
+  if (!isAsShown || game.hold || review.items.some(isUndecided)) return game;
+  // What was recorded while the review waited may have no place on that sheet.
+  const reason = misfitOf(game, review.latest, context);
+  return reason ? { ...game, hold: { reason } } : outcomeOf({ ...review, game }, context);
 }

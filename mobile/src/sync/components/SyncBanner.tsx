@@ -19,7 +19,7 @@ export function SyncBanner({ recording, onOpen }: SyncBannerProps) {
   const standsOut = icon === "offline" || icon === "alert";
   const ink = opens ? "white" : standsOut ? "onGold" : "muted";
   const line = { ink, numberOfLines: 1, maxFontSizeMultiplier: 1.2 } as const;
-  const hint = opens ? "Open" : mustStayOpen && icon !== "alert" && "Keep this tab open";
+  const hint = opens ? "Open" : mustStayOpen && icon !== "alert" && "Keep tab open";
 
   const bar = (
     <View

@@ -3,13 +3,16 @@ import {
   PLAY_RULES,
   playIn,
   recordedPlayersOf,
+  refuseAction,
   sumOf,
   type Action,
+  type Actor,
   type Play,
   type Sheet,
 } from "@flag-league/domain";
 import type { Recording } from "@/queue/recording";
 import type { Review } from "@/queue/review";
+import type { StoredGame } from "@/queue/stored-game";
 import type { AcceptedAction, StandInGames } from "../stand-in-games";
 
 type Tapped = {
@@ -37,6 +40,8 @@ export function createLedger(games: StandInGames, gameId: string) {
   const taps = new Map<string, Tapped>();
   const counts = { taps: 0, reviews: 0, restores: 0, deliveredAgain: 0 };
   const delivered = new Set<Tapped>();
+  const refusedIds = new Set<string | undefined>();
+  const versions = new Map<object, number>();
   const tapsOf = (userId: string) => [...taps.values()].filter((tap) => tap.userId === userId);
   const tapsAmong = (actions: readonly Action[]) =>
     actions.flatMap(({ clientId }) => taps.get(clientId) ?? []);
@@ -88,6 +93,7 @@ export function createLedger(games: StandInGames, gameId: string) {
 
   return {
     counts,
+    refusedIds,
     noteDiscarded,
     checkServer,
 
@@ -98,7 +104,7 @@ export function createLedger(games: StandInGames, gameId: string) {
 
     /** A review has been accepted. The phone must now show exactly what its choices said. */
     noteReview(
-      userId: string,
+      { actor, hasBeenFull }: { actor: Actor; hasBeenFull?: boolean },
       { game, latest, items, wasReset }: Review,
       { sheet, pending }: Recording,
     ): void {
@@ -122,8 +128,12 @@ export function createLedger(games: StandInGames, gameId: string) {
         "a discarded play's correction is still queued",
       );
       const isDiscarded = (action: Action) => (wasReset && !keepsAny) || dropped.has(playIdIn(action));
-      noteDiscarded(game.pending.filter(isDiscarded), "discardedInReview");
-      for (const tap of tapsOf(userId)) tap.seenBeside.push(latest);
+      // With storage full, the other tab may not have known of the conflict, and sent these to a restored server.
+      noteDiscarded(
+        game.pending.filter(isDiscarded),
+        hasBeenFull && counts.restores > 0 ? "givenUp" : "discardedInReview",
+      );
+      for (const tap of tapsOf(actor.userId)) tap.seenBeside.push(latest);
     },
 
     /** Checks the actions that the server has accepted since it had `known` of them. */
@@ -143,17 +153,41 @@ export function createLedger(games: StandInGames, gameId: string) {
       });
     },
 
-    checkScreen(userId: string, stored: Sheet, { sheet, pending }: Recording): void {
+    noteSeen(userId: string, { sheet, pending }: StoredGame): void {
+      for (const { action, seenBeside } of tapsOf(userId)) {
+        const isNew = seenBeside.at(-1)?.plays !== sheet.plays;
+        if (isNew && !pending.some(({ clientId }) => clientId === action.clientId)) seenBeside.push(sheet);
+      }
+    },
+
+    checkScreen(
+      tab: { phone: { actor: Actor } },
+      { sheet: stored, hold, latest }: StoredGame,
+      { sheet, pending }: Recording,
+    ): void {
+      const { actor } = tab.phone;
+      insist(
+        counts.restores > 0 || stored.version >= (versions.get(tab) ?? 0),
+        "the stored sheet went back a version",
+      );
+      versions.set(tab, stored.version);
+      const [first] = pending;
+      const wasRefused = first && (refusedIds.has(first.clientId) || refuseAction(stored, first, actor));
+      insist(!hold || Boolean(latest ?? wasRefused), "a queue is held at an action that nothing refused");
+
       const shown = new Set(sheet.plays.map(({ clientId }) => clientId));
       const unsent = new Set(pending.map(({ clientId }) => clientId));
       insist(shown.size === sheet.plays.length, "the screen counts a play twice");
-      for (const { action, fate, seenBeside } of tapsOf(userId)) {
+      for (const tap of tapsOf(actor.userId)) {
+        const { action, fate } = tap;
+        insist(
+          Boolean(fate) || unsent.has(action.clientId) || delivered.has(tap),
+          "an action is called sent, and never was",
+        );
         insist(
           action.kind !== "play" || fate !== undefined || shown.has(action.clientId),
           "the screen lost a play",
         );
-        if (!unsent.has(action.clientId) && seenBeside.at(-1)?.plays !== stored.plays)
-          seenBeside.push(stored);
       }
     },
 

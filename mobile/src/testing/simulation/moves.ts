@@ -27,8 +27,9 @@ const isTaken = (tab: Tab, step: Promise<void>): Promise<boolean> =>
 export function sync(world: World, tab: Tab): void {
   const { queue, phone, owesList } = tab;
   const event = tab.events.shift();
-  if (event) queue.noteNews(event);
-  queue.sync(GAME).catch(ignore);
+  Promise.resolve(event && queue.noteNews(event))
+    .then(() => queue.sync(GAME))
+    .catch(ignore);
   queue.fetchWanted().catch(ignore);
   if (!owesList) return;
   tab.owesList = false;
@@ -70,7 +71,7 @@ export async function review(world: World, tab: Tab): Promise<Answer | void> {
   );
   const shown = queue.review(GAME);
   if (!shown) return;
-  const note = () => world.ledger.noteReview(phone.actor.userId, shown, shownIn(tab));
+  const note = () => storedIn(tab).latest ?? world.ledger.noteReview(phone, shown, shownIn(tab));
   return answer(world, tab, () => queue.settle(shown), note);
 }
 
@@ -105,6 +106,11 @@ const kill: Move = async (world, tab) => {
   world.tabs[place] = await world.openTab(tab.phone);
 };
 
+const fillOrFreeStorage: Move = ({ random }, { phone }) => {
+  phone.isFull = random() < 0.1;
+  phone.hasBeenFull ||= phone.isFull;
+};
+
 const WEIGHTED_MOVES: [number, Move][] = [
   [90, (world) => world.network.misbehave()],
   [30, tap],
@@ -116,8 +122,11 @@ const WEIGHTED_MOVES: [number, Move][] = [
   [3, kill],
   [3, (_, tab) => tab.queue.refresh(GAME)],
   [2, (_, tab) => reconnect(tab)],
-  [6, ({ random }, { phone }) => void (phone.isFull = random() < 0.1)],
+  [6, fillOrFreeStorage],
   [2, ({ random }, { phone }) => void (phone.clockErrorMs = Math.round((random() - 0.5) * 6 * HOUR_MS))],
 ];
+
+/** What goes on while nobody does anything. */
+export const IDLE_MOVES: Move[] = [(world) => world.network.misbehave(), sync];
 
 export const MOVES = WEIGHTED_MOVES.flatMap(([weight, move]) => Array<Move>(weight).fill(move));

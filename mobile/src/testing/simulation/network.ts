@@ -1,7 +1,7 @@
 import { pick, Refusal, type Random } from "@flag-league/domain";
 import { RequestError, unreachable } from "@/api/request-error";
 
-type Packet = { isRequest?: boolean; arrive(): void; giveUp(): void };
+type Packet = { isRequest?: boolean; isSlow?: boolean; arrive(): void; giveUp(): void };
 
 /** Holds every request and reply until the schedule delivers it, loses it, or lets its sender time out. */
 export function createNetwork(random: Random) {
@@ -41,7 +41,9 @@ export function createNetwork(random: Random) {
     misbehave(): void {
       if (packets.length === 0) return;
       const [packet, fate] = [pick(random, packets), random()];
-      if (fate < 0.86) deliver(packet);
+      if (packet.isSlow && random() < 0.95) return;
+      if (fate < 0.06) packet.isSlow = true;
+      else if (fate < 0.86) deliver(packet);
       else if (fate < 0.93) lose(packet);
       // It is still on its way, and arrives late.
       else packet.giveUp();

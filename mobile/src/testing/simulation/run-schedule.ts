@@ -1,18 +1,21 @@
 import { pick } from "@flag-league/domain";
-import { dropCause, MOVES, review, shownIn, storedIn, sync, type Answer } from "./moves";
+import { dropCause, IDLE_MOVES, MOVES, review, shownIn, storedIn, sync, type Answer } from "./moves";
 import { makeRoomFor } from "./office";
 import { createWorld, GAME, type World } from "./world";
 
 const MOVES_PER_SCHEDULE = 200;
+const BUSY_MOVES = 170;
 const LONGEST_MOVE_MS = 20_000;
 const MOST_HEALING_ROUNDS = 200;
 
 /** Lets every promise that can go on, go on, and then checks the screens that changed. */
 async function settle({ tabs, ledger }: World): Promise<void> {
   await new Promise<void>((resolve) => setImmediate(resolve));
-  for (const tab of tabs.filter(({ hasChanged, queue }) => hasChanged && queue.isOnDisk(GAME))) {
+  for (const tab of tabs.filter(({ hasChanged }) => hasChanged)) {
     tab.hasChanged = false;
-    ledger.checkScreen(tab.phone.actor.userId, storedIn(tab).sheet, shownIn(tab));
+    ledger.noteSeen(tab.phone.actor.userId, storedIn(tab));
+    // What a tab holds only in memory may lack what another has stored since.
+    if (tab.queue.isOnDisk(GAME)) ledger.checkScreen(tab, storedIn(tab), shownIn(tab));
   }
 }
 
@@ -44,13 +47,15 @@ async function heal(world: World): Promise<void> {
 /** Throws if the queue breaks a promise. */
 export async function runSchedule(world: World): Promise<void> {
   await world.openPhones();
+  await settle(world);
   const later: Answer[] = [];
   for (let step = 0; step < MOVES_PER_SCHEDULE; step += 1) {
     world.clock.time += Math.floor(world.random() * LONGEST_MOVE_MS);
+    const moves = step < BUSY_MOVES ? MOVES : IDLE_MOVES;
     const isAnswering = later.length > 0 && world.random() < 0.25;
     const rest = await (isAnswering
       ? later.shift()?.()
-      : pick(world.random, MOVES)(world, pick(world.random, world.tabs)));
+      : pick(world.random, moves)(world, pick(world.random, world.tabs)));
     if (rest) later.push(rest);
     await settle(world);
   }

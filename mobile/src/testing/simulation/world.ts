@@ -1,4 +1,12 @@
-import { Refusal, seededRandom, type Actor, type GameEvent, type Intent } from "@flag-league/domain";
+import {
+  Refusal,
+  seededRandom,
+  type Actor,
+  type Batch,
+  type BatchReceipt,
+  type GameEvent,
+  type Intent,
+} from "@flag-league/domain";
 import {
   ADMIN,
   KICKOFF,
@@ -18,7 +26,13 @@ export const FIXTURE = madeUpGame({
 });
 export const GAME = FIXTURE.id;
 
-export type Phone = { actor: Actor; disk: Map<string, string>; isFull: boolean; clockErrorMs: number };
+export type Phone = {
+  actor: Actor;
+  disk: Map<string, string>;
+  isFull: boolean;
+  hasBeenFull?: boolean;
+  clockErrorMs: number;
+};
 
 export type Tab = {
   phone: Phone;
@@ -52,9 +66,26 @@ export function createWorld(seed: number) {
     const reply = work();
     const after = games.stored(GAME);
     ledger.checkAccepted(known);
-    if (after.version !== before.version)
-      for (const { events } of tabs) events.push({ ...after, gameId: GAME });
+    const added = games.accepted.slice(known);
+    const event = {
+      ...after,
+      gameId: GAME,
+      userId: added[0]?.userId,
+      actions: added.map(({ action }) => action),
+    };
+    if (after.version !== before.version) for (const { events } of tabs) events.push(event);
     return reply;
+  }
+
+  function record(actor: Actor, batch: Batch): BatchReceipt {
+    let accepted = 0;
+    try {
+      const receipt = games.record(actor, GAME, batch);
+      accepted = receipt.accepted;
+      return receipt;
+    } finally {
+      ledger.refusedIds.add(batch.actions[accepted]?.clientId);
+    }
   }
 
   async function openTab(phone: Phone): Promise<Tab> {
@@ -72,9 +103,9 @@ export function createWorld(seed: number) {
         write: (...change) => (phone.isFull || tab.isDead ? Promise.reject("Full") : disk.write(...change)),
       },
       api: {
-        send(gameId, batch) {
+        send(_, batch) {
           const actions = batch.actions.slice(0, cutAnywhere(batch.actions.length));
-          return call(() => onServer(() => games.record(actor, gameId, { ...batch, actions })));
+          return call(() => onServer(() => record(actor, { ...batch, actions })));
         },
         load: (gameId, unless) => call(() => games.copyFor(actor, gameId, unless)),
         assignments: (gameIds) => call(() => games.assignments(actor, gameIds)),
