@@ -1,6 +1,7 @@
 import { endpoints, type Team } from "@flag-league/domain";
+import { router } from "expo-router";
 import { useState } from "react";
-import { useActor, useApiForm, write } from "@/api";
+import { isDenial, useActor, useApiForm, write } from "@/api";
 import {
   BottomSheet,
   Button,
@@ -33,12 +34,26 @@ function RenameSheet({ team: { id, name }, onClose }: { team: Team; onClose(): v
   );
 }
 
+/** Mostly met by someone who has just been removed, or by an old link of theirs. */
+function ClosedTeam({ reason }: { reason: string }) {
+  const { userId } = useActor();
+  return (
+    <Page title="Team">
+      <EmptyState icon="key" title="Not available" text={reason}>
+        <Button label="My stats" onPress={() => router.replace(`/players/${userId}`)} />
+        <Button label="Go to Home" variant="quiet" onPress={() => router.dismissTo("/")} />
+      </EmptyState>
+    </Page>
+  );
+}
+
 export function TeamScreen({ teamId }: { teamId: string }) {
   const team = useTeam(teamId);
   const isCoach = useActor().roles.coach.includes(teamId);
   const [tab = "roster", setTab] = useUrlChoice("tab", TABS);
   const { season, selector } = useSeasonChoice(team.data?.seasons);
   const [isRenaming, setRenaming] = useState(false);
+  if (team.error && isDenial(team.error)) return <ClosedTeam reason={team.error.message} />;
 
   return (
     <Page
