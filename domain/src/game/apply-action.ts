@@ -54,7 +54,7 @@ export const previewActions = (sheet: Sheet, actions: readonly Action[], userId:
   withTotals(actions.reduce((next, action) => withEffect(next, action, userId), sheet));
 
 /** Chained, so that it stands for the whole history. It guards against accidents only, so any mixing will do. */
-function changeIdAfter(lastChangeId: string, clientId: string): string {
+export function changeIdAfter(lastChangeId: string, clientId: string): string {
   const text = `${lastChangeId} ${clientId}`;
   let [high, low] = [1, 2];
   for (let place = 0; place < text.length; place += 1) {

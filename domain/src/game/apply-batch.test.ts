@@ -97,3 +97,20 @@ test("two sheets of one version with the same last action, but another before it
     undefined,
   ]);
 });
+
+test("a late request cannot bring back a play that a review has since discarded", () => {
+  const [kept, discarded] = ["kept", "discarded"].map((clientId) => ({
+    ...play("td", "hawks"),
+    clientId,
+    at: minute(1),
+  }));
+  const reviewed = after(live, play("safety", "owls"), kept);
+  const stored = new Map([
+    ["kept", { userId: ADMIN.userId, version: reviewed.version, changeId: reviewed.lastChangeId }],
+  ]);
+  expect(send(reviewed, [kept, discarded], stored)).toMatchObject({
+    sheet: reviewed,
+    accepted: 1,
+    refusal: { code: "version_conflict" },
+  });
+});

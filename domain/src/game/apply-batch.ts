@@ -1,7 +1,7 @@
 import type { Actor } from "../account/roles";
 import { conflict, type Refusal } from "../refusal";
 import type { Action, Batch, SheetSeen } from "./actions";
-import { withAction } from "./apply-action";
+import { changeIdAfter, withAction } from "./apply-action";
 import { refuseAction, refuseActor } from "./check-action";
 import type { Sheet } from "./sheet";
 import { withTotals } from "./totals";
@@ -58,18 +58,23 @@ export function applyBatch(start: Sheet, batch: Batch, context: BatchContext): B
   let [sheet, accepted] = [start, 0];
   let seen: SheetSeen = batch;
   let refusal: Refusal | undefined;
+  let wasRebased = false;
 
   for (const sent of batch.actions) {
     let kept = made.get(sent.clientId) ?? stored?.get(sent.clientId);
     if (kept?.userId !== actor.userId) {
       const action = sent.at > now ? { ...sent, at: now } : sent;
-      refusal = refuseNew(sheet, action, seen, context);
+      refusal = refuseNew(sheet, action, wasRebased ? batch : seen, context);
       if (refusal) break;
+      wasRebased = false;
       const after = withAction(sheet, action, actor.userId);
       steps.push({ action, before: sheet, after });
       sheet = after;
       kept = { userId: actor.userId, version: sheet.version, changeId: sheet.lastChangeId };
       made.set(sent.clientId, kept);
+    } else if (batch.after !== undefined && steps.length === 0) {
+      // A repeat that was stored on another sheet marks a request from before a review, which may have discarded the rest.
+      wasRebased ||= kept.changeId !== changeIdAfter(seen.after ?? "", sent.clientId);
     }
     seen = { version: kept.version, after: kept.changeId };
     accepted += 1;
