@@ -21,7 +21,7 @@ type Tapped = {
   /** The sheets that its user has seen it beside, starting with the one that it was tapped on. */
   seenBeside: Sheet[];
   /** A request that was already on its way may still deliver one that was given up while held, or reset. */
-  fate?: "discardedInReview" | "givenUp";
+  fate?: "discardedInReview" | "givenUp" | "reset";
 };
 
 export function insist(holds: boolean, problem: string): void {
@@ -41,6 +41,7 @@ export function createLedger(games: StandInGames, gameId: string) {
   const counts = { taps: 0, reviews: 0, restores: 0, deliveredAgain: 0 };
   const delivered = new Set<Tapped>();
   const refusedIds = new Set<string | undefined>();
+  let hasSentDiscarded = false;
   const versions = new Map<object, number>();
   const tapsOf = (userId: string) => [...taps.values()].filter((tap) => tap.userId === userId);
   const tapsAmong = (actions: readonly Action[]) =>
@@ -136,11 +137,19 @@ export function createLedger(games: StandInGames, gameId: string) {
       for (const tap of tapsOf(actor.userId)) tap.seenBeside.push(latest);
     },
 
+    noteSending(actions: readonly Action[]): void {
+      hasSentDiscarded ||= tapsAmong(actions).some(({ fate }) => fate && fate !== "reset");
+    },
+
     /** Checks the actions that the server has accepted since it had `known` of them. */
     checkAccepted(known: number): void {
       games.accepted.slice(known).forEach(({ action, before }, place) => {
         const earlier = games.accepted.slice(0, known + place);
-        if (action.kind === "reset") noteDiscarded(earlier.map((entry) => entry.action));
+        if (action.kind === "reset")
+          noteDiscarded(
+            earlier.map((entry) => entry.action),
+            "reset",
+          );
         const tap = taps.get(action.clientId);
         if (!tap) return;
         if (delivered.has(tap)) counts.deliveredAgain += 1;
@@ -194,6 +203,7 @@ export function createLedger(games: StandInGames, gameId: string) {
     checkEnd(userId: string, { sheet, pending }: Recording): void {
       const server = games.stored(gameId);
       insist(pending.length === 0, "the queue never emptied");
+      insist(!hasSentDiscarded, "an action was sent after it had been discarded");
       const owed = tapsOf(userId).filter(({ fate }) => !fate);
       const inOrderOf = (ids: string[]) =>
         ids.flatMap((id) => owed.find(({ action }) => action.clientId === id) ?? []);

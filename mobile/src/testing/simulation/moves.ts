@@ -4,7 +4,7 @@ import { isUndecided } from "@/queue/review";
 import type { StoredGame } from "@/queue/stored-game";
 import { insist } from "./ledger";
 import { likelyTaps } from "./likely-taps";
-import { backUpOrRestore, officeMove, reconnect } from "./office";
+import { backUp, officeMove, reconnect, restore } from "./office";
 import { GAME, type Tab, type World } from "./world";
 
 export type Answer = () => Promise<void>;
@@ -118,7 +118,8 @@ const WEIGHTED_MOVES: [number, Move][] = [
   [20, review],
   [8, answerHold],
   [8, officeMove],
-  [3, backUpOrRestore],
+  [2, backUp],
+  [1, restore],
   [3, kill],
   [3, (_, tab) => tab.queue.refresh(GAME)],
   [2, (_, tab) => reconnect(tab)],

@@ -67,8 +67,9 @@ export function officeMove(world: World): void {
   else likelyTaps(world.random, sheet, world.newId).forEach(world.officeActs);
 }
 
-export function backUpOrRestore(world: World): void {
-  if (world.random() < 0.6) return void world.backups.push(world.games.backUp());
+export const backUp = (world: World): void => void world.backups.push(world.games.backUp());
+
+export function restore(world: World): void {
   pick(world.random, world.backups.slice(-2))();
   world.network.loseRequests();
   world.tabs.forEach(reconnect);

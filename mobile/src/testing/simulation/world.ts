@@ -105,6 +105,7 @@ export function createWorld(seed: number) {
       api: {
         send(_, batch) {
           const actions = batch.actions.slice(0, cutAnywhere(batch.actions.length));
+          if (!tab.isDead) ledger.noteSending(actions);
           return call(() => onServer(() => record(actor, { ...batch, actions })));
         },
         load: (gameId, unless) => call(() => games.copyFor(actor, gameId, unless)),
