@@ -46,7 +46,9 @@ test("a whole game from a cold start, with no server and an expired token", asyn
     if (undone) await tap(page, /^Undo/);
     else score[side] += { td: 6, xp1: 1, xp2: 2, safety: 2 }[type] ?? 0;
     tapped.push({ type, playerIds: [player.id], undone });
-    if (number === 40) page = await reopenTab(page, `/games/${game.id}/record`);
+    if (number !== 40) continue;
+    await see(page, "Offline – 36 plays pending");
+    page = await reopenTab(page, `/games/${game.id}/record`);
   }
   await see(page, "Offline – 71 plays pending");
   await submitSheet(page);
@@ -115,6 +117,7 @@ test("signing out warns of unsent plays, which go when their referee signs in ag
 }) => {
   const { referee, owls, game, page } = await recordOffline({ open, server, link });
   await recordPlay(page, "Touchdown", "Max Hawk");
+  await expectScore(page, 6, 0);
   await page.goto("/account");
   await press(page, "Sign out");
   await see(page, /1 game with 1 play pending/);

@@ -1,5 +1,6 @@
 import { attendeeIn, marksFor } from "@flag-league/domain";
 import { markAll, play } from "@flag-league/domain/src/testing/acting";
+import { REFEREE } from "@flag-league/domain/src/testing/made-up-game";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { atTheField, scoreOf } from "./support";
@@ -141,4 +142,14 @@ test("a game recorded offline is not discarded by default because someone else's
   admin({ kind: "start" }, { kind: "reset", reason: "Started by mistake" });
   await reconnect();
   expect(review().items).toMatchObject([{ options: ["keep", "discard"], choice: undefined }]);
+});
+
+test("a request from before a review, arriving after it, does not bring back what was discarded", async () => {
+  const { tap, admin, games, batches, onServer, reconnect, accept } = await atTheField();
+  await tap(play("sack", "owls"), play("td", "hawks", 7));
+  admin(play("td", "hawks", 7));
+  await reconnect();
+  await accept();
+  expect(games.record(REFEREE, "game", batches[0])).toMatchObject({ accepted: 1, refusal: { status: 409 } });
+  expect(scoreOf(onServer())).toBe("6-0");
 });

@@ -30,14 +30,16 @@ export const durableStore: DurableStore = {
   write: (changes, guard) =>
     withDatabase(async (db) => {
       // Without "strict", a browser reports a write as done before it has reached the disk.
-      const { store, done } = db.transaction("entries", "readwrite", { durability: "strict" });
+      const transaction = db.transaction("entries", "readwrite", { durability: "strict" });
+      const { store, done } = transaction;
       async function writeIfUnchanged(): Promise<boolean> {
         if ((await store.get(guard.key)) !== guard.value) return false;
-        await Promise.all(
-          [...changes].map(([key, value]) =>
-            value === undefined ? store.delete(key) : store.put(value, key),
-          ),
+        const requests = [...changes].map(([key, value]) =>
+          value === undefined ? store.delete(key) : store.put(value, key),
         );
+        // From here it needs nothing more of the page, which may be busy drawing, or closed.
+        transaction.commit();
+        await Promise.all(requests);
         return true;
       }
       const [isWritten] = await Promise.all([writeIfUnchanged(), done]);

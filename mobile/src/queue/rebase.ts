@@ -80,10 +80,10 @@ const withRecalls = (actions: readonly QueuedAction[], { newId }: StepContext): 
       : action,
   );
 
-/** Puts the pending actions on the server's sheet, ready to send unless that sheet refuses the first. */
+/** Puts the pending actions on the server's sheet, ready to send. A hold lasts if that sheet refuses the first too. */
 export function rebased(game: StoredGame, latest: Sheet, context: StepContext): StoredGame {
   const pending = withRecalls(withStart(game, latest, context), context);
   const moved = onSheet({ ...game, pending }, latest);
-  const { refusal } = tryOn(latest, pending.slice(0, 1), context);
+  const refusal = game.hold && tryOn(latest, pending.slice(0, 1), context).refusal;
   return refusal ? heldBy(moved, refusal) : moved;
 }

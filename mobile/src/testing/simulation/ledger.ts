@@ -58,7 +58,7 @@ export function createLedger(games: StandInGames, gameId: string) {
     );
     for (const play of before.plays) {
       const seen = seenBeside.flatMap((sheet) => playIn(sheet, play.clientId) ?? []);
-      if (seen.includes(play) || (play.undone && seen.length === 0)) continue;
+      if (seen.includes(play) || (play.undone && seen.length < seenBeside.length)) continue;
       const asLeftByUser = earlier.flatMap((entry, place) =>
         entry.userId === userId && playIdIn(entry.action) === play.clientId
           ? (playIn(earlier[place + 1]?.before ?? before, play.clientId) ?? [])
@@ -105,7 +105,7 @@ export function createLedger(games: StandInGames, gameId: string) {
 
     /** A review has been accepted. The phone must now show exactly what its choices said. */
     noteReview(
-      { actor, hasBeenFull }: { actor: Actor; hasBeenFull?: boolean },
+      userId: string,
       { game, latest, items, wasReset }: Review,
       { sheet, pending }: Recording,
     ): void {
@@ -129,12 +129,12 @@ export function createLedger(games: StandInGames, gameId: string) {
         "a discarded play's correction is still queued",
       );
       const isDiscarded = (action: Action) => (wasReset && !keepsAny) || dropped.has(playIdIn(action));
-      // With storage full, the other tab may not have known of the conflict, and sent these to a restored server.
-      noteDiscarded(
-        game.pending.filter(isDiscarded),
-        hasBeenFull && counts.restores > 0 ? "givenUp" : "discardedInReview",
-      );
-      for (const tap of tapsOf(actor.userId)) tap.seenBeside.push(latest);
+      // If a restore has undone the reviewed sheet, another tab's request with these may be on its way, and fit.
+      const timeline = [...games.accepted.map(({ before }) => before), games.stored(gameId)];
+      const isUndone =
+        counts.restores > 0 && !timeline.some(({ lastChangeId }) => lastChangeId === latest.lastChangeId);
+      noteDiscarded(game.pending.filter(isDiscarded), isUndone ? "givenUp" : "discardedInReview");
+      for (const tap of tapsOf(userId)) tap.seenBeside.push(latest);
     },
 
     noteSending(actions: readonly Action[]): void {

@@ -71,7 +71,7 @@ export async function review(world: World, tab: Tab): Promise<Answer | void> {
   );
   const shown = queue.review(GAME);
   if (!shown) return;
-  const note = () => storedIn(tab).latest ?? world.ledger.noteReview(phone, shown, shownIn(tab));
+  const note = () => storedIn(tab).latest ?? world.ledger.noteReview(phone.actor.userId, shown, shownIn(tab));
   return answer(world, tab, () => queue.settle(shown), note);
 }
 
@@ -106,11 +106,6 @@ const kill: Move = async (world, tab) => {
   world.tabs[place] = await world.openTab(tab.phone);
 };
 
-const fillOrFreeStorage: Move = ({ random }, { phone }) => {
-  phone.isFull = random() < 0.1;
-  phone.hasBeenFull ||= phone.isFull;
-};
-
 const WEIGHTED_MOVES: [number, Move][] = [
   [90, (world) => world.network.misbehave()],
   [30, tap],
@@ -123,7 +118,7 @@ const WEIGHTED_MOVES: [number, Move][] = [
   [3, kill],
   [3, (_, tab) => tab.queue.refresh(GAME)],
   [2, (_, tab) => reconnect(tab)],
-  [6, fillOrFreeStorage],
+  [6, ({ random }, { phone }) => void (phone.isFull = random() < 0.1)],
   [2, ({ random }, { phone }) => void (phone.clockErrorMs = Math.round((random() - 0.5) * 6 * HOUR_MS))],
 ];
 

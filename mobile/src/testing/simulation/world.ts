@@ -30,7 +30,7 @@ export type Phone = {
   actor: Actor;
   disk: Map<string, string>;
   isFull: boolean;
-  hasBeenFull?: boolean;
+
   clockErrorMs: number;
 };
 
