@@ -8,6 +8,8 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's typings are not a module
   presets: [require("nativewind/preset")],
   darkMode: "class",
+  // Otherwise a browser sets fifty variables on every element.
+  experimental: { optimizeUniversalDefaults: true },
   // Each weight is a family of its own, as phones need.
   corePlugins: { fontWeight: false },
   theme: {

@@ -14,6 +14,7 @@ export function domProps(props: Props, base: string): Props {
   const dom: Props = {};
   for (const name in props) if (isAttribute(name)) dom[name] = props[name];
   dom.className = props.className ? `${base} ${props.className}` : base;
+  if (props.testID) dom["data-testid"] = props.testID;
   if (props.style) {
     const [className, inline] = toCss([props.style]);
     if (className) dom.className += ` ${className}`;

@@ -3,7 +3,7 @@ import { domProps, isAttribute, type Props } from "./dom-props";
 
 type Jsx = (type: unknown, props: Props, ...rest: unknown[]) => unknown;
 
-const TRANSLATED = new Set(["className", "style", "numberOfLines", "allowFontScaling"]);
+const TRANSLATED = new Set(["className", "style", "testID", "numberOfLines", "allowFontScaling"]);
 
 function isPlain(props: Props): boolean {
   for (const name in props) if (!TRANSLATED.has(name) && !isAttribute(name)) return false;
