@@ -64,7 +64,7 @@ export function fieldOf(
 }
 
 export const leadersIn = ({ list }: Field): string[] =>
-  list.filter(({ rank }) => rank === 1).map(({ userId }) => userId);
+  list.filter(({ rank }) => rank === 1).map(({ player }) => player.userId);
 
 /**
  * What is kept of the list that a winner is chosen from. Each player is kept under an id that they were checked

@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { fieldOf, leadersIn, type GivenAward, type Recount } from "./chosen-from";
+import { placingOf } from "./ranking";
 
 export const flagCause = z.enum(["correction", "gamesAdded", "rescheduled", "category", "joined", "parted"]);
 export type FlagCause = z.output<typeof flagCause>;
@@ -40,7 +41,7 @@ function findingOf({ userId, category, chosenFrom }: GivenAward, recount: Recoun
   return {
     ratingNow: winner?.rating ?? 0,
     leaderChanged: !samePeople(leaderIds, chosenFrom.leaderIds, recount.personOf),
-    otherCategory: winner?.walkOn === false && !field.list.some((player) => player.userId === userId),
+    otherCategory: winner?.walkOn === false && !placingOf(field.list, userId),
     leaderIds,
   };
 }

@@ -24,20 +24,20 @@ export type Grounds = {
 
 /** A slot's ranked list, and the players whom only an award kept off it. */
 export type Field = {
-  list: readonly (Contender & RatedStats & Placing)[];
+  list: readonly Placing<Contender & RatedStats>[];
   holders: readonly { awardId: string; rating: number }[];
 };
 
 export function groundsOf(winnerId: string, { list, holders }: Field): Grounds | undefined {
-  const place = list.findIndex(({ userId }) => userId === winnerId);
-  const winner = list[place];
+  const place = list.findIndex(({ player }) => player.userId === winnerId);
+  const winner = list[place]?.player;
   if (!winner) return undefined;
   const kept = list.filter((_, index) => index < TOP_ROWS_KEPT || Math.abs(index - place) <= NEIGHBOURS_KEPT);
   return {
     stats: addUpStats([winner]),
-    rows: kept.map((row) => {
-      const isWinner = row === winner;
-      return keptRow.parse({ ...row, isWinner, tie: isWinner ? null : tieBetween(row, winner) });
+    rows: kept.map(({ player, rank }) => {
+      const isWinner = player === winner;
+      return keptRow.parse({ ...player, rank, isWinner, tie: isWinner ? null : tieBetween(player, winner) });
     }),
     holders: holders.filter(({ rating }) => rating > winner.rating).sort((a, b) => b.rating - a.rating),
   };

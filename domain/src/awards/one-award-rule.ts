@@ -1,7 +1,7 @@
 import { CATEGORY_LABELS, type Category } from "../season/category";
 import { conflict, type Refusal } from "../refusal";
 import { countOf } from "../words";
-import { mvpListOf, type Contender } from "./ranking";
+import { mvpListOf, placingOf, type Contender } from "./ranking";
 
 /** A match day and a category, or the season (no match day) and a category. */
 export type Slot = { matchDayId: string | null; category: Category };
@@ -46,14 +46,14 @@ export function refuseAward(wanted: Choice, facts: SlotFacts): Refusal | undefin
     return conflict("not_eligible", "Only a mixed league gives mixed awards.");
   }
   const { candidates } = listForSlot(facts, wanted.category);
-  const listed = candidates.find(({ userId }) => userId === wanted.userId);
+  const listed = placingOf(candidates, wanted.userId)?.player;
   if (!listed) return conflict("not_eligible", "This player is not on the list for this award.");
   if (listed.rating !== wanted.rating) {
     const message = `This player's rating is now ${listed.rating}, not ${wanted.rating}. Check the new list.`;
     return conflict("rating_changed", message);
   }
-  if (wanted.leaderId && candidates.find(({ userId }) => userId === wanted.leaderId)?.rank !== 1) {
-    const [top = listed] = candidates;
+  if (wanted.leaderId && placingOf(candidates, wanted.leaderId)?.rank !== 1) {
+    const top = candidates[0]?.player ?? listed;
     const message = `${top.displayName} now tops the list, with a rating of ${top.rating}. Check the new list.`;
     return conflict("leader_changed", message);
   }

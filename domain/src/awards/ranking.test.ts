@@ -34,7 +34,7 @@ test("a rank is one more than the number of better players, whatever order they 
   forAnyPlayers((players) => {
     const ranked = rankContenders(players);
     for (const row of ranked)
-      expect(row.rank).toBe(1 + players.filter((other) => merit(other) > merit(row)).length);
+      expect(row.rank).toBe(1 + players.filter((other) => merit(other) > merit(row.player)).length);
     expect(rankContenders(players.toReversed())).toEqual(ranked);
   });
 });
@@ -44,7 +44,7 @@ test("a tie-break is named exactly where neighbours have the same rating", () =>
     const ranked = rankContenders(players);
     for (const [index, row] of ranked.entries()) {
       const above = ranked[index - 1];
-      expect(row.tieAbove !== null).toBe(above?.rating === row.rating);
+      expect(row.tieAbove !== null).toBe(above?.player.rating === row.player.rating);
       expect(row.tieAbove === "level").toBe(above?.rank === row.rank);
       expect(row.tieAbove).toBe(above?.tieBelow ?? null);
     }
@@ -56,7 +56,7 @@ test("a list has no holder, no deleted account, no walk-on and nobody of another
     const holderIds = new Set(["p0", "p3"]);
     const idsOn = (category, leagueCategory) =>
       mvpListOf(players, { category, leagueCategory, holderIds })
-        .candidates.map(({ userId }) => userId)
+        .candidates.map(({ player }) => player.userId)
         .sort();
     const free = players.filter(
       ({ userId, deleted, walkOn }) => !deleted && !walkOn && !holderIds.has(userId),

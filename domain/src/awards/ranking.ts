@@ -26,7 +26,8 @@ export type Contender = Merit & {
   walkOn: boolean;
 };
 
-export type Placing = {
+export type Placing<Row = Contender> = {
+  player: Row;
   rank: number;
   /** What settled the order against the row above and the row below, where the ratings are equal. */
   tieAbove: TieBreak | null;
@@ -51,7 +52,7 @@ export function tieBetween(a: Merit | undefined, b: Merit | undefined): TieBreak
 }
 
 /** By rating, then games present, then the earlier first play. Players still level share a rank. */
-export function rankContenders<Row extends Contender>(contenders: readonly Row[]): (Row & Placing)[] {
+export function rankContenders<Row extends Contender>(contenders: readonly Row[]): Placing<Row>[] {
   const ordered = [...contenders].sort(
     (a, b) =>
       b.rating - a.rating ||
@@ -64,9 +65,14 @@ export function rankContenders<Row extends Contender>(contenders: readonly Row[]
   return ordered.map((row, index) => {
     const tieAbove = tieBetween(ordered[index - 1], row);
     if (tieAbove !== "level") rank = index + 1;
-    return Object.assign({}, row, { rank, tieAbove, tieBelow: tieBetween(row, ordered[index + 1]) });
+    return { player: row, rank, tieAbove, tieBelow: tieBetween(row, ordered[index + 1]) };
   });
 }
+
+export const placingOf = <Row extends Contender>(
+  list: readonly Placing<Row>[],
+  userId: string,
+): Placing<Row> | undefined => list.find(({ player }) => player.userId === userId);
 
 export type ListRules = { category: Category; leagueCategory: Category; holderIds: ReadonlySet<string> };
 
@@ -74,7 +80,7 @@ export type ListRules = { category: Category; leagueCategory: Category; holderId
 export function mvpListOf<Row extends Contender>(
   contenders: readonly Row[],
   { category, leagueCategory, holderIds }: ListRules,
-): { candidates: (Row & Placing)[]; holdersLeftOut: number; categoryLeftOut: number } {
+): { candidates: Placing<Row>[]; holdersLeftOut: number; categoryLeftOut: number } {
   const known = contenders.filter(({ deleted, walkOn }) => !deleted && !walkOn);
   const fitting = known.filter(({ gender }) => fitsCategory(gender, category, leagueCategory));
   const free = fitting.filter(({ userId }) => !holderIds.has(userId));

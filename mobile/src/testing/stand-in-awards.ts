@@ -119,6 +119,7 @@ export function createStandInAwards({ games, genderOf, leagueCategory, now }: Se
         unsettled: facts.unsettledGames.length,
         walkOns: facts.contenders.filter(({ walkOn, rating }) => walkOn && rating > 0),
         categoryChanges: [],
+        candidates: list.candidates.map(({ player, ...placing }) => ({ ...player, ...placing })),
         listed: list.candidates.length,
         award,
       };

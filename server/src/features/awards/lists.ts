@@ -3,6 +3,7 @@ import {
   CATEGORIES,
   isSameSlot,
   listForSlot,
+  placingOf,
   sameName,
   UNSETTLED_STATES,
   type MvpList,
@@ -72,7 +73,11 @@ export async function listOf(db: Db, season: SeasonRow, slot: Slot, limit?: numb
     categoryChanges: season.status === "closed" ? [] : wouldMove.sort(byDisplayName),
     award,
     listed: candidates.length,
-    candidates: candidates.slice(0, limit).map(withTeam),
+    candidates: candidates
+      .slice(0, limit)
+      .map(({ player, rank, tieAbove, tieBelow }) =>
+        Object.assign(withTeam(player), { rank, tieAbove, tieBelow }),
+      ),
   };
 }
 
@@ -84,7 +89,7 @@ export async function placesForfeited(db: Db, season: SeasonRow, slot: Slot, use
     for (const category of CATEGORIES) {
       if ([slot, ...facts.standing].some((taken) => isSameSlot(taken, { matchDayId, category }))) continue;
       const { candidates } = listForSlot(facts, category);
-      const rank = candidates.find((candidate) => candidate.userId === userId)?.rank;
+      const rank = placingOf(candidates, userId)?.rank;
       if (rank)
         places.push({ matchDayNumber: facts.matchDayNumber, category, rank, listed: candidates.length });
     }
