@@ -65,6 +65,10 @@ test.each([
   ]);
 });
 
+test("a surname is no title", () => {
+ expect(read("Pia List 7\nBo Li 8")).toHaveLength(2);
+});
+
 test("a first player with no number is no title, and a heading gives its rows a category", () => {
   expect(read("Ana Díaz\n8 Bo Li\nWomen:\n9 Cy Dee\n10 Di Eze, M")).toEqual([
     [null, "Ana Díaz", null],
@@ -89,7 +93,7 @@ test.each([
   [`8 ${"o".repeat(81)}`, "at most 80"],
 ])("%j is refused by its row", (line, cause) => {
   const { problems } = readPastedList(`7 Ana Díaz\n\n${line}`);
-  expect(problems).toEqual([expect.stringMatching(/^Row 3: /)]);
+  expect(problems).toEqual([expect.stringMatching(/^Row 3 \(.+\): /)]);
   expect(problems[0]).toContain(cause);
 });
 

@@ -83,7 +83,7 @@ function playerIn(
   if (gender === undefined) return `“${genders[0]}” is no category. Use men, women or other.`;
   const displayName = names.join(" ");
   if (NO_NAME.test(displayName))
-    return `“${displayName}” does not read as one name. Put one player on a line.`;
+    return "That does not read as one name. Put one player on a line.";
   const { data, error } = nameAndJersey.safeParse({ displayName, jersey: numbers[0] });
   return data ? { ...data, jersey: data.jersey ?? null, gender } : (error.issues[0]?.message ?? "");
 }
@@ -95,25 +95,26 @@ export function readPastedList(pasted: string, teamName = ""): PastedList {
     return { ...list, problems: [`A list has at most ${ROSTER_LIMITS.pastedCharacters} characters.`] };
 
   const lines = linesOf(pasted);
-  const rows: (Parts & { row: number; heading?: Gender })[] = [];
+  const rows: (Parts & { line: Line; heading?: Gender })[] = [];
   let columns: Column[] | undefined;
   let heading: Gender | undefined;
   for (const [at, line] of lines.entries()) {
-    const { row, cells, filled, text, header } = line;
+    const { cells, filled, text, header } = line;
     const isAtTop = rows.length === 0 && !columns;
     columns = header ?? columns;
     if (genderOfHeading(filled)) heading = genderOfHeading(filled);
     else if (header || ASIDE.test(text) || (isAtTop && isTitle(line, lines.slice(at + 1), teamName)))
       list.leftOut.push(text);
     else if (columns && columns.length > 1 && cells.length > 1)
-      rows.push({ ...partsByColumn(cells, columns), row, heading });
-    else rows.push({ ...partsByLook(filled), row, heading });
+      rows.push({ ...partsByColumn(cells, columns), line, heading });
+    else rows.push({ ...partsByLook(filled), line, heading });
   }
 
   const cellsOfName = splitsNames(rows) ? 2 : 1;
-  for (const { row, heading = null, ...parts } of rows) {
+  for (const { line, heading = null, ...parts } of rows) {
+    const { row, text } = line;
     const player = playerIn(parts, cellsOfName);
-    if (typeof player === "string") list.problems.push(`Row ${row}: ${player}`);
+    if (typeof player === "string") list.problems.push(`Row ${row} (${text.replace(/^(.{40}).+/u, "$1…")}): ${player}`);
     else list.players.push({ ...player, row, gender: player.gender ?? heading });
   }
   return list;

@@ -58,7 +58,7 @@ function AddPlayersForm({ team }: { team: Team }) {
           placeholder={"7 Ana Díaz\n12 Theo Brandt, M\nNia Holt"}
           hint="One to a line, typed or pasted from a chat or a spreadsheet. They need no account."
         />
-        <CategoryField form={form} hint="For the MVP lists. A row can give its own: M, F or X." />
+        <CategoryField form={form} hint="For MVP lists. A row can say M, F or X itself." />
       </FormCard>
       <PastedPlayers preview={preview} listGender={listGender} />
     </Page>

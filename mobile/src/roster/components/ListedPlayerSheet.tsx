@@ -8,7 +8,7 @@ import { CategoryField } from "./CategoryField";
 import { PlayerChoices } from "./PlayerChoices";
 import { JERSEY_FIELD, QuestionButton, type PlayerSheetProps } from "./PlayerSheet";
 
-const LESSER = { variant: "quiet", size: "small", className: "grow" } as const;
+const LESSER = { variant: "quiet", size: "small", className: "flex-1" } as const;
 
 function SamePersonSheet({ team, player, onClose }: PlayerSheetProps) {
   const join = useWrite(endpoints.joinPlayers, { done: "They are one player now", onDone: onClose });
@@ -18,8 +18,8 @@ function SamePersonSheet({ team, player, onClose }: PlayerSheetProps) {
   return (
     <BottomSheet title={`Who is ${player.displayName}?`} tone="light" onClose={onClose}>
       <AppText ink="muted">
-        The player that you pick gets their games and awards, and their place on the roster. You can undo it.
-      </AppText>
+        The player that you pick gets their games and awards, and one with an account their jersey too. You can undo it.
+</AppText>
       <PlayerChoices title="Players" players={othersAmong(team.roster)} step={5} onPick={pick} />
       <PlayerChoices title="Former players" players={othersAmong(team.formerPlayers)} onPick={pick} />
     </BottomSheet>

@@ -1,4 +1,5 @@
 import { endpoints, type Team, type TeamPlayer } from "@flag-league/domain";
+import { View } from "react-native";
 import { useApiForm, write } from "@/api";
 import { BottomSheet, Button, SubmitButton, TextField } from "@/components/ui";
 import type { TeamControls } from "../use-team-controls";
@@ -23,7 +24,7 @@ export function QuestionButton({ label, variant = "danger", ask, player, onClose
     onClose();
     ask(player);
   }
-  return <Button label={label} variant={variant} size="small" className="grow" onPress={closeAndAsk} />;
+  return <Button label={label} variant={variant} size="small" className="flex-1" onPress={closeAndAsk} />;
 }
 
 /** What a coach can change of a player who has an account. */
@@ -37,6 +38,7 @@ export function PlayerSheet({ team, controls, ...sheet }: PlayerSheetProps) {
     <BottomSheet title={displayName} tone="light" onClose={sheet.onClose}>
       <TextField form={form} name="jersey" {...JERSEY_FIELD} />
       <SubmitButton form={form} label="Save jersey" />
+<View className="flex-row gap-2">
       {!isCoach && (
         <QuestionButton {...sheet} label="Make a coach" variant="quiet" ask={controls.askToPromote} />
       )}
@@ -45,6 +47,7 @@ export function PlayerSheet({ team, controls, ...sheet }: PlayerSheetProps) {
         label={isCoach ? "Remove from roster" : "Remove from team"}
         ask={controls.askToRemove}
       />
+</View>
     </BottomSheet>
   );
 }

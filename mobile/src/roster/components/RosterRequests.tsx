@@ -24,14 +24,14 @@ function AnswerSheet({ team, request: { id, displayName }, onClose }: AnswerShee
   const listed = [...team.roster, ...team.formerPlayers].filter(({ hasAccount }) => !hasAccount);
 
   return (
-    <BottomSheet title={`${displayName} asks to join`} onClose={onClose}>
+    <BottomSheet title={`${displayName} asks to join`} tone="light" onClose={onClose}>
       <AppText ink="muted">
         {listed.length > 0
           ? "If you have listed them already, pick that player. They keep the jersey, games and awards."
           : "As a player they can see the team and its leagues."}
       </AppText>
       {listed.length > 0 && (
-        <ShowMore items={byNearestName(displayName, listed)} step={3}>
+        <ShowMore items={byNearestName(displayName, listed)} step={3} variant="link">
           {(shown) => (
             <ListCard>
               {shown.map((player) => (

@@ -7,7 +7,7 @@ import { renameInSeasons } from "../season/season-teams";
 import { appointCoach } from "./coaches";
 import { isCoachOf, lockAsCoach } from "./roster-access";
 import { rosterChanged, seasonsOfTeam, tellOfTeam } from "./roster-news";
-import { peopleOfTeams } from "./teams";
+import { peopleOfTeams, teamRow } from "./teams";
 
 const teamExists = async ({ db }: Tx, id: string): Promise<boolean> =>
   (await db.selectFrom("teams").select("id").where("id", "=", id).executeTakeFirst()) !== undefined;
@@ -36,8 +36,7 @@ export async function createTeam(
 /** A team that never registered has no games, so its listed players can go with it. */
 export async function deleteTeam(tx: Tx, actor: Actor, teamId: string): Promise<void> {
   const { db } = tx;
-  if (!(await teamExists(tx, teamId))) return;
-  await lockAsCoach(tx, actor, teamId);
+  await lockAsCoach(tx, actor, (await teamRow(db, teamId)).id);
   if (await seasonsOfTeam(db, teamId).executeTakeFirst()) {
     const message = "This team has asked to join a league, so it stays in that league's records.";
     throw conflict("team_registered", message);

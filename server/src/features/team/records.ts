@@ -57,14 +57,16 @@ async function joinsIn(db: Db, { teamId, mayList }: Reach, walkOns: WalkOns): Pr
     .where("teamId", "=", teamId)
     .orderBy("number", "desc")
     .execute();
-  return rows.flatMap(({ userId, displayName, places, personId, personName }): JoinedRecord[] => {
+  return rows.flatMap(({ userId, displayName, places, personId, personName }, place): JoinedRecord[] => {
     const sameAs = { userId: personId, displayName: personName };
     const walkOn = walkOns.find((other) => other.userId === userId);
     if (walkOn) return [{ ...walkOn, sameAs, broughtOnRoster: false }];
     if (!places || !mayList) return [];
     const { first, second } = JSON.parse(places) as PlacesBefore;
+    const isJoinedAgain = rows.slice(0, place).some((later) => later.places && later.personId === personId);
+    const broughtOnRoster = !isActive(second) && !isJoinedAgain;
     return [
-      { userId, displayName, jersey: first.jersey, game: null, sameAs, broughtOnRoster: !isActive(second) },
+      { userId, displayName, jersey: first.jersey, game: null, sameAs, broughtOnRoster },
     ];
   });
 }
