@@ -150,6 +150,12 @@ test("Back closes a view, the keyboard follows it, and the log keeps its place",
   await page.goBack();
   await pressAll(page, "Record this game", "Safety", "Back", "Back");
   await expect(page).toHaveURL(`/games/${game.id}`);
+
+  await page.goto(`/games/${game.id}/record`);
+  await pressAll(page, "Sack", "Other number, Owls");
+  await page.goBack();
+  await press(page, /^#7 Ole/);
+  await expect(button(page, "Undo Sack #7")).toBeVisible();
 });
 
 test("a play can name nobody, a late arrival or a passer, and be changed from the log; #0 shows everywhere", async ({

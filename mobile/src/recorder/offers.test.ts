@@ -64,8 +64,8 @@ function anyTap(random, sheet) {
   const { passes, jerseys, touchdown } = offersOn(sheet);
   const fill = (blank, teamId) => {
     const userIds = presentFor(sheet, teamId).map(({ userId }) => userId);
-    const userId = pick(random, [undefined, ...userIds.filter((id) => id !== ruledOutOf(sheet, blank))]);
-    return filling(sheet, blank, teamId, userId);
+    const userId = pick(random, ["", ...userIds.filter((id) => id !== ruledOutOf(sheet, blank))]);
+    return filling(sheet, blank, teamId, userId || undefined);
   };
   const old = sheet.plays.filter(({ undone }) => !undone).at(-1 - Math.floor(random() * 3));
   const type = pick(random, PLAY_TYPES);
@@ -145,12 +145,12 @@ test("no run of check-ins, walk-ons and swaps puts one number on two of a side's
       const [player, jersey] = [pick(random, list), pick(random, [0, 7, 8, 23])];
       const walkOn = { userId: `walk-on-${step}`, teamId: "hawks", jersey, present: true, walkOn: true };
       const marks = pick(random, [
-        marksToWear(sheet, player, jersey),
+        marksToWear(sheet, player, jersey) ?? [],
         marksFor(player, { present: false }),
         marksForAllPresent(sheet, list),
         wearerOf(sheet, "hawks", jersey) ? [] : [walkOn],
       ]);
-      sheet = after(sheet, marking(marks ?? []));
+      sheet = after(sheet, marking(marks));
       const worn = presentFor(sheet, "hawks").map((each) => each.jersey);
       expect(worn).toEqual([...new Set(worn)]);
     }

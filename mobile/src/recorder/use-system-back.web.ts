@@ -2,6 +2,9 @@ import { useCallback, useEffect, useRef } from "react";
 import useLatestCallback from "use-latest-callback";
 import { goBack } from "@/lib/url-state";
 
+// The router writes the address a moment after it has drawn the screen.
+const isAtRecorder = (): boolean => location.pathname.endsWith("/record");
+
 /**
  * A browser's Back cannot be refused, so each open view has a spare history entry, at the same address, for Back
  * to use up. A view that is closed by a tap leaves its entry for the next, so plays do not fill the history.
@@ -10,7 +13,8 @@ export function useSystemBack(openViews: number, closeView: () => void): () => v
   const spare = useRef(0);
 
   useEffect(() => {
-    for (; spare.current < openViews; spare.current += 1) history.pushState(history.state, "");
+    for (; spare.current < openViews && isAtRecorder(); spare.current += 1)
+      history.pushState(history.state, "");
   }, [openViews]);
 
   const dropSpare = useCallback((then?: () => void) => {
@@ -29,12 +33,11 @@ export function useSystemBack(openViews: number, closeView: () => void): () => v
   });
 
   useEffect(() => {
-    const { pathname } = location;
-    const onPop = () => location.pathname === pathname && onBack();
+    const onPop = () => isAtRecorder() && onBack();
     addEventListener("popstate", onPop);
     return () => {
       removeEventListener("popstate", onPop);
-      if (location.pathname === pathname) dropSpare();
+      if (isAtRecorder()) dropSpare();
     };
   }, [onBack, dropSpare]);
   return leave;
