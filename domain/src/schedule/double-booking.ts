@@ -13,7 +13,8 @@ export type Booking = {
   refereeId?: string | null;
 };
 
-export type BookingWarning = { message: string; gameIds: string[] };
+/** `booked` is the id of the team or referee, or the name of the field. */
+export type BookingWarning = { booked: string; message: string; gameIds: string[] };
 
 /** A game that was cancelled or forfeited leaves its slot free. */
 export const BOOKED_STATES: readonly GameState[] = ["scheduled", "live", "submitted", "final"];
@@ -64,10 +65,14 @@ export function findDoubleBookings(
       if ((shared.length === 0 && !sharesField) || !areIntervalsOverlapping(slot, other)) continue;
       const gameIds = [slot.game.id, other.game.id];
       for (const booked of shared)
-        warnings.push({ message: `${nameOf(booked)} is double-booked in two games that overlap.`, gameIds });
+        warnings.push({
+          booked,
+          message: `${nameOf(booked)} is double-booked in two games that overlap.`,
+          gameIds,
+        });
       if (sharesField) {
         const message = `${slot.game.field} is double-booked: ${titleOf(slot.game)} overlaps ${titleOf(other.game)}.`;
-        warnings.push({ message, gameIds });
+        warnings.push({ booked: slot.field, message, gameIds });
       }
       if (warnings.length >= MOST_WARNINGS) return warnings;
     }

@@ -5,8 +5,7 @@ import { useEffect, useState } from "react";
 import { queryClient, reloadChanged, request, useActor } from "@/api";
 import { notificationPages } from "./pages";
 
-export const useNotifications = () =>
-  useInfiniteQuery({ ...notificationPages(useActor().userId), subscribed: useIsFocused() });
+export const useNotifications = () => useInfiniteQuery(notificationPages(useActor().userId));
 
 /** For the list. Seeing a notification there reads it, but it keeps its mark until the list is closed. */
 export function useNotificationReading() {

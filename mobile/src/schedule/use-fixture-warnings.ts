@@ -47,9 +47,9 @@ export function useFixtureWarnings({ seasonId, dayId, gameMinutes }: EditedDay, 
   const clashes = findDoubleBookings(bookings, others, gameMinutes, (id) => names.get(id) ?? "?");
 
   return ({ id, date }: FixtureDraft): string[] => {
-    const warnings = new Set(
-      clashes.filter(({ gameIds }) => gameIds.includes(id)).map(({ message }) => message),
-    );
+    const own = clashes.filter(({ gameIds }) => gameIds.includes(id));
+    // One for each team, referee and field, however many games it is booked in.
+    const warnings = new Set(new Map(own.map(({ booked, message }) => [booked, message])).values());
     if (isUnstarted(games.get(id)) && date !== shown.date && [date, shown.date].every(isWholeDate)) {
       const remark = date < today() ? "which is in the past" : "not on the match day’s date";
       warnings.add(`This game is on ${showPlainDate(date)}, ${remark}.`);

@@ -52,7 +52,7 @@ export function MatchDayEditor(props: MatchDayEditorProps) {
   const people = [...choices.teams, ...refereeOptions(choices.officials)];
   const warningsOf = useFixtureWarnings(props, { date, fixtures, games, people });
   const [isMoving, setMoving] = useState(false);
-  const { isSubmitting } = form.formState;
+  const { isSubmitting, isSubmitted, isDirty } = form.formState;
   // Our own save changes the revision too, just before this screen closes.
   const isOutdated =
     useIsFocused() && !isSubmitting && revision !== undefined && revision !== stored?.revision;
@@ -97,7 +97,7 @@ export function MatchDayEditor(props: MatchDayEditorProps) {
           <Notice kind="warning" text="This date is in the past. Only an admin can start a game so late." />
         )}
       </FormCard>
-      <Fixtures rows={rows} />
+      <Fixtures rows={rows} isEdited={isDirty || isSubmitted} />
       {!hasTeams && <Notice text="A fixture needs two approved teams. Approve them under Registrations." />}
       <View className="gap-2 sm:flex-row">
         {hasTeams && (

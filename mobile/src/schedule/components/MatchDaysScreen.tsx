@@ -39,9 +39,7 @@ export function MatchDaysScreen({ season, subtitle, isClosed }: AdminSeason) {
       <Schedule
         seasonId={season.id}
         emptyText="A match day has a date and a list of fixtures between approved teams."
-        actionFor={(day) =>
-          !isClosed && <DayActions key={`actions ${day.id}`} seasonId={season.id} day={day} />
-        }
+        actionFor={(day) => !isClosed && <DayActions key={day.id} seasonId={season.id} day={day} />}
       />
     </Page>
   );

@@ -1,28 +1,27 @@
 import { endpoints, type Endpoints, type NumberedDay, type ReplyOf } from "@flag-league/domain";
-import { router } from "expo-router";
+import { useNavigation } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 import { isDenial, useRead } from "@/api";
 import { EmptyState, Loaded, Notice, Section } from "@/components/ui";
 import { FixtureList } from "@/game";
 import { showPlainDate } from "@/lib/dates";
 import { useParam } from "@/lib/url-state";
-import { useGameLimit, useTopRowsFirst } from "../hooks";
+import { useGameLimit } from "../hooks";
 import { DayChips } from "./DayChips";
 import { MoreGames } from "./MoreGames";
 
-const GAMES_AT_FIRST = 12;
-const GAMES_ON_SCREEN = 5;
+/** They fill a phone's screen. */
+const GAMES_AT_FIRST = 6;
 
 export type ShownDay = NonNullable<ReplyOf<Endpoints["schedule"]>["day"]>;
 
 type ScheduleProps = { seasonId: string; emptyText?: string; actionFor?(day: ShownDay): ReactNode };
 
 function Games({ day, onMore }: { day: ShownDay; onMore(): void }) {
-  const games = useTopRowsFirst(day.games, GAMES_ON_SCREEN);
   if (day.total === 0) return <Notice text="This match day has no fixtures yet." />;
   return (
     <>
-      <FixtureList games={games} step={Infinity} />
+      <FixtureList games={day.games} step={Infinity} />
       <MoreGames {...day} onPress={onMore} />
     </>
   );
@@ -33,6 +32,7 @@ function SeasonSchedule({
   emptyText = "They appear when an admin sets them.",
   actionFor,
 }: ScheduleProps) {
+  const navigation = useNavigation<{ setParams(params: { day?: string }): void }>();
   const matchDayId = useParam("day");
   const { limit, showMore } = useGameLimit(GAMES_AT_FIRST);
   const schedule = useRead(
@@ -48,18 +48,18 @@ function SeasonSchedule({
   const isGone =
     matchDayId !== undefined && schedule.isFetched && schedule.isSuccess && chosen?.id !== matchDayId;
   useEffect(() => {
-    if (isGone) router.setParams({ day: undefined });
-  }, [isGone]);
+    if (isGone) navigation.setParams({ day: undefined });
+  }, [isGone, navigation]);
   return (
     <>
       {days.length > 0 && !isDenial(schedule.error) && (
-        <DayChips days={days} value={chosen?.id} onChange={(day) => router.setParams({ day })} />
+        <DayChips days={days} value={chosen?.id} onChange={(day) => navigation.setParams({ day })} />
       )}
       <Loaded query={schedule}>
         {({ day }) =>
           day ? (
             <Section title={`Match day ${day.number} · ${showPlainDate(day.date)}`}>
-              <Games key={day.id} day={day} onMore={showMore} />
+              <Games day={day} onMore={showMore} />
               {actionFor?.(day)}
             </Section>
           ) : (
