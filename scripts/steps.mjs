@@ -1,6 +1,9 @@
-import { spawnSync } from "node:child_process";
+import { spawn, spawnSync } from "node:child_process";
 import { createHash } from "node:crypto";
+import { once } from "node:events";
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
+
+const REMINDER_MS = 15_000;
 
 /** Runs a command to its end, and stops this process if it fails. */
 export function run(command, { cwd, env } = {}) {
@@ -11,6 +14,40 @@ export function run(command, { cwd, env } = {}) {
     env: { ...process.env, ...env },
   });
   if (status !== 0) process.exit(status ?? 1);
+}
+
+/** Says what it is doing, what it waits for and how long it took. Its own output is shown if it fails, or on request. */
+async function runStep({ title, waitsFor, command, cwd, env, showsOutput }) {
+  const start = Date.now();
+  const taken = () => `${Math.round((Date.now() - start) / 1000)} s`;
+  const waiting = waitsFor ? ` (waiting for ${waitsFor})` : "";
+  // On standard error, since `npm pack` builds too, and what it prints is read as a file's name.
+  console.error(`→ ${title}${waiting}`);
+  const reminder = setInterval(() => console.error(`… ${title}: ${taken()} so far${waiting}`), REMINDER_MS);
+
+  const stdio = ["ignore", "pipe", "pipe"];
+  const child = spawn(command, { shell: true, stdio, cwd, env: { ...process.env, ...env } });
+  const output = [];
+  for (const stream of [child.stdout, child.stderr]) stream.on("data", (chunk) => output.push(chunk));
+  const [status] = await once(child, "close");
+  clearInterval(reminder);
+
+  if (showsOutput || status !== 0) console.log(Buffer.concat(output).toString());
+  console.error(status === 0 ? `✓ ${title}: ${taken()}` : `✗ ${title}: failed after ${taken()} (${command})`);
+  return status === 0;
+}
+
+/** Runs steps side by side, starting them in order. If any failed, stops this process once all have ended. */
+export async function runSteps(steps, atOnce = steps.length) {
+  const waiting = steps.filter(Boolean);
+  const failed = [];
+  async function work() {
+    for (let step; (step = waiting.shift());) if (!(await runStep(step))) failed.push(step.title);
+  }
+  await Promise.all(Array.from({ length: atOnce }, work));
+  if (failed.length === 0) return;
+  await new Promise((flushed) => process.stdout.write(`\nFailed: ${failed.join("; ")}\n`, flushed));
+  process.exit(1);
 }
 
 /** Remembers what some files held when a slow step last ran, so that it is skipped until they change. */
