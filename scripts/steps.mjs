@@ -2,6 +2,7 @@ import { spawn, spawnSync } from "node:child_process";
 import { createHash } from "node:crypto";
 import { once } from "node:events";
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import { createInterface } from "node:readline";
 
 const REMINDER_MS = 15_000;
 
@@ -28,11 +29,12 @@ async function runStep({ title, waitsFor, command, cwd, env, showsOutput }) {
   const stdio = ["ignore", "pipe", "pipe"];
   const child = spawn(command, { shell: true, stdio, cwd, env: { ...process.env, ...env } });
   const output = [];
-  for (const stream of [child.stdout, child.stderr]) stream.on("data", (chunk) => output.push(chunk));
+  const onLine = (line) => (showsOutput ? console.log(`[${title}] ${line}`) : output.push(line));
+  for (const input of [child.stdout, child.stderr]) createInterface({ input }).on("line", onLine);
   const [status] = await once(child, "close");
   clearInterval(reminder);
 
-  if (showsOutput || status !== 0) console.log(Buffer.concat(output).toString());
+  if (status !== 0) console.error(output.join("\n"));
   console.error(status === 0 ? `✓ ${title}: ${taken()}` : `✗ ${title}: failed after ${taken()} (${command})`);
   return status === 0;
 }
@@ -46,7 +48,7 @@ export async function runSteps(steps, atOnce = steps.length) {
   }
   await Promise.all(Array.from({ length: atOnce }, work));
   if (failed.length === 0) return;
-  await new Promise((flushed) => process.stdout.write(`\nFailed: ${failed.join("; ")}\n`, flushed));
+  await new Promise((flushed) => process.stderr.write(`\nFailed: ${failed.join("; ")}\n`, flushed));
   process.exit(1);
 }
 

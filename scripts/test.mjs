@@ -1,6 +1,7 @@
 // Runs every suite that this machine can. With ALLOW_SKIPS=0, a missing program is a failure.
-import { findChromium, findNginx, findPostgres } from "./programs.mjs";
-import { run } from "./steps.mjs";
+import { availableParallelism } from "node:os";
+import { findChromium, findNginx, findPostgres, findWebKit } from "./programs.mjs";
+import { runSteps } from "./steps.mjs";
 import { startThrowawayPostgres } from "./throwaway-postgres.mjs";
 
 const [chromium, nginx, postgres] = [findChromium(), findNginx(), findPostgres()];
@@ -17,9 +18,20 @@ if (skipped.length > 0 && process.env.ALLOW_SKIPS === "0") {
 }
 
 process.once("SIGINT", () => process.exit(130));
-run("npx vitest run", { env: { TEST_DATABASE_URL: postgres ? startThrowawayPostgres(postgres) : "" } });
-run("npx jest", { cwd: "mobile" });
-if (chromium) run("npx playwright test");
+// No test cuts the database's power, so its syncs to disk would only cost time.
+const TEST_DATABASE_URL = postgres ? startThrowawayPostgres(postgres, "-c fsync=off") : "";
+const workers = Math.max(2, Math.floor(availableParallelism() / 2));
+const suites = [
+  chromium && { title: "Playwright", command: `npx playwright test --workers ${workers}` },
+  { title: "Vitest", command: `npx vitest run --maxWorkers ${workers}`, env: { TEST_DATABASE_URL } },
+  { title: "Jest", command: "npx jest --maxWorkers 50%", cwd: "mobile" },
+  process.argv.includes("--phones") && { title: "Phone bundles", command: "node scripts/export-phones.mjs" },
+];
+// Two at a time and the longest first, so that one works while the other waits.
+await runSteps(
+  suites.map((suite) => suite && { ...suite, showsOutput: true }),
+  2,
+);
 
 console.log(
   skipped.length > 0 ? `\nPassed, but skipped:\n- ${skipped.join("\n- ")}` : "\nEvery suite ran and passed.",

@@ -1,1 +1,1 @@
-export function startThrowawayPostgres(programs: string): string;
+export function startThrowawayPostgres(programs: string, moreOptions?: string): string;

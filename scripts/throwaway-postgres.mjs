@@ -7,7 +7,7 @@ import { join } from "node:path";
 const NOBODY = 65534;
 
 /** Starts a cluster that only this user can reach, by its socket, and that ends with this process. Returns its URL. */
-export function startThrowawayPostgres(programs) {
+export function startThrowawayPostgres(programs, moreOptions = "") {
   const folder = mkdtempSync(join(tmpdir(), "flag-league-pg-"));
   const owner = process.getuid() === 0 ? { uid: NOBODY, gid: NOBODY } : {};
   if (owner.uid) chownSync(folder, NOBODY, NOBODY);
@@ -26,7 +26,7 @@ export function startThrowawayPostgres(programs) {
     "-l",
     join(folder, "log"),
     "-o",
-    `-k ${folder} -c listen_addresses= -c max_connections=300`,
+    `-k ${folder} -c listen_addresses= -c max_connections=300 ${moreOptions}`,
   );
   process.once("exit", () => {
     run("pg_ctl", "stop", "--mode=immediate");

@@ -17,7 +17,6 @@ export const LIMITS = {
   uploadsPerUser: 4,
   uploadsPerServer: 64,
   notificationDays: 180,
-  notificationsPerUser: 1000,
   streamsPerUser: 20,
   streamsPerServer: 10_000,
 } as const;

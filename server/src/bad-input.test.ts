@@ -140,7 +140,9 @@ function withValueAt(value, [key, ...rest], bad) {
 const partsOf = (endpoint) => ["params", "query", "body"].filter((part) => endpoint[part]);
 
 function withValidFields(schema, sample) {
-  const faultsOf = (value) => schema.safeParse(value).error?.issues.map(({ path }) => path) ?? [];
+  // A list that is sent as one text has its faults deeper than the input goes.
+  const fieldAt = (path) => pathsIn(sample).findLast((field) => field.every((key, depth) => key === `${path[depth]}`));
+  const faultsOf = (value) => schema.safeParse(value).error?.issues.map(({ path }) => fieldAt(path)) ?? [];
   return faultsOf(sample).reduce(
     (value, path) =>
       OTHER_GOOD_VALUES.map((other) => withValueAt(value, path, other)).find(

@@ -6,26 +6,19 @@ import type { Store } from "./platform/database/store";
 
 const TICK_MS = 5000;
 
-type Job = (store: Store, lastRun: string) => Promise<void>;
+type Job = (store: Store) => Promise<void>;
 
 /** What is due is read from the database each time, so it survives a restart and happens once among processes. */
 const JOBS: Job[] = [sendDueReminders, finaliseOverdueGames, expireNotifications];
 
 export async function runDueWork(store: Store): Promise<void> {
-  for (const job of JOBS) await job(store, "");
+  for (const job of JOBS) await job(store);
 }
 
 function repeat(job: Job, store: Store, log: FastifyBaseLogger): () => Promise<void> {
-  let lastRun = store.now();
   let running: Promise<void> | undefined;
-
-  async function run(): Promise<void> {
-    const startedAt = store.now();
-    await job(store, lastRun);
-    lastRun = startedAt;
-  }
   function tick(): void {
-    running ??= run()
+    running ??= job(store)
       .catch((error: Error) => log.error({ stack: error.stack }, "timed work failed"))
       .finally(() => (running = undefined));
   }

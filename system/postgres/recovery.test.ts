@@ -1,51 +1,20 @@
-import { spawn } from "node:child_process";
-import { once } from "node:events";
-import { connect, createServer } from "node:net";
 import { endpoints } from "@flag-league/domain";
-import pg from "pg";
 import { test } from "vitest";
 import { readSettings } from "../../server/src/platform/settings";
 import { startServer } from "../../server/src/start-server";
 import { listenAs } from "../../server/src/testing/event-stream";
 import { by, smallLeague } from "../../server/src/testing/small-league";
 import { useTestServer } from "../../server/src/testing/test-server";
+import { freezeHolding, openRelay } from "../support/postgres-faults";
 
 const server = useTestServer();
-
-/** A way to the database whose open connections can be made to carry nothing more, with neither end told. */
-async function openRelay(databaseUrl) {
-  const { host, port } = new pg.Client(databaseUrl);
-  const sockets = [];
-  const relay = createServer((near) => {
-    const far = host.startsWith("/") ? connect(`${host}/.s.PGSQL.${port}`) : connect(port, host);
-    for (const socket of [near, far]) sockets.push(socket.on("error", () => undefined));
-    near.pipe(far).pipe(near);
-  });
-  await once(relay.listen(0, "127.0.0.1"), "listening");
-  return {
-    url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${relay.address().port}`, search: "" }).href,
-    dropSilently: () => sockets.forEach((socket) => socket.unpipe()),
-    close() {
-      relay.close();
-      sockets.forEach((socket) => socket.destroy());
-    },
-  };
-}
 
 test.concurrent(
   "writes that wait for a dead process's locks go through, with no error",
   async ({ expect, onTestFinished }) => {
     const { admin, hawks, leagueId, liveGame } = await smallLeague(server);
     const game = await liveGame();
-    const frozen = spawn(
-      process.execPath,
-      ["--import", "tsx", "system/support/hold-lock.ts", leagueId, game.id],
-      {
-        env: { ...process.env, DATABASE_URL: server.settings.databaseUrl },
-      },
-    );
-    onTestFinished(() => frozen.kill("SIGKILL"));
-    await once(frozen.stdout, "data");
+    onTestFinished(await freezeHolding(server.settings.databaseUrl, leagueId, game.id));
 
     await Promise.all([
       game.play(...by("td", hawks, 0)),

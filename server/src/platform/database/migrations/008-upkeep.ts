@@ -2,4 +2,4 @@ import type { Kysely } from "kysely";
 import { runStatements } from "./statements";
 
 export const upkeep = (db: Kysely<unknown>): Promise<void> =>
-  runStatements(db, `create index notifications_age on notifications ("createdAt", "userId")`);
+  runStatements(db, `create index notifications_age on notifications ("createdAt")`);
