@@ -141,7 +141,8 @@ const partsOf = (endpoint) => ["params", "query", "body"].filter((part) => endpo
 
 function withValidFields(schema, sample) {
   // A list that is sent as one text has its faults deeper than the input goes.
-  const fieldAt = (path) => pathsIn(sample).findLast((field) => field.every((key, depth) => key === `${path[depth]}`));
+  const fieldAt = (path) =>
+    pathsIn(sample).findLast((field) => field.every((key, depth) => key === `${path[depth]}`));
   const faultsOf = (value) => schema.safeParse(value).error?.issues.map(({ path }) => fieldAt(path)) ?? [];
   return faultsOf(sample).reduce(
     (value, path) =>

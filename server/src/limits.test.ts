@@ -55,7 +55,10 @@ test("notifications go when they are old, however many there are", async () => {
   const user = await newUser(server);
   const tell = (text, count) => {
     const news = { type: "role", text, refKind: "league", refId: "any" };
-    const deliveries = many(count, (index) => ({ userIds: [user.id], news: { ...news, leagueId: `${index}` } }));
+    const deliveries = many(count, (index) => ({
+      userIds: [user.id],
+      news: { ...news, leagueId: `${index}` },
+    }));
     return server.store.write((tx) => notifyEach(tx, deliveries));
   };
   const stored = server.db.selectFrom("notifications").select("text").where("userId", "=", user.id);

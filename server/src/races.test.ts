@@ -62,7 +62,14 @@ test.each(Object.entries(CREATES))(
     for (const [user] of sides) await user.refresh();
     const answers = await Promise.all(
       sides.map(([user, name, input]) =>
-        Promise.all([1, 2].map(() => user.call(endpoints[name], input).then(() => "200", ({ status, code }) => `${status} ${code}`))),
+        Promise.all(
+          [1, 2].map(() =>
+            user.call(endpoints[name], input).then(
+              () => "200",
+              ({ status, code }) => `${status} ${code}`,
+            ),
+          ),
+        ),
       ),
     );
     expect(answers.sort()).toEqual([

@@ -39,6 +39,6 @@ export async function peakMegabytesDuring(pid: number, work: () => Promise<unkno
     );
   }, 2);
   await work().finally(() => clearInterval(sampler));
-console.log(peakOf(pid),ofChildren,readOfProcess(`${pid}/status`).match(/Rss.*/g));
+  console.log(peakOf(pid), ofChildren, readOfProcess(`${pid}/status`).match(/Rss.*/g));
   return peakOf(pid) + ofChildren;
 }

@@ -66,7 +66,7 @@ test.each([
 });
 
 test("a surname is no title", () => {
- expect(read("Pia List 7\nBo Li 8")).toHaveLength(2);
+  expect(read("Pia List 7\nBo Li 8")).toHaveLength(2);
 });
 
 test("a first player with no number is no title, and a heading gives its rows a category", () => {

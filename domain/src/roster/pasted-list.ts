@@ -82,8 +82,7 @@ function playerIn(
   const gender = genders[0] === undefined ? null : genderCalled(genders[0]);
   if (gender === undefined) return `“${genders[0]}” is no category. Use men, women or other.`;
   const displayName = names.join(" ");
-  if (NO_NAME.test(displayName))
-    return "That does not read as one name. Put one player on a line.";
+  if (NO_NAME.test(displayName)) return "That does not read as one name. Put one player on a line.";
   const { data, error } = nameAndJersey.safeParse({ displayName, jersey: numbers[0] });
   return data ? { ...data, jersey: data.jersey ?? null, gender } : (error.issues[0]?.message ?? "");
 }
@@ -114,7 +113,8 @@ export function readPastedList(pasted: string, teamName = ""): PastedList {
   for (const { line, heading = null, ...parts } of rows) {
     const { row, text } = line;
     const player = playerIn(parts, cellsOfName);
-    if (typeof player === "string") list.problems.push(`Row ${row} (${text.replace(/^(.{40}).+/u, "$1…")}): ${player}`);
+    if (typeof player === "string")
+      list.problems.push(`Row ${row} (${text.replace(/^(.{40}).+/u, "$1…")}): ${player}`);
     else list.players.push({ ...player, row, gender: player.gender ?? heading });
   }
   return list;

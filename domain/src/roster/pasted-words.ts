@@ -34,7 +34,8 @@ export function columnsCalled(cells: readonly string[]): Column[] | undefined {
   return columns.map((column) => (column === "number" ? number : column));
 }
 
-export const TITLE_WORDS = /\b(roster|team|players|squad|player list|line-?up|season|league|(19|20)\d\d)\b|:$/i;
+export const TITLE_WORDS =
+  /\b(roster|team|players|squad|player list|line-?up|season|league|(19|20)\d\d)\b|:$/i;
 
 /** What spreadsheets and their users put around a table. */
 export const ASIDE = /^(sep=|(sub|grand )?totals?\b|notes?:|source:|\d+ players$|\/\/|```|#+ \p{L})/iu;

@@ -32,7 +32,10 @@ function playText(sheet: Sheet, play: PlayContent): string {
 }
 
 function marksText(sheet: Sheet, marks: NonNullable<HistoryEntry["marks"]>): string[] {
-  const groups = groupBy(marks, (mark) => `${teamNameOf(sheet, mark.teamId)} ${mark.present ? "present" : "absent"}`);
+  const groups = groupBy(
+    marks,
+    (mark) => `${teamNameOf(sheet, mark.teamId)} ${mark.present ? "present" : "absent"}`,
+  );
   return [...groups].map(([heading, group]) => {
     const shirts = group.map(({ userId, walkOn, jersey }) => {
       const player = playerOn(sheet, userId);

@@ -20,7 +20,10 @@ const gameKey = (id: string) => queryKeyOf(endpoints.game, { params: { id } });
 
 /** The sheet after as many of the events as follow on from it. */
 const caughtUp = (sheet: Sheet, events: readonly GameEvent[]): Sheet =>
-  events.reduce((next, event) => (event.version > next.version && afterGameEvent(next, event)) || next, sheet);
+  events.reduce(
+    (next, event) => (event.version > next.version && afterGameEvent(next, event)) || next,
+    sheet,
+  );
 
 /**
  * The sheet, kept up to date by its events' own actions. Only what they cannot tell is reloaded, and a reload
@@ -68,7 +71,13 @@ export function prepareAdminAction(
   { id, version, lastChangeId }: Sheet,
   { kind, ...fields }: AdminIntent,
 ): () => Promise<unknown> {
-  const body = { ...fields, clientId: newId(), version, after: lastChangeId, at: new Date(serverNow()).toISOString() };
+  const body = {
+    ...fields,
+    clientId: newId(),
+    version,
+    after: lastChangeId,
+    at: new Date(serverNow()).toISOString(),
+  };
   return async () => {
     await write(actionEndpoints[kind], { params: { id }, body } as never);
     // Its event says the same, but the stream may be down.

@@ -38,7 +38,12 @@ export function ruledOutOf(sheet: Sheet, blank: Blank): string | undefined {
 }
 
 /** With no `userId`, nobody fills it. The play's other player stays, or changes places if they are the one picked. */
-export function filling(sheet: Sheet, blank: Blank, teamId: string, userId?: string): Intent<"play" | "credit"> {
+export function filling(
+  sheet: Sheet,
+  blank: Blank,
+  teamId: string,
+  userId?: string,
+): Intent<"play" | "credit"> {
   if (blank.kind === "play") return { ...blank, teamId, playerIds: userId ? [userId] : [] };
   const { playClientId, position } = blank;
   const players = playersKept(sheet, blank);
@@ -57,7 +62,14 @@ export function retyping(play: Play, type: PlayType): Intent<"credit"> {
 }
 
 /** A check-in, and the play that was waiting for the player whom its first mark names. */
-export function checkingIn(sheet: Sheet, marks: Mark[], blank?: Blank): Intent<"attendance" | "play" | "credit">[] {
+export function checkingIn(
+  sheet: Sheet,
+  marks: Mark[],
+  blank?: Blank,
+): Intent<"attendance" | "play" | "credit">[] {
   const [mark] = marks;
-  return [{ kind: "attendance", marks }, ...(blank && mark ? [filling(sheet, blank, mark.teamId, mark.userId)] : [])];
+  return [
+    { kind: "attendance", marks },
+    ...(blank && mark ? [filling(sheet, blank, mark.teamId, mark.userId)] : []),
+  ];
 }

@@ -14,7 +14,11 @@ import { opponentOf } from "./sides";
 /** A whole action in one tap. */
 export type Shortcut = { player: Attendee; intent: Intent<"play" | "credit"> };
 
-export type JerseyOffer = { heading: "Caught by" | "Flag pulled by" | "Thrown by"; teamId: string; blank: Blank };
+export type JerseyOffer = {
+  heading: "Caught by" | "Flag pulled by" | "Thrown by";
+  teamId: string;
+  blank: Blank;
+};
 
 export type Offers = { passes: Shortcut[]; jerseys?: JerseyOffer; touchdown?: Shortcut };
 
@@ -37,13 +41,18 @@ function touchdownAfter(sheet: Sheet, play: Play): Shortcut | undefined {
   if (!player) return undefined;
   return play.type === "int"
     ? { player, intent: { kind: "play", type: "td", teamId: play.teamId, playerIds: [player.userId] } }
-    : { player, intent: { kind: "credit", type: "td", playClientId: play.clientId, ...naming([second, first]) } };
+    : {
+        player,
+        intent: { kind: "credit", type: "td", playClientId: play.clientId, ...naming([second, first]) },
+      };
 }
 
 function followUpsOf(sheet: Sheet, play: Play): Omit<Offers, "passes"> {
   const { type, teamId } = play;
   if ((type === "completion" || type === "td") && !playersOf(play)[1])
-    return { jerseys: { heading: type === "td" ? "Thrown by" : "Caught by", teamId, blank: blankIn(play, 1) } };
+    return {
+      jerseys: { heading: type === "td" ? "Thrown by" : "Caught by", teamId, blank: blankIn(play, 1) },
+    };
   if (type !== "completion" && type !== "int") return {};
   const blank: Blank = { kind: "play", type: "flagPull" };
   return {

@@ -13,7 +13,12 @@ export const presentFor = ({ attendance }: Lineup, teamId: string): Attendee[] =
   attendance.filter((player) => player.present && player.teamId === teamId);
 
 /** Who is on the field in this number, apart from the player with `exceptId`. */
-export const wearerOf = (sheet: Lineup, teamId: string, jersey: number, exceptId?: string): Attendee | undefined =>
+export const wearerOf = (
+  sheet: Lineup,
+  teamId: string,
+  jersey: number,
+  exceptId?: string,
+): Attendee | undefined =>
   presentFor(sheet, teamId).find((player) => player.jersey === jersey && player.userId !== exceptId);
 
 /**

@@ -10,7 +10,8 @@ const LETTERS_SHOWN = 14;
 export function toldApart(name: string, other: string): string {
   const [letters, others] = [[...name], [...other]];
   let shared = 0;
-  while (shared < letters.length && letters[shared]?.toLowerCase() === others[shared]?.toLowerCase()) shared += 1;
+  while (shared < letters.length && letters[shared]?.toLowerCase() === others[shared]?.toLowerCase())
+    shared += 1;
   if (shared < LETTERS_SHOWN / 2 || Math.max(letters.length, others.length) <= LETTERS_SHOWN) return name;
   const wordStart = letters.lastIndexOf(" ", shared - 1) + 1;
   const from = shared - wordStart < LETTERS_SHOWN - 4 ? wordStart : shared - 4;
@@ -19,11 +20,15 @@ export function toldApart(name: string, other: string): string {
 
 export function teamsOf(game: GameSummary): [Team, Team] {
   const [home, away] = sidesOf(game);
-  const team = ({ score, ...side }: Side, other: Side) => ({ ...side, shortName: toldApart(side.name, other.name) });
+  const team = ({ score, ...side }: Side, other: Side) => ({
+    ...side,
+    shortName: toldApart(side.name, other.name),
+  });
   return [team(home, away), team(away, home)];
 }
 
-export const teamOf = (game: GameSummary, teamId: string): Team => teamsOf(game)[teamId === game.homeTeamId ? 0 : 1];
+export const teamOf = (game: GameSummary, teamId: string): Team =>
+  teamsOf(game)[teamId === game.homeTeamId ? 0 : 1];
 
 export const opponentOf = (game: GameSummary, teamId: string): string =>
   teamId === game.homeTeamId ? game.awayTeamId : game.homeTeamId;

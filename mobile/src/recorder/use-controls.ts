@@ -12,7 +12,9 @@ const ignore = () => undefined;
 export function useControls({ sheet }: Recording) {
   const record = useRecordAction(sheet.id);
   const keepAwake = useScreenAwake();
-  const [views, setViews] = useState<RecorderView[]>(useParam("view") === "review" ? [{ name: "submit" }] : []);
+  const [views, setViews] = useState<RecorderView[]>(
+    useParam("view") === "review" ? [{ name: "submit" }] : [],
+  );
   const [problem, setProblem] = useState<string>();
 
   // A reset takes away the plays and the check-in that the open views were about.

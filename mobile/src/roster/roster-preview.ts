@@ -14,11 +14,16 @@ export function previewRoster(text: string, team: Team, listId: string) {
   const { players, leftOut, problems } = readPastedList(text, team.name);
   const rows = players.map((player, place) => ({ ...player, id: `${listId}-${place}` }));
   const roster = team.roster.filter(({ userId }) => !rows.some(({ id }) => id === userId));
-  const namesakes = groupBy([...roster, ...team.formerPlayers, ...rows], ({ displayName }) => nameKey(displayName));
+  const namesakes = groupBy([...roster, ...team.formerPlayers, ...rows], ({ displayName }) =>
+    nameKey(displayName),
+  );
 
   function warningFor({ row, displayName }: (typeof rows)[number]): string | undefined {
     const [first] = namesakes.get(nameKey(displayName)) ?? [];
-    if (first && "userId" in first) return roster.includes(first) ? `Already on the roster, as #${first.jersey}` : "A former player has this name";
+    if (first && "userId" in first)
+      return roster.includes(first)
+        ? `Already on the roster, as #${first.jersey}`
+        : "A former player has this name";
     return first?.row === row ? undefined : `Same name as row ${first?.row}`;
   }
 

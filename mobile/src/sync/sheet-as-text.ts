@@ -11,7 +11,9 @@ export function sheetAsText({ sheet, pending, lastNote }: Recording): string {
   return [
     scoreLine(sheet),
     `${sheet.leagueName}, ${showDayAndTime(sheet.startsAt)}, ${sheet.field}`,
-    ...sidesOf(sheet).map(({ teamId, name }) => `${name} present: ${checkedIn(teamId).join(", ") || "nobody"}`),
+    ...sidesOf(sheet).map(
+      ({ teamId, name }) => `${name} present: ${checkedIn(teamId).join(", ") || "nobody"}`,
+    ),
     ...sheet.plays.map((play) => {
       const { label, team, players } = describePlay(sheet, play);
       const remark = play.undone ? " (undone)" : unsent.has(play.clientId) ? " (not sent)" : "";

@@ -50,7 +50,11 @@ export function createStandInGames(now: () => string) {
 
   function record(actor: Actor, gameId: string, batch: Batch): BatchReceipt {
     const known = new Map(acceptedIn(gameId).map((entry) => [entry.action.clientId, entry]));
-    const { sheet, steps, refusal, ...receipt } = applyBatch(stored(gameId), batch, { actor, now: now(), stored: known });
+    const { sheet, steps, refusal, ...receipt } = applyBatch(stored(gameId), batch, {
+      actor,
+      now: now(),
+      stored: known,
+    });
     if (refusal && receipt.accepted === 0) throw refusal;
     sheets.set(gameId, sheet);
     for (const { action, before, after } of steps) {
@@ -85,19 +89,31 @@ export function createStandInGames(now: () => string) {
 
     act(actor: Actor, gameId: string, { version, after, ...action }: Action & SheetSeen): Receipt {
       const made = record(actor, gameId, { version, after, actions: [action] });
-      return { version: made.version, lastChangeId: made.lastChangeId, play: playIn(stored(gameId), action.clientId) };
+      return {
+        version: made.version,
+        lastChangeId: made.lastChangeId,
+        play: playIn(stored(gameId), action.clientId),
+      };
     },
 
     copyFor(actor: Actor, gameId: string, unless?: string) {
       const sheet = read(actor, gameId);
       const own = acceptedIn(gameId).filter(({ userId }) => userId === actor.userId);
-      return stampOf(sheet) === unless ? undefined : { sheet, clientIds: own.map(({ action }) => action.clientId) };
+      return stampOf(sheet) === unless
+        ? undefined
+        : { sheet, clientIds: own.map(({ action }) => action.clientId) };
     },
 
     history(actor: Actor, gameId: string): HistoryEntry[] {
       if (!mayRecord(stored(gameId), actor))
         throw forbidden("Only this game's referee and the league's admins can see its history.");
-      return acceptedIn(gameId).map(({ action, userId, version, receivedAt }) => ({ ...action, userId, userName: userId, version, receivedAt }));
+      return acceptedIn(gameId).map(({ action, userId, version, receivedAt }) => ({
+        ...action,
+        userId,
+        userName: userId,
+        version,
+        receivedAt,
+      }));
     },
 
     assignments({ userId }: Actor, wantedIds?: readonly string[]) {

@@ -68,7 +68,9 @@ export function createStandIn({
 
   on(endpoints.refresh, ({ body }) => sessionOf(body.refreshToken));
   on(endpoints.game, ({ params }, actor) => games.read(actor, params.id));
-  on(endpoints.gameReceipts, ({ params, query }, actor) => ({ changed: games.copyFor(actor, params.id, query.unless) }));
+  on(endpoints.gameReceipts, ({ params, query }, actor) => ({
+    changed: games.copyFor(actor, params.id, query.unless),
+  }));
   on(endpoints.gameHistory, ({ params }, actor) => ({ actions: games.history(actor, params.id) }));
   on(endpoints.assignedGames, ({ query }, actor) => games.assignments(actor, query.sheets?.split(",")));
   on(endpoints.gameActions, ({ params, body }, actor) => games.record(actor, params.id, body));

@@ -1,4 +1,11 @@
-import { fixtureTitle, isAllowedInState, isRecordable, scoreLine, sidesOf, type Sheet } from "@flag-league/domain";
+import {
+  fixtureTitle,
+  isAllowedInState,
+  isRecordable,
+  scoreLine,
+  sidesOf,
+  type Sheet,
+} from "@flag-league/domain";
 import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
@@ -16,7 +23,10 @@ function NoShowStep({ sheet, busy, run }: StepProps) {
   const winner = sidesOf(sheet).find(({ teamId }) => !sheet.noShowTeamIds.includes(teamId));
   return (
     <>
-      <Notice kind="warning" text={`The referee reports a no-show. ${describeNoShow(sheet, sheet.noShowTeamIds)}`} />
+      <Notice
+        kind="warning"
+        text={`The referee reports a no-show. ${describeNoShow(sheet, sheet.noShowTeamIds)}`}
+      />
       <RefereeNote sheet={sheet} kind="no-show" />
       <Button
         label={winner ? `${winner.name} wins by forfeit` : "Cancel it: neither came"}
@@ -81,7 +91,12 @@ export function AdminActions({ sheet }: { sheet: Sheet }) {
             }
           />
           <RefereeNote sheet={sheet} kind="submit" />
-          <Button label="Confirm result" variant="gold" busy={task.busy} onPress={() => run({ kind: "confirm" })} />
+          <Button
+            label="Confirm result"
+            variant="gold"
+            busy={task.busy}
+            onPress={() => run({ kind: "confirm" })}
+          />
         </>
       )}
       <View className="flex-row gap-2">

@@ -6,7 +6,8 @@ import { useHistory } from "../hooks";
 export function RefereeNote({ sheet, kind }: { sheet: Sheet; kind: "submit" | "no-show" }) {
   const { data, isError } = useHistory(sheet);
   const entry = data?.actions.findLast((action) => action.kind === kind);
-  if (isError && !data) return <Notice kind="offline" text="Any note from the referee could not be loaded yet." />;
+  if (isError && !data)
+    return <Notice kind="offline" text="Any note from the referee could not be loaded yet." />;
   if (!entry?.note) return null;
   return (
     <Card>

@@ -22,7 +22,10 @@ export function Layer({ label, inFront, children }: LayerProps) {
       aria-hidden={!inFront}
       tabIndex={-1}
       onFocus={(event) => (lastFocused.current = event.target)}
-      className={classes("absolute inset-0 flex flex-col outline-none [contain:size_layout]", !inFront && "invisible")}
+      className={classes(
+        "absolute inset-0 flex flex-col outline-none [contain:size_layout]",
+        !inFront && "invisible",
+      )}
     >
       {children}
     </div>

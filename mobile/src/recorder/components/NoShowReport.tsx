@@ -10,7 +10,9 @@ import { RowButton, ViewHeading } from "./ViewParts";
 export function NoShowReport({ sheet, controls }: ViewProps) {
   const [missing, setMissing] = useState<string>();
   const teams = teamsOf(sheet);
-  const teamIds = teams.filter(({ side }) => missing === side || missing === "both").map(({ teamId }) => teamId);
+  const teamIds = teams
+    .filter(({ side }) => missing === side || missing === "both")
+    .map(({ teamId }) => teamId);
   const form = useNoteForm(useRef(""), (note) => controls.finish({ kind: "no-show", teamIds, note }));
   const options = [
     ...teams.map(({ side, shortName }) => ({ value: side, label: shortName })),
@@ -33,7 +35,9 @@ export function NoShowReport({ sheet, controls }: ViewProps) {
               />
             ))}
           </View>
-          <AppText ink="muted">The admins are told, and decide on a forfeit. If the team turns up, play on.</AppText>
+          <AppText ink="muted">
+            The admins are told, and decide on a forfeit. If the team turns up, play on.
+          </AppText>
           <NoteField form={form} />
         </FormCard>
       </PageScroll>

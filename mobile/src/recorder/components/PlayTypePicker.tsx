@@ -11,7 +11,8 @@ export function PlayTypePicker({ sheet, controls, view }: ViewProps & { view: Vi
   const play = playIn(sheet, view.playClientId);
   const isChange = view.purpose === "change";
   function choose(type: PlayType): void {
-    if (!isChange) controls.open({ name: "picker", blank: { kind: "play", type, before: view.playClientId } });
+    if (!isChange)
+      controls.open({ name: "picker", blank: { kind: "play", type, before: view.playClientId } });
     else if (play) controls.finish(retyping(play, type));
   }
   return (

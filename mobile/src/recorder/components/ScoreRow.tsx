@@ -15,7 +15,13 @@ export function ScoreRow({ sheet, isSideways }: { sheet: Sheet; isSideways: bool
           <AppText variant="label" ink={SIDE_COLOURS[side].text} className="max-w-full shrink" {...ONE_LINE}>
             {shortName}
           </AppText>
-          <AppText variant="figure" ink="gold" allowFontScaling={false} style={EVEN_DIGITS} testID={`${side}-score`}>
+          <AppText
+            variant="figure"
+            ink="gold"
+            allowFontScaling={false}
+            style={EVEN_DIGITS}
+            testID={`${side}-score`}
+          >
             {sheet[`${side}Score`]}
           </AppText>
         </View>

@@ -21,7 +21,10 @@ const Tools = memo(function Tools({ open }: Pick<Controls, "open">) {
 export function Scoreboard({ sheet, controls }: ViewProps) {
   const { open } = controls;
   const { isSideways } = useLayout();
-  const pickPlayer = useCallback((type: PlayType) => open({ name: "picker", blank: { kind: "play", type } }), [open]);
+  const pickPlayer = useCallback(
+    (type: PlayType) => open({ name: "picker", blank: { kind: "play", type } }),
+    [open],
+  );
   return (
     <View className={isSideways ? "flex-1 flex-row gap-2" : "flex-1 gap-2"}>
       {!isSideways && <Tools open={open} />}

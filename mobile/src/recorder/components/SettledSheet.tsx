@@ -64,7 +64,11 @@ export function SettledSheet({ recording }: { recording: Recording }) {
             onPress={() => void record({ kind: "recall" }).catch(setFailure)}
           />
         )}
-        <Button label="Open the game page" variant="quiet" onPress={() => router.dismissTo(`/games/${sheet.id}`)} />
+        <Button
+          label="Open the game page"
+          variant="quiet"
+          onPress={() => router.dismissTo(`/games/${sheet.id}`)}
+        />
       </View>
       <BoxScore sheet={sheet} />
     </Page>

@@ -37,7 +37,13 @@ type ViewBodyProps = {
   onCheckedIn(): void;
 };
 
-export const ViewBody = memo(function ViewBody({ view, recording, controls, draft, onCheckedIn }: ViewBodyProps) {
+export const ViewBody = memo(function ViewBody({
+  view,
+  recording,
+  controls,
+  draft,
+  onCheckedIn,
+}: ViewBodyProps) {
   const props = { sheet: recording.sheet, controls };
   switch (view.name) {
     case "scoreboard":

@@ -24,7 +24,13 @@ function LinkedTeam({ code }: { code: string }) {
           {(standing === "stranger" || standing === "rejected") && (
             <Button label="Ask to join" busy={ask.busy} onPress={() => ask.run({ body: { code } })} />
           )}
-          {teamId && <Button label="Open team" variant={standing === "member" ? "primary" : "quiet"} onPress={() => router.replace(`/teams/${teamId}`)} />}
+          {teamId && (
+            <Button
+              label="Open team"
+              variant={standing === "member" ? "primary" : "quiet"}
+              onPress={() => router.replace(`/teams/${teamId}`)}
+            />
+          )}
           {standing === "pending" && (
             <Button label="Go to Home" variant="quiet" onPress={() => router.dismissTo("/")} />
           )}

@@ -18,8 +18,9 @@ function SamePersonSheet({ team, player, onClose }: PlayerSheetProps) {
   return (
     <BottomSheet title={`Who is ${player.displayName}?`} tone="light" onClose={onClose}>
       <AppText ink="muted">
-        The player that you pick gets their games and awards, and one with an account their jersey too. You can undo it.
-</AppText>
+        The player that you pick gets their games and awards, and one with an account their jersey too. You
+        can undo it.
+      </AppText>
       <PlayerChoices title="Players" players={othersAmong(team.roster)} step={5} onPick={pick} />
       <PlayerChoices title="Former players" players={othersAmong(team.formerPlayers)} onPick={pick} />
     </BottomSheet>

@@ -38,16 +38,16 @@ export function PlayerSheet({ team, controls, ...sheet }: PlayerSheetProps) {
     <BottomSheet title={displayName} tone="light" onClose={sheet.onClose}>
       <TextField form={form} name="jersey" {...JERSEY_FIELD} />
       <SubmitButton form={form} label="Save jersey" />
-<View className="flex-row gap-2">
-      {!isCoach && (
-        <QuestionButton {...sheet} label="Make a coach" variant="quiet" ask={controls.askToPromote} />
-      )}
-      <QuestionButton
-        {...sheet}
-        label={isCoach ? "Remove from roster" : "Remove from team"}
-        ask={controls.askToRemove}
-      />
-</View>
+      <View className="flex-row gap-2">
+        {!isCoach && (
+          <QuestionButton {...sheet} label="Make a coach" variant="quiet" ask={controls.askToPromote} />
+        )}
+        <QuestionButton
+          {...sheet}
+          label={isCoach ? "Remove from roster" : "Remove from team"}
+          ask={controls.askToRemove}
+        />
+      </View>
     </BottomSheet>
   );
 }

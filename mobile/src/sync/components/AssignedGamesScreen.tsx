@@ -11,7 +11,8 @@ import { useAssignedGames, useRecorder, useStorageFailed } from "@/queue";
 import { InstallFirst } from "./InstallFirst";
 import { UnsentGames } from "./UnsentGames";
 
-const STORAGE_FULL = "This device's storage is full. Free some space before your next game. What is recorded is safe.";
+const STORAGE_FULL =
+  "This device's storage is full. Free some space before your next game. What is recorded is safe.";
 const TAB_ONLY =
   "This browser has not stored the app, so it cannot open it without a signal. Open your game while you have one. This tab then has to stay open, with no reload, until the game is sent.";
 
@@ -35,7 +36,9 @@ function AssignedGames() {
   const opensOffline = useOfflineStart() === "ready";
 
   // The stored sheets are the list when there is no network and no saved copy of it.
-  const storedOwn = Object.values(stored).flatMap((game) => (game?.sheet.refereeId === userId ? game.sheet : []));
+  const storedOwn = Object.values(stored).flatMap((game) =>
+    game?.sheet.refereeId === userId ? game.sheet : [],
+  );
   const games = assigned.data ?? (storedOwn.length > 0 ? storedOwn : undefined);
 
   function rowOf(game: GameSummary) {
@@ -48,7 +51,11 @@ function AssignedGames() {
         key={game.id}
         game={game}
         note={!isReady ? undefined : isIosBrowserTab() ? "Stored in this browser only" : "Ready offline"}
-        onPress={() => router.push(isToRecord || recording?.pending.length ? `/games/${game.id}/record` : `/games/${game.id}`)}
+        onPress={() =>
+          router.push(
+            isToRecord || recording?.pending.length ? `/games/${game.id}/record` : `/games/${game.id}`,
+          )
+        }
       />
     );
   }

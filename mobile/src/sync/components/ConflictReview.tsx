@@ -56,11 +56,18 @@ export function ConflictReview({ recording: { sheet }, onLater }: { recording: R
   const footer = (
     <>
       <AppText variant="strong" ink="gold" numberOfLines={2} className="text-center" aria-live="polite">
-        {undecided > 0 ? `${countOf(undecided, "choice")} left to make` : `Result: ${scoreLine(queue.sheetAfter(review))}`}
+        {undecided > 0
+          ? `${countOf(undecided, "choice")} left to make`
+          : `Result: ${scoreLine(queue.sheetAfter(review))}`}
       </AppText>
       <View className="flex-row gap-2">
         <Button label="Later" variant="quiet" onPress={onLater} />
-        <Button label="Accept and send" className="flex-1" disabled={undecided > 0} onPress={() => decide(queue.settle(review))} />
+        <Button
+          label="Accept and send"
+          className="flex-1"
+          disabled={undecided > 0}
+          onPress={() => decide(queue.settle(review))}
+        />
       </View>
     </>
   );
@@ -84,7 +91,13 @@ export function ConflictReview({ recording: { sheet }, onLater }: { recording: R
         />
       )}
       {items.map((item) => (
-        <ReviewLine key={item.id} item={item} mySheet={sheet} latest={latest} onChoose={(choice) => choose([item], choice)} />
+        <ReviewLine
+          key={item.id}
+          item={item}
+          mySheet={sheet}
+          latest={latest}
+          onChoose={(choice) => choose([item], choice)}
+        />
       ))}
     </ProblemFrame>
   );

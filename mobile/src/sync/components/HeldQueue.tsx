@@ -13,12 +13,18 @@ import { ProblemFrame, useDecision } from "./ProblemFrame";
 
 function adviceOn(cause: QueuedAction, { sheet }: Recording): { text: string; label: string } {
   if (cause.kind === "attendance")
-    return { text: "One check-in is the cause. The other players stay checked in.", label: "Drop that check-in" };
+    return {
+      text: "One check-in is the cause. The other players stay checked in.",
+      label: "Drop that check-in",
+    };
   const label = `Drop that ${ACTION_NAMES[cause.kind]}`;
   const play = playIn(sheet, playIdIn(cause));
   const which = play ? `: ${describePlay(sheet, play).short} at ${showTime(play.createdAt)}` : "";
   const fix = cause.kind === "play" ? "Correct it in the log, or drop it" : "Drop it";
-  return { text: `One ${ACTION_NAMES[cause.kind]} is the cause${which}. ${fix}, and the rest is sent.`, label };
+  return {
+    text: `One ${ACTION_NAMES[cause.kind]} is the cause${which}. ${fix}, and the rest is sent.`,
+    label,
+  };
 }
 
 function UnsentPlays({ recording: { sheet, pending } }: { recording: Recording }) {
@@ -32,7 +38,13 @@ function UnsentPlays({ recording: { sheet, pending } }: { recording: Recording }
           <ListCard>
             {shown.map((play) => {
               const { label, team, players } = describePlay(sheet, play);
-              return <ListRow key={play.clientId} title={`${label} · ${team}`} detail={`${showTime(play.createdAt)} · ${players}`} />;
+              return (
+                <ListRow
+                  key={play.clientId}
+                  title={`${label} · ${team}`}
+                  detail={`${showTime(play.createdAt)} · ${players}`}
+                />
+              );
             })}
           </ListCard>
         )}
@@ -76,14 +88,35 @@ export function HeldQueue({ recording, onClose }: { recording: Recording; onClos
       }
     >
       <Notice kind="problem" text={heldReason}>
-        <AppText ink="muted">{advice?.text ?? "Ask a league admin to reopen, start or correct the game."}</AppText>
+        <AppText ink="muted">
+          {advice?.text ?? "Ask a league admin to reopen, start or correct the game."}
+        </AppText>
         {advice && (
-          <Button label={advice.label} variant="danger" size="small" onPress={() => decide(queue.dropCause(sheet.id, heldBy.clientId))} />
+          <Button
+            label={advice.label}
+            variant="danger"
+            size="small"
+            onPress={() => decide(queue.dropCause(sheet.id, heldBy.clientId))}
+          />
         )}
       </Notice>
       <View className="flex-row gap-2">
-        <Button label="Share as text" icon="share" variant="quiet" size="small" className="flex-1" onPress={() => void shareText(sheetAsText(recording))} />
-        <Button label="Discard" icon="trash" variant="danger" size="small" className="flex-1" onPress={askToDiscard} />
+        <Button
+          label="Share as text"
+          icon="share"
+          variant="quiet"
+          size="small"
+          className="flex-1"
+          onPress={() => void shareText(sheetAsText(recording))}
+        />
+        <Button
+          label="Discard"
+          icon="trash"
+          variant="danger"
+          size="small"
+          className="flex-1"
+          onPress={askToDiscard}
+        />
       </View>
       <UnsentPlays recording={recording} />
     </ProblemFrame>

@@ -15,7 +15,13 @@ export function useDecision(gameId: string) {
   return { decide, failure };
 }
 
-type ProblemFrameProps = { title: string; text: string; failure?: string; footer: ReactNode; children: ReactNode };
+type ProblemFrameProps = {
+  title: string;
+  text: string;
+  failure?: string;
+  footer: ReactNode;
+  children: ReactNode;
+};
 
 export function ProblemFrame({ title, text, failure, footer, children }: ProblemFrameProps) {
   return (

@@ -41,7 +41,12 @@ function titleOf(sheet: Sheet, play: Play): string {
   return `${label} · ${team}`;
 }
 
-type ReviewLineProps = { item: ReviewItem; mySheet: Sheet; latest: Sheet; onChoose(choice: ReviewChoice): void };
+type ReviewLineProps = {
+  item: ReviewItem;
+  mySheet: Sheet;
+  latest: Sheet;
+  onChoose(choice: ReviewChoice): void;
+};
 
 export function ReviewLine({ item, mySheet, latest, onChoose }: ReviewLineProps) {
   const { mine, theirs, change = "added", isCorrection, options, choice } = item;
@@ -57,7 +62,12 @@ export function ReviewLine({ item, mySheet, latest, onChoose }: ReviewLineProps)
         <View className="flex-row gap-3">
           {mine && <Version whose={myLabel} sheet={mySheet} play={mine} title={title} />}
           {theirs && (
-            <Version whose={CHANGE_LABELS[change]} sheet={change === "missing" ? mySheet : latest} play={theirs} title={title} />
+            <Version
+              whose={CHANGE_LABELS[change]}
+              sheet={change === "missing" ? mySheet : latest}
+              play={theirs}
+              title={title}
+            />
           )}
         </View>
       </View>

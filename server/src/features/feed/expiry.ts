@@ -12,5 +12,7 @@ export async function expireNotifications(store: Store): Promise<void> {
     .where("createdAt", "<", shifted(store.now(), -LIMITS.notificationDays * DAY_MS))
     .limit(ROWS_PER_WRITE);
   while (await expired.executeTakeFirst())
-    await store.writeEach([expired], ({ db }, ids) => db.deleteFrom("notifications").where("id", "in", ids).execute());
+    await store.writeEach([expired], ({ db }, ids) =>
+      db.deleteFrom("notifications").where("id", "in", ids).execute(),
+    );
 }

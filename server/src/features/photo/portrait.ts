@@ -15,7 +15,11 @@ function refuseIfKilled(error: ExecFileException): never {
   if (error.signal !== "SIGKILL") throw error;
   const { pixels, progressivePixels } = LIMITS.photoDecoding;
   const most = `${pixels / 1e6} megapixels, or ${progressivePixels / 1e6} if it is progressive`;
-  throw badInput("too_many_pixels", `That picture is too large to open. Choose a JPEG of at most ${most}.`, "photo");
+  throw badInput(
+    "too_many_pixels",
+    `That picture is too large to open. Choose a JPEG of at most ${most}.`,
+    "photo",
+  );
 }
 
 /** The picture in that file, upright, square and small. */

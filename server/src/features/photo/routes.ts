@@ -20,7 +20,10 @@ export async function photoRoutes(
   app: FastifyInstance,
   { route, rawRoute, store, throttles }: Router,
 ): Promise<void> {
-  await app.register(fastifyMultipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 0 }, throwFileSizeLimit: false });
+  await app.register(fastifyMultipart, {
+    limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 0 },
+    throwFileSizeLimit: false,
+  });
   const withUpload = createUploads();
 
   const replacePhoto = (actor: Actor, image?: Buffer) =>

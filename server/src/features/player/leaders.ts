@@ -14,14 +14,12 @@ export async function leadersOf(
   const awards = new Map(
     (await selectStanding(db, seasonId).execute()).map((award) => [award.userId, award]),
   );
-  const players = ranked
-    .slice(0, limit)
-    .map(({ player, rank }) =>
-      Object.assign(withTeam(player), {
-        rank,
-        games: player.gamesPresent,
-        award: awards.get(player.userId) ?? null,
-      }),
-    );
+  const players = ranked.slice(0, limit).map(({ player, rank }) =>
+    Object.assign(withTeam(player), {
+      rank,
+      games: player.gamesPresent,
+      award: awards.get(player.userId) ?? null,
+    }),
+  );
   return { players, total: ranked.length };
 }

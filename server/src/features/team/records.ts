@@ -65,9 +65,7 @@ async function joinsIn(db: Db, { teamId, mayList }: Reach, walkOns: WalkOns): Pr
     const { first, second } = JSON.parse(places) as PlacesBefore;
     const isJoinedAgain = rows.slice(0, place).some((later) => later.places && later.personId === personId);
     const broughtOnRoster = !isActive(second) && !isJoinedAgain;
-    return [
-      { userId, displayName, jersey: first.jersey, game: null, sameAs, broughtOnRoster },
-    ];
+    return [{ userId, displayName, jersey: first.jersey, game: null, sameAs, broughtOnRoster }];
   });
 }
 

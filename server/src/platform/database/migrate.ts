@@ -22,7 +22,11 @@ const MIGRATIONS = {
 };
 
 /** Calls `beforeUpgrade` if the database holds an earlier release's data, before changing it. */
-export async function migrate(db: Db, dialect: Dialect, beforeUpgrade?: (nextMigration: string) => void): Promise<void> {
+export async function migrate(
+  db: Db,
+  dialect: Dialect,
+  beforeUpgrade?: (nextMigration: string) => void,
+): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, up]) => [name, { up: (on: Kysely<unknown>) => up(on, dialect) }]),
   );

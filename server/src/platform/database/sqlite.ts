@@ -37,7 +37,9 @@ function backUpBeforeUpgrade(file: string, nextMigration: string): void {
   try {
     copyDatabase(reader, target);
   } catch (error) {
-    throw new Error(`The database was not upgraded, since it could not be copied to ${target}: ${String(error)}`);
+    throw new Error(
+      `The database was not upgraded, since it could not be copied to ${target}: ${String(error)}`,
+    );
   } finally {
     reader.close();
   }

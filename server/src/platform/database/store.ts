@@ -32,7 +32,10 @@ export async function openStore(settings: Pick<Settings, "dataDir" | "databaseUr
     write,
 
     /** For timed work: a write for each item, in turn with requests. One that fails or waits holds up no other. */
-    async writeEach<Item>(items: readonly Item[], work: (tx: Tx, item: Item) => Promise<unknown>): Promise<void> {
+    async writeEach<Item>(
+      items: readonly Item[],
+      work: (tx: Tx, item: Item) => Promise<unknown>,
+    ): Promise<void> {
       const writes = items.map((item) => turns.take("timed work", () => write((tx) => work(tx, item))));
       await Promise.allSettled(writes);
       await Promise.all(writes);

@@ -17,7 +17,10 @@ export const signedOut = (): Refusal => new Refusal(401, "signed_out", "Sign in 
 export async function createAccessTokens(store: Store) {
   const { signingKey } = await store.db.selectFrom("server").select("signingKey").executeTakeFirstOrThrow();
   const secret = new TextEncoder().encode(signingKey);
-  const key = await crypto.subtle.importKey("raw", secret, { name: "HMAC", hash: "SHA-256" }, false, ["sign", "verify"]);
+  const key = await crypto.subtle.importKey("raw", secret, { name: "HMAC", hash: "SHA-256" }, false, [
+    "sign",
+    "verify",
+  ]);
   const nowInSeconds = () => Math.floor(store.clock() / 1000);
   // Checking a signature costs more than recording a play. Expiry and revocation are checked every time.
   const verified = new LRUCache<string, Claims>({ max: 5000 });

@@ -5,7 +5,8 @@ import { Throttled } from "./throttles";
 
 function refusalOf(error: FastifyError): Refusal | undefined {
   if (error instanceof Refusal) return error;
-  if (isClash(error)) return conflict("clash", "That clashes with something already saved. Reload and try again.");
+  if (isClash(error))
+    return conflict("clash", "That clashes with something already saved. Reload and try again.");
   if (error.statusCode === 413) return new Refusal(413, "too_large", "That request is too large.");
   if (error.statusCode && error.statusCode < 500) {
     return new Refusal(

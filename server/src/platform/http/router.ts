@@ -1,4 +1,10 @@
-import { API_BASE_PATH, refusalOfIssue, type Endpoint, type ParsedInputOf, type ReplyOf } from "@flag-league/domain";
+import {
+  API_BASE_PATH,
+  refusalOfIssue,
+  type Endpoint,
+  type ParsedInputOf,
+  type ReplyOf,
+} from "@flag-league/domain";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import * as z from "zod";
 import type { AccessTokens, Caller } from "./access-tokens";

@@ -26,7 +26,9 @@ export class Throttled extends Refusal {
     readonly retryAfterSeconds: number,
   ) {
     const cause =
-      rate === "kilobytesSavedPerUser" ? "This account has saved as much as it may in a day" : "Too many attempts";
+      rate === "kilobytesSavedPerUser"
+        ? "This account has saved as much as it may in a day"
+        : "Too many attempts";
     super(429, "too_many_requests", `${cause}. Try again in ${waitInWords(retryAfterSeconds)}.`);
   }
 }

@@ -8,7 +8,8 @@ export function liveRoutes(app: FastifyInstance, { rawRoute, store, tokens }: Ro
   store.onChange(viewers.deliver);
   app.addHook("preClose", async () => viewers.close());
 
-  const summary = "Server-sent events: game, league, team, user and ping. Closes when the user's roles change";
+  const summary =
+    "Server-sent events: game, league, team, user and ping. Closes when the user's roles change";
   rawRoute({ method: "GET", path: LIVE_PATH, summary }, async ({ actor }, reply) => {
     viewers.requireRoomFor(actor);
     reply.hijack();
