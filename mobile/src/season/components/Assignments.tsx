@@ -16,7 +16,8 @@ import { showDayAndTime } from "@/lib/dates";
 import { MoreGames, NO_REFEREE, refereeIdOf, refereeOptions, useGames } from "@/schedule";
 
 type Choices = { officials: Person[]; gameMinutes: number };
-type Assigned = { gameId?: string; warnings: BookingWarning[] };
+type Warning = Pick<BookingWarning, "message" | "gameIds">;
+type Assigned = { gameId?: string; warnings: Warning[] };
 
 function RefereeSelect({
   game,
@@ -41,7 +42,7 @@ function RefereeSelect({
   );
 }
 
-function Warnings({ warnings }: { warnings?: BookingWarning[] }) {
+function Warnings({ warnings }: { warnings?: Warning[] }) {
   return (
     warnings && (
       <Notice kind="warning" text={[...new Set(warnings.map(({ message }) => message))].join("\n")} />
@@ -58,7 +59,7 @@ function AssignmentList({ games, officials, gameMinutes }: Choices & { games: Ga
     ...findDoubleBookings(games, [], gameMinutes, (id) => names.get(id) ?? ""),
     ...last.warnings.filter(({ gameIds }) => !gameIds.every(isListed)),
   ];
-  const placeOf = ({ gameIds }: BookingWarning) => gameIds.find((id) => id === last.gameId) ?? gameIds.at(-1);
+  const placeOf = ({ gameIds }: Warning) => gameIds.find((id) => id === last.gameId) ?? gameIds.at(-1);
   const warningsAt = groupBy(warnings, placeOf);
   return (
     <FormCard>
