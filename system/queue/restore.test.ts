@@ -21,7 +21,7 @@ test("after a real restore, phones deliver their games again by themselves", asy
     await queue.load();
     if (!queue.stored(game.id)) await queue.offerSheet(await game.sheet());
     await queue.record(game.id, ...taps);
-    queue.noteAssignments(await user.call(endpoints.assignedGames, { query: { sheets: "none" } }));
+    queue.noteAssignments(await user.call(endpoints.assignedStamps));
     await queue.sync(game.id);
     expect(queue.recording(game.id).pending).toEqual([]);
   }

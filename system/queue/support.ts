@@ -66,7 +66,7 @@ export async function atTheField({ isLive = true, ...changes } = {}) {
     tap: (...taps) => field.queue.record("game", ...taps).then(() => field.shown().pending.at(-1).clientId),
     /** What the app does when its signal returns. */
     async reconnect() {
-      field.queue.noteAssignments(games.assignments(REFEREE, []));
+      field.queue.noteAssignments(games.stampsFor(REFEREE));
       await field.queue.fetchWanted();
       await field.queue.sync("game");
       await field.queue.forgetIfDone("game");

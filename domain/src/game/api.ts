@@ -90,22 +90,29 @@ export const gameEndpoints = {
   assignedGames: {
     method: "GET",
     path: "/assignments",
-    summary:
-      "The caller's games to referee in unclosed seasons, and the sheets of the next ones to store offline",
+    summary: "The caller's games to referee in unclosed seasons, and the sheets of the next ones",
+    topics: ["schedule", "season", "league", "referees"],
+    query: z.object({ sheets: z.literal("none").optional() }),
+    reply: z.object({ games: z.array(gameSummary), sheets: z.array(sheet) }),
+  },
+  assignedStamps: {
+    method: "GET",
+    path: "/assignments/stamps",
+    summary: "How the caller's next and latest games stand, so that a phone fetches only what has changed",
     topics: ["schedule", "roster", "season", "league", "referees"],
-    query: z.object({
-      sheets: z
-        .string()
-        .max(4000)
-        .optional()
-        .describe("Only these games' sheets: ids with commas between, or none"),
-    }),
     reply: z.object({
-      games: z.array(gameSummary.extend({ lastChangeId: z.string() })),
       /** The games worth storing, soonest first. A stored sheet is current while it agrees in all of these. */
       toStore: z.array(sheet.pick({ id: true, version: true, lastChangeId: true, rosterStamp: true })),
-      sheets: z.array(sheet),
+      /** The latest games that are over, of which a phone may hold the second copy. */
+      played: z.array(sheet.pick({ id: true, version: true, lastChangeId: true })),
     }),
+  },
+  assignedSheets: {
+    method: "GET",
+    path: "/assignments/sheets",
+    summary: "The sheets of some of the caller's next games",
+    query: z.object({ ids: z.string().max(4000).describe("The games' ids, with commas between") }),
+    reply: z.object({ sheets: z.array(sheet) }),
   },
   ...actionEndpoints,
 } satisfies EndpointTable;

@@ -2,7 +2,7 @@
 export { useConnection, setOnline, useIsOnline, useIsOutOfDate, onReconnect } from "./connection";
 export { queryKeyOf, readAhead, useRead, write, useTask, useWrite } from "./hooks";
 export { queryClient, isDenial } from "./query-cache";
-export { reloadChanged, reloadEverything, reloadGameLists } from "./reload";
+export { reloadChanged, reloadChangedSoon, reloadEverything, reloadGameListsSoon } from "./reload";
 export { renewAccess, request } from "./request";
 export { isTemporary, NO_ACCESS, RequestError, unreachable } from "./request-error";
 export { dropSavedPages, keepPagesSaved, restorePages, savePages } from "./saved-pages";

@@ -1,6 +1,9 @@
 import { endpoints, isOutdatedBy, type Change, type Endpoint } from "@flag-league/domain";
 import type { Query } from "@tanstack/react-query";
+import { batched } from "@/lib/pacing";
 import { FRESH_FOR_MS, queryClient } from "./query-cache";
+
+type Picker = (query: Query) => boolean;
 
 const READS = new Map<unknown, Endpoint>(
   Object.values<Endpoint>(endpoints).flatMap((endpoint) =>
@@ -9,7 +12,7 @@ const READS = new Map<unknown, Endpoint>(
 );
 
 /** Reloads those that are on screen, and marks the rest to reload when next shown. */
-async function reload(predicate: (query: Query) => boolean): Promise<void> {
+async function reload(predicate: Picker): Promise<void> {
   // The library lets a first load run on, though its reply may be from before the change.
   const firstLoads = queryClient
     .getQueryCache()
@@ -23,18 +26,35 @@ async function reload(predicate: (query: Query) => boolean): Promise<void> {
 
 export const reloadEverything = (): Promise<void> => reload(() => true);
 
+function shows({ queryKey: [path, input], state }: Query, change: Change): boolean {
+  const endpoint = READS.get(path);
+  return (
+    endpoint !== undefined && isOutdatedBy({ endpoint, input: input as object, reply: state.data }, change)
+  );
+}
+
 export const reloadChanged = (changes: readonly Change[]): Promise<void> =>
-  reload(({ queryKey: [path, input], state }) => {
-    const endpoint = READS.get(path);
-    const read = endpoint && { endpoint, input: input as object, reply: state.data };
-    return read !== undefined && changes.some((change) => isOutdatedBy(read, change));
-  });
+  reload((query) => changes.some((change) => shows(query, change)));
+
+/** One thing that happens often sends several events. A read that they all outdate is reloaded once. */
+const waiting: Picker[] = [];
+const reloadWaiting = batched(() => {
+  const pickers = waiting.splice(0);
+  void reload((query) => pickers.some((picks) => picks(query)));
+}, 300);
+
+function reloadSoon(picks: Picker): void {
+  waiting.push(picks);
+  reloadWaiting();
+}
+
+export const reloadChangedSoon = (change: Change): void => reloadSoon((query) => shows(query, change));
 
 /** A game that starts or ends moves between lists. A game's own page follows its events instead. */
-export const reloadGameLists = (): Promise<void> =>
-  reload(
-    ({ queryKey: [path] }) =>
-      Boolean(READS.get(path)?.topics?.includes("schedule")) && !String(path).startsWith(endpoints.game.path),
+export const reloadGameListsSoon = (): void =>
+  reloadSoon(
+    (query) =>
+      shows(query, { topic: "schedule" }) && !String(query.queryKey[0]).startsWith(endpoints.game.path),
   );
 
 export function reloadIfStale(queryHash: string): void {

@@ -1,19 +1,12 @@
-import {
-  API_BASE_PATH,
-  endpoints,
-  HEARTBEAT_MS,
-  LIVE_PATH,
-  type Change,
-  type LiveEvents,
-} from "@flag-league/domain";
+import { API_BASE_PATH, endpoints, HEARTBEAT_MS, LIVE_PATH, type LiveEvents } from "@flag-league/domain";
 import EventSource from "react-native-sse";
 import {
   currentSession,
   onReconnect,
   queryClient,
-  reloadChanged,
+  reloadChangedSoon,
   reloadEverything,
-  reloadGameLists,
+  reloadGameListsSoon,
   renewAccess,
   setOnline,
 } from "@/api";
@@ -26,9 +19,6 @@ const SILENCE_LIMIT_MS = 2.5 * HEARTBEAT_MS;
 /** The library keeps a stream's whole text in memory, so a long one is started afresh. */
 const EVENTS_PER_STREAM = 5000;
 
-const changes: Change[] = [];
-const reloadChangedSoon = batched(() => void reloadChanged(changes.splice(0)), 300);
-const reloadGameListsSoon = batched(() => void reloadGameLists(), 300);
 const reloadPlayerStatsSoon = batched(
   () => void queryClient.invalidateQueries({ queryKey: [endpoints.playerStats.path] }),
   1500,
@@ -107,8 +97,7 @@ export function openLiveStream(): () => void {
     for (const name of ["league", "team", "user"] as const) {
       source.addEventListener(name, ({ data }) => {
         expectMore();
-        changes.push(JSON.parse(data ?? "") as LiveEvents[typeof name]);
-        reloadChangedSoon();
+        reloadChangedSoon(JSON.parse(data ?? "") as LiveEvents[typeof name]);
       });
     }
     source.addEventListener(

@@ -8,5 +8,6 @@ export const recorderApiOver = (call: Call): RecorderApi => ({
     call(endpoints.gameActions, { params: { id }, body: { ...batch, actions: [...batch.actions] } }),
   load: async (id, unless) =>
     (await call(endpoints.gameReceipts, { params: { id }, query: { unless } })).changed,
-  assignments: (gameIds) => call(endpoints.assignedGames, { query: { sheets: gameIds.join() || "none" } }),
+  assignedSheets: async (gameIds) =>
+    (await call(endpoints.assignedSheets, { query: { ids: gameIds.join() } })).sheets,
 });

@@ -1,5 +1,5 @@
-import { isSettled, mayRecord, stampOf, type Sheet } from "@flag-league/domain";
-import type { Assignments, Delivery, RecorderApi } from "./delivery";
+import { isSettled, mayRecord, stampOf, type endpoints, type ReplyOf, type Sheet } from "@flag-league/domain";
+import type { Delivery, RecorderApi } from "./delivery";
 import type { GameStorage } from "./game-storage";
 import {
   hasMovedOn,
@@ -9,6 +9,8 @@ import {
   type StepContext,
   type StoredGame,
 } from "./stored-game";
+
+export type AssignedStamps = ReplyOf<typeof endpoints.assignedStamps>;
 
 const SHEETS_PER_REQUEST = 15;
 
@@ -44,7 +46,7 @@ export function createAssignments(
     for (let count = 1; wanted.length > 0; count = SHEETS_PER_REQUEST) {
       const asked = new Map(wanted.slice(0, count).map((id) => [id, storage.game(id)]));
       const list = wanted;
-      const { sheets } = await api.assignments([...asked.keys()]);
+      const sheets = await api.assignedSheets([...asked.keys()]);
       await Promise.all(sheets.map((sheet) => storeSheet(sheet, asked.get(sheet.id))));
       // A newer list may want newer sheets than these.
       if (wanted === list) wanted = list.slice(count);
@@ -56,7 +58,8 @@ export function createAssignments(
     offerSheet: (sheet: Sheet): Promise<void> => storeSheet(sheet, undefined),
 
     /** Notes which sheets to fetch, and doubts every stored game that the list does not vouch for. */
-    noteAssignments({ games, toStore }: Assignments): void {
+    noteAssignments({ toStore, played }: AssignedStamps): void {
+      const games = [...toStore, ...played];
       const changed = toStore.filter((listed) => {
         const game = storage.game(listed.id);
         return !game || stampOf(game.latest ?? game.sheet) !== stampOf(listed);

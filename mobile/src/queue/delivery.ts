@@ -3,9 +3,8 @@ import {
   stampOf,
   type Batch,
   type BatchReceipt,
-  type endpoints,
   type GameEvent,
-  type ReplyOf,
+  type Sheet,
 } from "@flag-league/domain";
 import { RequestError } from "@/api/request-error";
 import { afterReceipt, afterRefusal, isStillAsked, nextBatchOf } from "./batches";
@@ -13,14 +12,12 @@ import type { GameStorage } from "./game-storage";
 import { reconciled, unreadable, type ServerCopy } from "./reconcile";
 import { hasMovedOn, isBlocked, onSheet, type StepContext, type StoredGame } from "./stored-game";
 
-export type Assignments = ReplyOf<typeof endpoints.assignedGames>;
-
 export type RecorderApi = {
   send(gameId: string, batch: Batch): Promise<BatchReceipt>;
   /** Gives nothing if the server's sheet has the stamp `unless`. */
   load(gameId: string, unless?: string): Promise<ServerCopy | undefined>;
-  /** With only these games' sheets. */
-  assignments(gameIds: readonly string[]): Promise<Assignments>;
+  /** Those of these games that the user is still to record. */
+  assignedSheets(gameIds: readonly string[]): Promise<Sheet[]>;
 };
 
 /** A sign-in that has ended says nothing about the request, which waits for the next one. */

@@ -58,13 +58,15 @@ export const useUnsentGameIds = (): string[] =>
   );
 
 /** Each load also checks the stored games, so it goes on for someone who has lost their role and still has some. */
-export function useAssignedGames() {
-  const { state, loadAssignments } = useRecorder();
+export function useHasAssignments(): boolean {
+  const { state, checkAssignments } = useRecorder();
   const { roles } = useActor();
   const hasStoredGames = useStore(state, ({ games }) => Object.values(games).some(Boolean));
-  return useQuery({
-    queryKey: queryKeyOf(endpoints.assignedGames),
-    queryFn: loadAssignments,
+  const { data = false } = useQuery({
+    queryKey: queryKeyOf(endpoints.assignedStamps),
+    queryFn: checkAssignments,
+    select: ({ toStore, played }) => toStore.length + played.length > 0,
     enabled: hasStoredGames || roles.referee.length + roles.admin.length > 0,
   });
+  return data;
 }

@@ -1,6 +1,6 @@
 export { RecorderProvider } from "./components/RecorderProvider";
 export {
-  useAssignedGames,
+  useHasAssignments,
   useRecordAction,
   useRecorder,
   useRecording,

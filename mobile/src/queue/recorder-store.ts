@@ -1,4 +1,4 @@
-import { NO_ROLES, type GameSummary } from "@flag-league/domain";
+import { endpoints, NO_ROLES } from "@flag-league/domain";
 import { createStore } from "zustand";
 import { currentSession, dropSavedPages, onReconnect, request, RequestError, serverNow } from "@/api";
 import { deviceStore } from "@/lib/device-store";
@@ -9,6 +9,7 @@ import { askToKeepStorage } from "@/lib/offline-web";
 import { backOffMs } from "@/lib/pacing";
 import { onGameEvent, onStreamStart } from "@/live";
 import { recorderApiOver } from "./api";
+import type { AssignedStamps } from "./assignments";
 import { createPlayQueue } from "./play-queue";
 import type { Recording } from "./recording";
 
@@ -99,14 +100,14 @@ export function createRecorderStore(userId: string) {
       return () => void open.delete(gameId);
     },
 
-    /** Gives the list at once. The sheets follow in the background. */
-    async loadAssignments(): Promise<GameSummary[]> {
-      const [assignments] = await Promise.all([api.assignments([]), load()]);
-      if (assignments.toStore.length > 0) askToKeepStorage();
-      queue.noteAssignments(assignments);
+    /** The sheets that have changed follow in the background. */
+    async checkAssignments(): Promise<AssignedStamps> {
+      const [stamps] = await Promise.all([request(endpoints.assignedStamps, undefined, userId), load()]);
+      if (stamps.toStore.length > 0) askToKeepStorage();
+      queue.noteAssignments(stamps);
       for (const gameId of queue.gameIds()) if (!open.has(gameId)) void queue.forgetIfDone(gameId);
       void syncAll();
-      return assignments.games;
+      return stamps;
     },
 
     /** Returns a function that stops it. */

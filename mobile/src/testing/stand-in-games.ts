@@ -64,6 +64,9 @@ export function createStandInGames(now: () => string) {
     return { ...receipt, refusal: refusal && { status: refusal.status, ...refusal.toBody() } };
   }
 
+  const assignedTo = ({ userId }: Actor) =>
+    [...sheets.values()].filter(({ refereeId }) => refereeId === userId);
+
   return {
     accepted,
     stored,
@@ -116,10 +119,12 @@ export function createStandInGames(now: () => string) {
       }));
     },
 
-    assignments({ userId }: Actor, wantedIds?: readonly string[]) {
-      const games = [...sheets.values()].filter(({ refereeId }) => refereeId === userId);
-      const toStore = games.filter(({ state }) => isRecordable(state));
-      return { games, toStore, sheets: toStore.filter(({ id }) => wantedIds?.includes(id) ?? true) };
-    },
+    assignedTo,
+    stampsFor: (actor: Actor) => ({
+      toStore: assignedTo(actor).filter(({ state }) => isRecordable(state)),
+      played: assignedTo(actor).filter(({ state }) => !isRecordable(state)),
+    }),
+    sheetsFor: (actor: Actor, ids: readonly string[]) =>
+      assignedTo(actor).filter(({ id, state }) => isRecordable(state) && ids.includes(id)),
   };
 }

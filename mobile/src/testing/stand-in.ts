@@ -72,7 +72,11 @@ export function createStandIn({
     changed: games.copyFor(actor, params.id, query.unless),
   }));
   on(endpoints.gameHistory, ({ params }, actor) => ({ actions: games.history(actor, params.id) }));
-  on(endpoints.assignedGames, ({ query }, actor) => games.assignments(actor, query.sheets?.split(",")));
+  on(endpoints.assignedGames, (_, actor) => ({ games: games.assignedTo(actor), sheets: [] }));
+  on(endpoints.assignedStamps, (_, actor) => games.stampsFor(actor));
+  on(endpoints.assignedSheets, ({ query }, actor) => ({
+    sheets: games.sheetsFor(actor, query.ids.split(",")),
+  }));
   on(endpoints.gameActions, ({ params, body }, actor) => games.record(actor, params.id, body));
   for (const kind of Object.keys(actionEndpoints) as ActionKind[]) {
     on(actionEndpoints[kind], ({ params, body }, actor) =>

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { Tabs } from "expo-router";
 import { useActor } from "@/api";
-import { useAssignedGames } from "@/queue";
+import { useHasAssignments } from "@/queue";
 import { withBoundary } from "./ScreenBoundary";
 import { TabBar } from "./TabBar";
 
@@ -10,7 +10,7 @@ const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 export function RoleTabs() {
   const { roles } = useActor();
   // An admin can be given a game without being one of the season's referees.
-  const hasAssignments = Boolean(useAssignedGames().data?.length) && roles.admin.length > 0;
+  const hasAssignments = useHasAssignments() && roles.admin.length > 0;
   return (
     <Tabs
       screenLayout={withBoundary}

@@ -1,10 +1,10 @@
 import { useEffect, useMemo, type ReactNode } from "react";
 import { useActor } from "@/api";
-import { RecorderContext, useAssignedGames } from "../hooks";
+import { RecorderContext, useHasAssignments } from "../hooks";
 import { createRecorderStore } from "../recorder-store";
 
 function KeepAssignedGamesStored() {
-  useAssignedGames();
+  useHasAssignments();
   return null;
 }
 

@@ -1,13 +1,13 @@
-import { isRecordable, type GameSummary } from "@flag-league/domain";
+import { endpoints, isRecordable, type GameSummary } from "@flag-league/domain";
 import { useIsFocused } from "@react-navigation/native";
 import { isSameDay } from "date-fns/isSameDay";
 import { router } from "expo-router";
 import { useStore } from "zustand";
-import { serverNow, useActor } from "@/api";
+import { serverNow, useActor, useRead } from "@/api";
 import { EmptyState, ListCard, Loaded, Notice, Page, Section, ShowMore } from "@/components/ui";
 import { FixtureRow } from "@/game";
 import { isIosBrowserTab, useOfflineStart } from "@/lib/offline-web";
-import { useAssignedGames, useRecorder, useStorageFailed } from "@/queue";
+import { useRecorder, useStorageFailed } from "@/queue";
 import { InstallFirst } from "./InstallFirst";
 import { UnsentGames } from "./UnsentGames";
 
@@ -31,20 +31,23 @@ function groupsOf(games: GameSummary[]): [string, GameSummary[]][] {
 
 function AssignedGames() {
   const { userId } = useActor();
-  const assigned = useAssignedGames();
+  const assigned = useRead(endpoints.assignedGames, { query: { sheets: "none" } });
+  const isListCurrent = assigned.isSuccess && assigned.isFetchedAfterMount;
   const { games: stored, notOnDisk } = useStore(useRecorder().state);
   const opensOffline = useOfflineStart() === "ready";
 
-  // The stored sheets are the list when there is no network and no saved copy of it.
-  const storedOwn = Object.values(stored).flatMap((game) =>
-    game?.sheet.refereeId === userId ? game.sheet : [],
-  );
-  const games = assigned.data ?? (storedOwn.length > 0 ? storedOwn : undefined);
+  // Sheets are stored from any screen, so with no network they can be newer than the saved list, or all there is.
+  const newest = new Map<string, GameSummary>(assigned.data?.games.map((game) => [game.id, game]));
+  for (const { sheet, pending } of Object.values(stored).flatMap((recording) => recording ?? [])) {
+    const isAhead = pending.length > 0 || sheet.version > (newest.get(sheet.id)?.version ?? -1);
+    const belongs = newest.has(sheet.id) || (!isListCurrent && sheet.refereeId === userId);
+    if (isAhead && belongs) newest.set(sheet.id, sheet);
+  }
+  const games = assigned.data || newest.size > 0 ? [...newest.values()] : undefined;
 
   function rowOf(game: GameSummary) {
     const recording = stored[game.id];
-    const isAhead = recording && (recording.pending.length > 0 || recording.sheet.version > game.version);
-    const isToRecord = isRecordable((isAhead ? recording.sheet : game).state);
+    const isToRecord = isRecordable(game.state);
     const isReady = recording && isToRecord && opensOffline && !notOnDisk.includes(game.id);
     return (
       <FixtureRow

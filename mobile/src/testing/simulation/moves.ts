@@ -34,7 +34,7 @@ export function sync(world: World, tab: Tab): void {
   if (!owesList) return;
   tab.owesList = false;
   world.network
-    .call(() => world.games.assignments(phone.actor, []))
+    .call(() => world.games.stampsFor(phone.actor))
     .then(queue.noteAssignments, () => (tab.owesList = true));
 }
 

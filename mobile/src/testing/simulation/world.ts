@@ -109,7 +109,7 @@ export function createWorld(seed: number) {
           return call(() => onServer(() => record(actor, { ...batch, actions })));
         },
         load: (gameId, unless) => call(() => games.copyFor(actor, gameId, unless)),
-        assignments: (gameIds) => call(() => games.assignments(actor, gameIds)),
+        assignedSheets: (gameIds) => call(() => games.sheetsFor(actor, gameIds)),
       },
       userId: actor.userId,
       roles: () => actor.roles,

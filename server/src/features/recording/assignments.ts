@@ -1,4 +1,4 @@
-import { mayRecord, type Actor } from "@flag-league/domain";
+import { isRecordable, mayRecord, type Actor, type GameSummary, type Sheet } from "@flag-league/domain";
 import type { Db } from "../../platform/database/tables";
 import { DAY_MS, shifted } from "../../platform/time";
 import { loadSheet } from "../game/load-sheet";
@@ -7,20 +7,31 @@ import { selectGames } from "../game/summaries";
 /** A phone keeps the sheets of this many next games. */
 const SHEETS_KEPT_OFFLINE = 30;
 
-export async function assignmentsOf(db: Db, actor: Actor, now: string, wantedIds?: readonly string[]) {
+/** A phone asks after each older game that it still holds. */
+const PLAYED_GAMES_LISTED = 50;
+
+/** By kickoff. */
+export async function gamesAssignedTo(db: Db, actor: Actor) {
   const assigned = await selectGames(db)
     .select("lastChangeId")
     .where("refereeId", "=", actor.userId)
     .where("seasons.status", "<>", "closed")
     .execute();
-  const games = assigned.filter((game) => mayRecord(game, actor));
+  return assigned.filter((game) => mayRecord(game, actor));
+}
+
+/** The sheets of the games to be recorded next, soonest first. */
+export async function nextSheetsAmong(db: Db, games: readonly GameSummary[], now: string): Promise<Sheet[]> {
   const yesterday = shifted(now, -DAY_MS);
   const next = [
     ...games.filter(({ state }) => state === "live"),
     ...games.filter(({ state, startsAt }) => state === "scheduled" && startsAt >= yesterday),
     ...games.filter(({ state, startsAt }) => state === "scheduled" && startsAt < yesterday).reverse(),
   ];
-  const toStore = [];
-  for (const { id } of next.slice(0, SHEETS_KEPT_OFFLINE)) toStore.push(await loadSheet(db, id));
-  return { games, toStore, sheets: toStore.filter(({ id }) => wantedIds?.includes(id) ?? true) };
+  const sheets = [];
+  for (const { id } of next.slice(0, SHEETS_KEPT_OFFLINE)) sheets.push(await loadSheet(db, id));
+  return sheets;
 }
+
+export const latestPlayedAmong = <Game extends GameSummary>(games: readonly Game[]): Game[] =>
+  games.filter(({ state }) => !isRecordable(state)).slice(-PLAYED_GAMES_LISTED);

@@ -15,7 +15,7 @@ import type { Router } from "../../platform/http/router";
 import { clientIdsSentBy, historyOf } from "../game/history";
 import { loadSheet } from "../game/load-sheet";
 import { gameSummaryOf } from "../game/summaries";
-import { assignmentsOf } from "./assignments";
+import { gamesAssignedTo, latestPlayedAmong, nextSheetsAmong } from "./assignments";
 import { createRecentSheets } from "./recent-sheets";
 import { recordActions } from "./record-action";
 
@@ -42,7 +42,25 @@ export function recordingRoutes({ route, store }: Router): void {
   );
 
   route(endpoints.assignedGames, ({ actor, query }) =>
-    store.snapshot((db) => assignmentsOf(db, actor, store.now(), query.sheets?.split(","))),
+    store.snapshot(async (db) => {
+      const games = await gamesAssignedTo(db, actor);
+      return { games, sheets: query.sheets === "none" ? [] : await nextSheetsAmong(db, games, store.now()) };
+    }),
+  );
+
+  route(endpoints.assignedStamps, ({ actor }) =>
+    store.snapshot(async (db) => {
+      const games = await gamesAssignedTo(db, actor);
+      return { toStore: await nextSheetsAmong(db, games, store.now()), played: latestPlayedAmong(games) };
+    }),
+  );
+
+  route(endpoints.assignedSheets, ({ actor, query }) =>
+    store.snapshot(async (db) => {
+      const ids = query.ids.split(",");
+      const games = (await gamesAssignedTo(db, actor)).filter(({ id }) => ids.includes(id));
+      return { sheets: await nextSheetsAmong(db, games, store.now()) };
+    }),
   );
 
   const recent = createRecentSheets();

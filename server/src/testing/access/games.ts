@@ -3,6 +3,8 @@ import { action, ADMIN, MEMBERS, nothing, RECORDERS, SIGNED_IN, world } from "./
 
 export const GAMES = [
   [endpoints.assignedGames, SIGNED_IN, nothing],
+  [endpoints.assignedStamps, SIGNED_IN, nothing],
+  [endpoints.assignedSheets, SIGNED_IN, () => ({ query: { ids: world.game.id } })],
   [endpoints.game, MEMBERS, () => ({ params: { id: world.game.id } })],
   [endpoints.attendance, RECORDERS, action({ marks: [] })],
   [endpoints.gameReceipts, MEMBERS, () => ({ params: { id: world.game.id } })],
