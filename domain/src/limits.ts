@@ -13,7 +13,7 @@ export const LIMITS = {
   teamsPerCoach: 50,
   bodyBytes: 256 * 1024,
   photoBytes: 15 * 1024 * 1024,
-  photoDecoding: { pixels: 120_000_000, progressivePixels: 50_000_000, memoryBytes: 230 * 1024 * 1024 },
+  photoDecoding: { pixels: 120_000_000, progressivePixels: 25_000_000, memoryBytes: 180 * 1024 * 1024 },
   uploadsPerUser: 4,
   uploadsPerServer: 64,
   notificationDays: 180,

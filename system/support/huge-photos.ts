@@ -10,7 +10,7 @@ const padded = (picture: Buffer): Buffer => Buffer.concat([picture], 14 * 1024 *
 /** Pictures that take far more memory to open than to send. */
 export const hugePhotos = async () => ({
   fromPhone: padded(await plain(8064, 6048).jpeg({ optimiseCoding: false }).toBuffer()),
-  progressive: await plain(8064, 6048).jpeg({ progressive: true }).toBuffer(),
+  progressive: await plain(6000, 4000).jpeg({ progressive: true }).toBuffer(),
   tooLarge: padded(await plain(12_000, 9000).jpeg({ progressive: true }).toBuffer()),
   /** Enlarged until it covers a square, it comes to 800 MB. */
   sliver: await plain(1024, 1).jpeg().toBuffer(),
@@ -39,6 +39,5 @@ export async function peakMegabytesDuring(pid: number, work: () => Promise<unkno
     );
   }, 2);
   await work().finally(() => clearInterval(sampler));
-  console.log(peakOf(pid), ofChildren, readOfProcess(`${pid}/status`).match(/Rss.*/g));
   return peakOf(pid) + ofChildren;
 }
