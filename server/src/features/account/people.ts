@@ -57,5 +57,8 @@ export async function requireAcquaintance(db: Db, actor: Actor, userId: string):
     throw forbidden("You do not share a league or a team with this person.");
 }
 
-export const byDisplayName = (a: Pick<Person, "displayName">, b: Pick<Person, "displayName">): number =>
-  compareNames(a.displayName, b.displayName);
+type Named = Pick<Person, "userId" | "displayName">;
+
+/** Namesakes keep one order too, whichever the database gave. */
+export const byDisplayName = (a: Named, b: Named): number =>
+  compareNames(a.displayName, b.displayName) || (a.userId < b.userId ? -1 : 1);

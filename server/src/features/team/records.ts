@@ -39,6 +39,7 @@ async function stillToName(db: Db, teamId: string, walkOns: WalkOns): Promise<Te
     .select(["gameId", "userId"])
     .where("gameId", "in", anyOf(unnamed.map(({ gameId }) => gameId)))
     .where((eb) => eb.and({ teamId, present: 1 }))
+    .orderBy("userId")
     .execute();
   const presentIn = groupBy(present, ({ gameId }) => gameId);
   return unnamed.map((walkOn) => ({
