@@ -1,7 +1,13 @@
 import { useEffect, type ReactNode } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
-export type LayerProps = { label: string; inFront: boolean; children: ReactNode };
+export type LayerProps = {
+  label: string;
+  inFront: boolean;
+  /** It is drawn ahead of being opened, and so is no view to return to. */
+  isWaiting: boolean;
+  children: ReactNode;
+};
 
 const BEHIND = { opacity: 0, pointerEvents: "none" } as const;
 

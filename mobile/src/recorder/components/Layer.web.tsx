@@ -6,10 +6,11 @@ const isLost = (focused: Element | null): boolean =>
   !focused || focused === document.body || focused.closest("[aria-hidden=true]") !== null;
 
 /** When the focused control goes, the keyboard moves to the view in front: to where it was there, if it can. */
-export function Layer({ label, inFront, children }: LayerProps) {
+export function Layer({ label, inFront, isWaiting, children }: LayerProps) {
   const layer = useRef<HTMLDivElement>(null);
   const lastFocused = useRef<HTMLElement>(null);
   useEffect(() => {
+    if (isWaiting) lastFocused.current = null;
     for (const target of [lastFocused.current, layer.current]) {
       if (inFront && isLost(document.activeElement)) target?.focus({ preventScroll: true });
     }

@@ -46,7 +46,12 @@ export function Recorder({ recording }: { recording: Recording }) {
         <RecorderHeader recording={recording} controls={controls} problem={problem} onBack={onBack} />
         <View className="flex-1">
           {drawn.map((view, place) => (
-            <Layer key={place && view.name} label={VIEW_LABELS[view.name]} inFront={view === open.at(-1)}>
+            <Layer
+              key={place && view.name}
+              label={VIEW_LABELS[view.name]}
+              inFront={view === open.at(-1)}
+              isWaiting={view === WAITING_PICKER}
+            >
               <ViewBody
                 view={view}
                 recording={recording}
