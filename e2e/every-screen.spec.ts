@@ -1,9 +1,9 @@
 import AxeBuilder from "@axe-core/playwright";
 import { endpoints } from "@flag-league/domain";
 import { ApiGameDriver } from "../server/src/api-client/api-game";
-import { buildLeague } from "../server/src/api-client/api-league";
+import { askByLink, buildLeague, listPlayers } from "../server/src/api-client/api-league";
 import { uploadPhoto } from "../server/src/testing/photo";
-import { by, smallLeague } from "../server/src/testing/small-league";
+import { by, newUser, smallLeague } from "../server/src/testing/small-league";
 import { expect, test } from "./support/fixtures";
 import { button, expectScore, pickChip, pickTab, press, see } from "./support/screen";
 
@@ -31,9 +31,11 @@ async function longNamedLeague(server) {
   await user.join(user, "referee", seasonId);
   await user.join(home.coach, "player", home.id);
   await home.coach.call(endpoints.addCoach, { params: { id: home.id }, body: { userId: user.id } });
-  await user.call(endpoints.sendInvite, {
-    body: { kind: "team", scopeId: seasonId, targetEmail: user.email },
+  await away.coach.call(endpoints.sendInvite, {
+    body: { kind: "player", scopeId: away.id, targetEmail: user.email },
   });
+  await listPlayers(home.coach, home.id, [{ name: `Konstantina ${LONG}`, gender: "women", jersey: 88 }]);
+  await askByLink(await newUser(server, `Konstantina ${LONG}`), home);
   await uploadPhoto(home.players[0]);
   const fixture = { home, away, kickoff: Date.now(), refereeId: user.id };
   const days = [await league.addMatchDay([fixture]), await league.addMatchDay([fixture, fixture])];
@@ -45,12 +47,14 @@ async function longNamedLeague(server) {
   ).finish([...Array(17).fill(by("td", home, 0, 1)), ...Array(17).fill(by("td", away, 0, 1))], user);
   await (await live.begin()).play(...by("td", home, 0, 1));
   const slot = { seasonId, matchDayId: days[0].id, category: "women" };
-  await user.call(endpoints.giveAward, { body: { ...slot, userId: home.players[0].id, rating: 102 } });
-  return { ...league, user, home, days, final, live, scheduled };
+  const award = await user.call(endpoints.giveAward, {
+    body: { ...slot, userId: home.players[0].id, rating: 102 },
+  });
+  return { ...league, award, user, home, days, final, live, scheduled };
 }
 
 /** Each screen's address, with the buttons that lead to the sheets and views within it. */
-const screensOf = ({ leagueId, seasonId, home, days, final, live, scheduled }) => [
+const screensOf = ({ leagueId, seasonId, home, days, award, final, live, scheduled }) => [
   ...[
     "/",
     "/admin",
@@ -72,24 +76,25 @@ const screensOf = ({ leagueId, seasonId, home, days, final, live, scheduled }) =
     "/reset-password",
   ].map((path) => [path]),
   ["/join", /^Team:/],
-  ...["standings", "schedule", "awards", "feed"].map((tab) => [`/leagues/${leagueId}?tab=${tab}`]),
+  ...["standings", "schedule", "leaders", "awards", "feed"].map((tab) => [`/leagues/${leagueId}?tab=${tab}`]),
   [`/leagues/${leagueId}/settings`, "Add an admin"],
   [`/seasons/${seasonId}`, "Close season"],
   ...["registrations", "match-days", `match-day?day=${days[1].id}`, "awards", "mvp"].map((part) => [
     `/seasons/${seasonId}/${part}`,
   ]),
   [`/seasons/${seasonId}/referees`, "Invite a referee"],
-  [`/seasons/${seasonId}/awards?tab=history`, "Revoke"],
+  [`/awards/${award.id}`, /^Revoke/],
   [`/seasons/${seasonId}/mvp?scope=${days[0].id}&category=mixed`, /^1 /, /^Confirm/],
   ...["attendance", "compare", "projection"].map((tab) => [`/seasons/${seasonId}/reports?tab=${tab}`]),
   [`/teams/${home.id}`, /^Edit .* 1$/],
+  [`/teams/${home.id}/add-players`],
   ...["schedule", "stats"].map((tab) => [`/teams/${home.id}?tab=${tab}`]),
   [`/players/${home.players[0].id}`],
   [`/games/${live.id}`, "Forfeit"],
-  [`/games/${final.id}?tab=box`],
+  ...["box", "history"].map((tab) => [`/games/${final.id}?tab=${tab}`]),
   [`/games/${final.id}/record`],
   [`/games/${scheduled.id}/record`],
-  [`/games/${live.id}/record`, "Sack", "Cancel", "Play log", "Done", "Submit final"],
+  [`/games/${live.id}/record`, "Sack", /^Other number/, "Back", "Cancel", "Play log", "Done", "Submit final"],
 ];
 
 /** In the page: text or controls that run past the screen's edge, other than in a row made to scroll sideways. */

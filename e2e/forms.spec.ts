@@ -158,7 +158,7 @@ test("a coach removes and promotes, an admin adds an admin and removes a referee
     "Make coach",
   ])
     await press(coach, name);
-  await see(coach, "Coached by Hawks coach, Mia Hawk");
+  await expect(button(coach, "Remove Mia Hawk as a coach")).toBeVisible();
   await see(removed, "Only this league's members can see that.");
   await expect(text(removed, "Hawks")).toHaveCount(0);
 

@@ -184,7 +184,7 @@ test("a day offline with listed players, a walk-on and swapped shirts ends with 
   await press(coach, "This is Ana Díaz, #7");
 
   await pressEach(ana, "Open team", /^Ana Diaz Ruiz #7/);
-  await see(ana, /Women's MVP/);
+  await see(ana, /women's MVP/);
   await see(ana, "18");
   await pickChip(desk, "Season");
   await expect(button(desk, "Confirm Tess Moreau")).toBeVisible();

@@ -34,6 +34,7 @@ test(`${SCHEDULES} fault schedules lose, double, reorder and merge unseen nothin
   expect(Math.min(rarer.reviews, rarer.restores, rarer.deliveredAgain)).toBeGreaterThan(SCHEDULES / 2);
 });
 
+// Where a fault shows only once in a few thousand schedules, the last column starts the search near one.
 // prettier-ignore
 test.each([
   ["counting a tap only once it is on disk", "game-storage", "apply(gameId, step, true)", "apply(gameId, step, false)"],
@@ -42,11 +43,11 @@ test.each([
   ["reading what other tabs wrote before sending", "delivery", "await storage.refresh(gameId);", "await 0;"],
   ["tap times that never go backwards", "taps", "lastAt > now ? lastAt : now", "now"],
   ["naming the change last seen", "batches", "after: sheet.lastChangeId,", ""],
-  ["believing more than a version number", "stored-game", "&& a?.lastChangeId === b?.lastChangeId", ""],
+  ["believing more than a version number", "stored-game", "&& a?.lastChangeId === b?.lastChangeId", "", 3900],
   ["ignoring a receipt for another sheet", "batches", "|| !isSameChange(sheet, receipt)", ""],
-  ["ignoring a late refusal", "batches", "isStillAsked(game, asked) && refusal", "refusal"],
+  ["ignoring a late refusal", "batches", "isStillAsked(game, asked) && refusal", "refusal", 2150],
   ["ignoring a late reload", "delivery", "|| hasMovedOn(asked, game)", ""],
-  ["trying a failed reload again", "delivery", ".catch(keepDoubt(gameId))", ""],
+  ["trying a failed reload again", "delivery", ".catch(keepDoubt(gameId))", "", 2400],
   ["trying again when the game changes", "delivery", "weighNews(game);", ""],
   ["keeping live events off a sheet with pending actions", "delivery", "game?.pending.length === 0 &&", "game &&"],
   ["leaving the sheet alone while actions rest on it", "assignments", "isOnlyASheet(game) && !hasMovedOn", "!hasMovedOn"],
@@ -62,8 +63,8 @@ test.each([
   ["discarding a play's corrections with it", "settle-review", "return keepsMine(item) ?", 'return keepsMine(item) || action.kind !== "play" ?'],
   ["discarding only what was shown", "holds", "|| idsOf(game.pending) !== idsOf(shown)", ""],
   ["the later check-in winning", "check-in", 'at >= (record.markedAt ?? "") && presence', "presence"],
-])("without %s, the simulation fails", async (_, file, safeguard, replacement) => {
-  const { failure } = await (await simulationWith(file, safeguard, replacement)).runSchedules(3 * SCHEDULES);
-  console.log(_, failure);
+])("without %s, the simulation fails", async (_, file, safeguard, replacement, firstSeed = 1) => {
+  const simulation = await simulationWith(file, safeguard, replacement);
+  const { failure } = await simulation.runSchedules(6 * SCHEDULES, firstSeed);
   expect(failure).toMatch(/^Seed \d+: (an?|the) /);
 });

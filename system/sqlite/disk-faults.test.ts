@@ -25,7 +25,7 @@ test.runIf(process.platform === "linux")(
     const limitFiles = (bytes) =>
       execFileSync("prlimit", ["--pid", String(server.process.pid), `--fsize=${bytes}:`]);
     const phones = await phonesWithPlays(server);
-    limitFiles(statSync(join(server.env.DATA_DIR, "league.db-wal")).size + 200_000);
+    limitFiles(statSync(join(server.env.DATA_DIR, "league.db-wal")).size + 5000);
 
     expect(await syncAll(phones)).toEqual(phones.map(() => false));
     for (const phone of phones) expect(await phone.onServer()).toEqual(phone.acknowledged);

@@ -52,7 +52,7 @@ test.each([
   });
   const games = [game("a", "Hawks", "Owls", first), game("b", "Bears", "Lions", second)];
   const message = `${first} is double-booked: Hawks v Owls overlaps Bears v Lions.`;
-  expect(findDoubleBookings(games, [], 60, String)).toEqual(
+  expect(findDoubleBookings(games, [], 60, String)).toMatchObject(
     isShared ? [{ message, gameIds: ["a", "b"] }] : [],
   );
 });

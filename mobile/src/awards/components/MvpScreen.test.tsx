@@ -12,7 +12,7 @@ beforeEach(async () => {
     matchDays: [{ id: "day-1", number: 1 }],
     open: 0,
   }));
-  server.on(endpoints.awardCost, () => ({ places: [] }));
+  server.on(endpoints.awardCost, () => ({ places: [], namesakes: [] }));
   startOnServer(server);
   actOnServer(
     server,

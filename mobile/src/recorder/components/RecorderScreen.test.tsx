@@ -59,7 +59,15 @@ test("a down takes three taps, each with a tick, and a tap wins back a wake lock
 test("offline, a missed play is put in, and a submitted sheet is recalled and corrected", async () => {
   await openLiveGame();
   goOffline();
-  await press("Touchdown", HAWK_7, "Touchdown", OWL_7, "Play log", /^2 ?Touchdown/, "Put in a play before");
+  await press(
+    "Touchdown",
+    HAWK_7,
+    "Touchdown",
+    OWL_7,
+    "Play log",
+    "Touchdown · Owls",
+    "Put in a play before",
+  );
   await press("Extra point 1", "No player, Hawks", "Done", "Submit final");
   expect(screen.getByRole("button", { name: "Undo Extra point 1" })).toBeVisible();
   fireEvent.changeText(screen.getByLabelText("Note for the admins"), "Short second half");
@@ -76,7 +84,7 @@ test("offline, a missed play is put in, and a submitted sheet is recalled and co
   await press(
     "Recall the sheet",
     "Play log",
-    /^2 ?Extra point 1/,
+    "Extra point 1 · Hawks",
     "Change type",
     "Extra point 2",
     "Done",

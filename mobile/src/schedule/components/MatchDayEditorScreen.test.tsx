@@ -1,12 +1,15 @@
 import { endpoints } from "@flag-league/domain";
 import { ADMIN } from "@flag-league/domain/src/testing/made-up-game";
-import { fireEvent, screen } from "expo-router/testing-library";
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
 import { freshServer, press, renderApp } from "@/testing/render-app";
 
 async function pickMoment(label, moment) {
-  if (Platform.OS === "android") await press(new RegExp(`^${label}:`));
-  fireEvent(screen.getByLabelText(label), "change", { type: "set" }, moment);
+  if (Platform.OS === "ios")
+    return fireEvent(screen.getByLabelText(label), "change", { type: "set" }, moment);
+  await press(new RegExp(`^${label}:`));
+  act(() => DateTimePickerAndroid.open.mock.lastCall[0].onChange({ type: "set" }, moment));
 }
 
 test("the phone's pickers set a fixture's date, time and teams", async () => {

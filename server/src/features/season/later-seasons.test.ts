@@ -11,9 +11,10 @@ import { useTestServer } from "../../testing/test-server";
 
 const server = useTestServer();
 const READS = ENTRIES.filter(([{ method }]) => method === "GET");
-/** A player's page spans seasons, and opens on one that its reader may see. */
+/** These span seasons, and give only what their reader may see. */
+const ACROSS_SEASONS = ["/players/:id/page", endpoints.assignedSheets.path];
 const isAbout = ({ seasonId, game }, endpoint, input) =>
-  endpoint.path !== "/players/:id/page" &&
+  !ACROSS_SEASONS.includes(endpoint.path) &&
   [seasonId, game.id].some((id) => pathOf(endpoint, input).includes(id));
 
 let league, first, second, shownAtClose, streams;
@@ -89,7 +90,11 @@ test("a team rejected from a season hears none of its live events", async () => 
     stream.close();
   }
   expect(streams.returning.games).not.toEqual([]);
-  expect(streams.rejected).toMatchObject({ games: [], leagues: [{ topic: "league" }] });
+  expect(streams.rejected.games).toEqual([]);
+  // A member's new photo, and the join code. Neither names the season.
+  expect(streams.rejected.leagues).toEqual(
+    ["roster", "league"].map((topic) => ({ leagueId: league.leagueId, topic })),
+  );
 });
 
 test.each(["foxes", "hawks"])("nor does any read tell it of that season, asking about %s", async (team) => {
