@@ -1,12 +1,14 @@
 import { getLocales } from "expo-localization";
 
-/** A device can report a locale, such as C or en-US@posix, that its own Intl refuses. */
-function accepted(
-  locale: string | undefined,
-  options: Intl.DateTimeFormatOptions,
-): Intl.DateTimeFormat | undefined {
+type Format = (moment: Date) => string;
+
+const MINUTE_MS = 60_000;
+
+/** A device can report a locale, such as C or en-US@posix, or a time zone that its own Intl refuses. */
+function accepted(locale: string | undefined, options: Intl.DateTimeFormatOptions): Format | undefined {
   try {
-    return new Intl.DateTimeFormat(locale, options);
+    const format = new Intl.DateTimeFormat(locale, options);
+    return (moment) => format.format(moment);
   } catch {
     return undefined;
   }
@@ -21,12 +23,19 @@ function deviceLocale(): string | undefined {
   }
 }
 
-/** No time zone is named, so Intl uses the device's own, as `Date` does, and has none to refuse. */
+/** For a zone that Intl refuses. `Date` still knows how far it is from UTC. */
+function byOffset(locale: string | undefined, options: Intl.DateTimeFormatOptions): Format {
+  const inUtc = { ...options, timeZone: "UTC" };
+  const format = accepted(locale, inUtc) ?? new Intl.DateTimeFormat("en", inUtc).format;
+  return (moment) => format(new Date(moment.getTime() - moment.getTimezoneOffset() * MINUTE_MS));
+}
+
 function formatter(options: Intl.DateTimeFormatOptions): (instant: string | Date) => string {
-  let format: Intl.DateTimeFormat | undefined;
+  let format: Format | undefined;
   return (instant) => {
-    format ??= accepted(deviceLocale(), options) ?? new Intl.DateTimeFormat("en", options);
-    return format.format(new Date(instant));
+    format ??=
+      accepted(deviceLocale(), options) ?? accepted("en", options) ?? byOffset(deviceLocale(), options);
+    return format(new Date(instant));
   };
 }
 

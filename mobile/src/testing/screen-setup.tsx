@@ -16,8 +16,7 @@ jest.mock("expo-crypto", () => ({
   getRandomValues: (bytes) => require("node:crypto").randomFillSync(bytes),
 }));
 jest.mock("expo-localization", () => ({
-  getLocales: () => [{ languageTag: "en-GB" }],
-  getCalendars: () => [{ timeZone: null }],
+  getLocales: jest.fn(() => [{ languageTag: "en-GB" }]),
 }));
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),
@@ -54,7 +53,17 @@ jest.mock("expo-sqlite", () => {
     execSync: (sql) => db.exec(sql),
     getAllSync: (sql, ...values) => db.prepare(sql).all(...values),
     runSync: jest.fn((sql, ...values) => db.prepare(sql).run(...values)),
-    withTransactionSync: (work) => db.transaction(work)(),
+    // As in expo-sqlite, which rolls back even where SQLite has done so already, and then throws for that.
+    withTransactionSync(work) {
+      try {
+        db.exec("begin");
+        work();
+        db.exec("commit");
+      } catch (error) {
+        db.exec("rollback");
+        throw error;
+      }
+    },
   };
   return { openDatabaseSync: () => database };
 });
