@@ -1,5 +1,5 @@
 // A phone build is told its server when it is built. The web app uses the address that served it.
 module.exports = ({ config }) => ({
   ...config,
-  extra: { serverUrl: (process.env.SERVER_URL?.trim() || "http://127.0.0.1:3333").replace(/\/+$/, "") },
+  extra: { serverUrl: process.env.SERVER_URL?.trim().replace(/\/+$/, "") },
 });

@@ -16,8 +16,11 @@ config.resolver.sourceExts.push("svg");
 const ICONS = { prefix: "ionicons/dist/svg/", folder: join(dirname(require.resolve("ionicons")), "svg") };
 
 config.transformer.getTransformOptions = async (_entries, { dev, platform }) => {
-  if (!dev && platform !== "web" && !/^\s*https?:\/\/\S/.test(process.env.SERVER_URL ?? "")) {
-    throw new Error("A release build for a phone needs SERVER_URL, such as https://league.example.com.");
+  // A phone's release build is not allowed plain HTTP.
+  if (!dev && platform !== "web" && !/^\s*https:\/\/\S/.test(process.env.SERVER_URL ?? "")) {
+    throw new Error(
+      "A release build for a phone needs an HTTPS SERVER_URL, such as https://league.example.com.",
+    );
   }
   // A module runs when it is first used, so the first screen does not pay for the others.
   return { transform: { experimentalImportSupport: true, inlineRequires: true } };
