@@ -1,15 +1,18 @@
 import * as Clipboard from "expo-clipboard";
-import { Platform, Share } from "react-native";
+import { Share } from "react-native";
 import { toast } from "./toast";
 
 export async function copyText(text: string): Promise<void> {
-  if (await Clipboard.setStringAsync(text)) toast("good", "Copied");
-  else toast("bad", "This browser would not copy it. Select the text and copy it yourself.");
+  if (await Clipboard.setStringAsync(text).catch(() => false)) toast("good", "Copied");
+  else toast("bad", "It could not be copied. Select the text and copy it yourself.");
 }
 
-/** Opens the share sheet. A desktop browser has none, and copies. */
+/** Opens the share sheet. Where there is none, as in a desktop browser, or it fails, the text is copied. */
 export async function shareText(message: string): Promise<void> {
-  if (Platform.OS === "web" && !navigator.share) return copyText(message);
-  // Closing the sheet rejects on the web.
-  await Share.share({ message }).catch(() => undefined);
+  try {
+    await Share.share({ message });
+  } catch (error) {
+    // A browser rejects when the user closes the sheet, too.
+    if ((error as Error).name !== "AbortError") await copyText(message);
+  }
 }
