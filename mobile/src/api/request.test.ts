@@ -1,9 +1,9 @@
 import { endpoints } from "@flag-league/domain";
-import { REFEREE } from "@flag-league/domain/src/testing/made-up-game";
-import { getItem } from "expo-secure-store";
+import { ADMIN, REFEREE } from "@flag-league/domain/src/testing/made-up-game";
+import { getItem, setItem } from "expo-secure-store";
 import { deviceStore } from "@/lib/device-store";
 import { freshServer } from "@/testing/render-app";
-import { currentSession, keepSession, request, rereadSession, useConnection } from ".";
+import { currentSession, dropSession, keepSession, request, rereadSession, useConnection } from ".";
 
 let server;
 beforeEach(() => {
@@ -21,6 +21,58 @@ test("tokens go to the secure store alone, and one that is too long for it is no
   expect(deviceStore.keys().map(deviceStore.get).join()).not.toContain("secret-refresh");
   rereadSession();
   expect(currentSession()).toMatchObject({ userId: "referee", refreshToken: "secret-refresh" });
+});
+
+describe("the keychain", () => {
+  function refuse() {
+    throw new Error("User interaction is not allowed.");
+  }
+
+  /** Who a new launch finds signed in. Only the device's two stores outlive the app. */
+  function userAtNextLaunch() {
+    let session;
+    jest.isolateModules(() => {
+      jest.doMock("expo-secure-store", () => ({ getItem, setItem }));
+      jest.doMock("@/lib/device-store", () => ({ deviceStore }));
+      session = require("./session").currentSession();
+    });
+    return session?.userId;
+  }
+
+  test("keeps a sign-in for the next launch, until the user signs out", () => {
+    expect(userAtNextLaunch()).toBe("referee");
+    dropSession();
+    expect([userAtNextLaunch(), getItem("refresh-token")]).toEqual([undefined, ""]);
+  });
+
+  test("may be without an access token that was too long, which a refresh then replaces", async () => {
+    keepSession({ ...currentSession(), accessToken: "x".repeat(2049) });
+    rereadSession();
+    await readGame();
+    expect([pathsFetched(), getItem("access-token")]).toEqual([["game", "refresh", "game"], "referee"]);
+  });
+
+  test("that cannot be read starts the app signed out, and loses nothing", () => {
+    getItem.withImplementation(refuse, () => expect(userAtNextLaunch()).toBeUndefined());
+    expect(userAtNextLaunch()).toBe("referee");
+  });
+
+  test("that refuses a write keeps the new user in until the app closes, and never brings back the last", async () => {
+    setItem.withImplementation(refuse, () => keepSession(server.sessionOf(ADMIN.userId)));
+    rereadSession();
+    await expect(readGame(ADMIN.userId)).resolves.toMatchObject({ id: "game" });
+    expect(userAtNextLaunch()).toBeUndefined();
+  });
+
+  test("that refuses to forget still signs the user out for good", () => {
+    setItem.withImplementation(refuse, dropSession);
+    expect([currentSession(), userAtNextLaunch()]).toEqual([null, undefined]);
+  });
+
+  test("that outlived an uninstall, as on iOS, signs nobody in", () => {
+    deviceStore.keys().forEach(deviceStore.remove);
+    expect([getItem("refresh-token"), userAtNextLaunch()]).toEqual(["referee", undefined]);
+  });
 });
 
 test("requests that get 401 together share one refresh, and are sent again", async () => {
