@@ -48,8 +48,12 @@ export function OptionList({
 }: OptionListProps & { onClose(): void }) {
   const margin = Math.max(0, (useWindowDimensions().width - COLUMN_WIDTH) / 2);
   const { top, bottom } = useSafeAreaInsets();
-  // The picker's list is in React Native's SafeAreaView, which keeps clear of the system bars on iOS alone.
-  const clearOfBars = Platform.OS === "android" && { paddingTop: top, paddingBottom: bottom };
+  // The picker's list is in React Native's SafeAreaView, which does nothing on Android. The status bar is drawn
+  // in white, so the list starts below it and leaves it the dark backdrop.
+  const clearOfBars = Platform.select({
+    android: { marginTop: top, paddingBottom: bottom },
+    ios: { marginTop: top },
+  });
   return (
     <DropDownPicker
       open
@@ -61,7 +65,9 @@ export function OptionList({
       onSelectItem={(item) => onChange((typeYourOwn ? item.label : item.value) ?? "")}
       listMode="MODAL"
       modalTitle={label}
-      modalProps={{ animationType: "fade", "aria-label": label }}
+      modalProps={{ animationType: "fade", "aria-label": label, backdropColor: palette.night.ground }}
+      // Otherwise the first tap on what was typed only closes the keyboard.
+      flatListProps={{ keyboardShouldPersistTaps: "handled" }}
       searchable={typeYourOwn !== undefined}
       addCustomItem={typeYourOwn !== undefined}
       searchPlaceholder={typeYourOwn}
