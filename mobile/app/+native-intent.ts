@@ -1,4 +1,4 @@
-import { launchPath } from "@/navigation/launch-path";
+import { entryPath, launchPath } from "@/navigation/launch-path";
 
 export const redirectSystemPath = ({ path, initial }: { path: string; initial: boolean }): string =>
-  initial ? launchPath(path) : path;
+  entryPath(path) ?? (initial ? launchPath(path) : path);

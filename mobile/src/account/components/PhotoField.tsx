@@ -2,14 +2,18 @@ import { endpoints } from "@flag-league/domain";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { RequestError, useTask, useWrite } from "@/api";
 import { Avatar, Button, FieldFrame } from "@/components/ui";
 import { uploadPhoto } from "../api";
 import { useProfile } from "../hooks";
 import type { ProfileForm } from "./ProfileFields";
 
-const NOT_AN_IMAGE = "That file is not an image. Choose a JPEG, PNG or WebP photo.";
+// A phone offers only images, and fails on one that it cannot fetch from its cloud or copy.
+const PICKER_FAILED =
+  Platform.OS === "web"
+    ? "That file is not an image. Choose a JPEG, PNG or WebP photo."
+    : "That photo could not be opened. Try again, or choose another.";
 
 /** Saves by itself, apart from the form around it. */
 export function PhotoField({ form }: { form: ProfileForm }) {
@@ -32,7 +36,7 @@ export function PhotoField({ form }: { form: ProfileForm }) {
         (await launchImageLibraryAsync({ allowsEditing: true, aspect: [1, 1], quality: 0.8 })).assets ?? [];
       if (asset) upload.run(asset);
     } catch {
-      setProblem(NOT_AN_IMAGE);
+      setProblem(PICKER_FAILED);
     }
   }
 
