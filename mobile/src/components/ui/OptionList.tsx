@@ -77,7 +77,8 @@ export function OptionList({
       renderListItem={(row) => <OptionRow {...row} />}
       CloseIconComponent={() => <Button label="Close" variant="link" size="small" onPress={onClose} />}
       showArrowIcon={false}
-      style={{ display: "none" }}
+      // Hides the picker's own button. As `style`, it would hide the list from the testing library too.
+      props={{ style: { display: "none" } }}
       containerStyle={{ position: "absolute" }}
       textStyle={TEXT}
       modalTitleStyle={{ fontFamily: FONT_FAMILIES.bold, fontSize: 18 }}

@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, configure, fireEvent, render, resetToDefaults, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useState } from "react";
 import { FlatList, Modal, Platform, StyleSheet } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
@@ -25,10 +25,6 @@ const openModals = () => screen.UNSAFE_queryAllByType(Modal).filter(({ props }) 
 beforeEach(() => void jest.useFakeTimers());
 
 describe("a Select's list", () => {
-  // The style that hides the picker's own button makes the testing library take its list for hidden too.
-  beforeAll(() => configure({ defaultIncludeHiddenElements: true }));
-  afterAll(resetToDefaults);
-
   async function openList(typeYourOwn) {
     const onChange = jest.fn();
     const options = [{ value: "north", label: "North" }];
@@ -43,6 +39,7 @@ describe("a Select's list", () => {
     const { marginTop, paddingBottom } = StyleSheet.flatten(openModals()[0].props.children.props.style);
     // iOS pads for the home bar by itself.
     expect([marginTop, paddingBottom]).toEqual([BARS.top, isIos ? undefined : BARS.bottom]);
+    expect(screen.queryByText("Select an item")).toBeNull();
     press("North");
     expect([onChange.mock.calls, openModals()]).toEqual([[["north"]], []]);
   });
