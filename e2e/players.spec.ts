@@ -138,7 +138,8 @@ test("a day offline with listed players, a walk-on and swapped shirts ends with 
   await pressEach(phone, "Touchdown", "#8 Ana Díaz, Hawks");
   await expectScore(phone, 12, 6);
   await submitSheet(phone);
-  await phone.goto(`/games/${day.games[1].id}/record`);
+  await see(phone, /^Saved on this phone/);
+  await pressEach(phone, "Back", /^Owls v Hawks/);
   await checkInAndStart(phone);
   await pressEach(phone, "Touchdown", "#7 Ana Díaz, Hawks");
   await recordPlay(phone, "Sack", "Oda Keane");

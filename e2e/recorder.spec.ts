@@ -139,7 +139,10 @@ test("Back closes a view, the keyboard follows it, and the log keeps its place",
   await expectScore(page, 6, 0);
   await expect(button(page, "Touchdown")).toBeFocused();
 
-  await pressAll(page, "Play log", /^12 Sack/);
+  await press(page, "Play log");
+  await page.getByTestId("play-log").hover();
+  await page.mouse.wheel(0, 600);
+  await press(page, /^12 Sack/);
   await button(page, "Change team").hover();
   const scrolled = () => page.getByTestId("play-log").evaluate((log) => log.scrollTop);
   const before = await scrolled();
