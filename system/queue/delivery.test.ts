@@ -117,7 +117,7 @@ describe("after a restore", () => {
     await queue.record("later", TOUCHDOWN);
     await queue.sync("later");
     restore();
-    queue.noteAssignments({ games: [], toStore: [] });
+    queue.noteAssignments({ toStore: [], played: [] });
     await queue.sync("later");
     expect(queue.recording("later")).toMatchObject({
       pendingPlays: 1,

@@ -33,6 +33,19 @@ test("check-in merges unasked by the later tap, and keeps the number that was wo
   ]);
 });
 
+test("a clock that is put back while offline moves no tap ahead of what the referee has seen", async () => {
+  const { tap, admin, onServer, shown, passMinutes, reconnect } = await atTheField();
+  admin(play("td", "hawks", 7));
+  await reconnect();
+  passMinutes(-180);
+  const marks = marksFor(attendeeIn(shown().sheet, "hawks-8"), { present: false });
+  await tap({ kind: "attendance", marks }, play("xp1", "hawks", 7));
+  passMinutes(181);
+  await reconnect();
+  expect(attendeeIn(onServer(), "hawks-8").present).toBe(false);
+  expect(onServer().plays.map(({ type }) => type)).toEqual(["td", "xp1"]);
+});
+
 test("two devices that record the same plays within two minutes end with each once, by default", async () => {
   const event = fc.record({
     type: fc.constantFrom("td", "xp1", "completion"),

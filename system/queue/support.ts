@@ -39,7 +39,7 @@ export async function atTheField({ isLive = true, ...changes } = {}) {
   const disk = memoryDisk(field.disk);
   async function openApp(oldStore) {
     field.queue = queueOf({ id: REFEREE.userId, session: REFEREE }, field.disk, {
-      api: { send, load: served(games.copyFor), assignments: served(games.assignments) },
+      api: { send, load: served(games.copyFor), assignedSheets: served(games.sheetsFor) },
       store: {
         ...disk,
         write: async (changes, guard) =>

@@ -12,9 +12,17 @@ import { sentOf, type QueuedAction, type StepContext, type StoredGame } from "./
 
 export type Tap = Intent<RefereeActionKind>;
 
+/** A tap comes after all that its user has seen, whatever the clock says. An earlier check-in would change nothing. */
+const latestTimeIn = (game: StoredGame): string =>
+  [
+    (game.pending.at(-1) ?? sentOf(game).at(-1))?.at,
+    game.sheet.plays.at(-1)?.createdAt,
+    ...game.sheet.attendance.map(({ markedAt }) => markedAt),
+  ].reduce<string>((latest, at = "") => (at > latest ? at : latest), "");
+
 /** The game with one more pending action. It throws the refusal of one that makes no sense on the sheet shown. */
 export function withTap(game: StoredGame, tap: Tap, { actor, now, newId }: StepContext): StoredGame {
-  const lastAt = (game.pending.at(-1) ?? sentOf(game).at(-1))?.at ?? now;
+  const lastAt = latestTimeIn(game);
   const at = lastAt > now ? lastAt : now;
 
   // One action that breaks its schema would have its whole batch refused.
