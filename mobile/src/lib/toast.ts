@@ -10,9 +10,16 @@ const PLAIN_MS = 4000;
 let latest: Message | undefined;
 let isHeld = false;
 
-function show({ kind, text, action }: Message): void {
+function show(message: Message): void {
+  const { kind, text, action } = message;
   const visibilityTime = action || kind === "bad" ? WITH_ACTION_MS : PLAIN_MS;
-  Toast.show({ type: "app", text1: text, props: { kind, action }, visibilityTime });
+  const onHide = () => void (latest === message && (latest = undefined));
+  Toast.show({ type: "app", text1: text, props: { kind, action }, visibilityTime, onHide });
+}
+
+/** A toast that is still up goes to whichever host is now in front. */
+export function showToastAgain(): void {
+  if (latest && !isHeld) show(latest);
 }
 
 /** Returns a function that ends this toast early, for when its cause has gone. */
@@ -34,6 +41,6 @@ export function holdToasts(): () => void {
   Toast.hide();
   return () => {
     isHeld = false;
-    if (latest) show(latest);
+    showToastAgain();
   };
 }

@@ -11,6 +11,8 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: "DateTimePicker",
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+// The dropdown picker uses React Native's SafeAreaView, which warns that it is deprecated.
+jest.mock("react-native/Libraries/Utilities/warnOnce");
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 jest.mock("expo-crypto", () => ({
   getRandomValues: (bytes) => require("node:crypto").randomFillSync(bytes),

@@ -49,7 +49,8 @@ export function TextField<Values extends FieldValues>(props: BoundFieldProps<Val
         autoFocus={autoFocus}
         className={classes(
           fieldBox(error),
-          "font-regular text-[16px] text-day-text",
+          // Tailwind's reset would grey the caret of an empty field.
+          "font-regular text-[16px] text-day-text web:!text-day-text",
           kind === "paragraph" && "h-36 py-3",
         )}
         {...KEYBOARDS[kind]}

@@ -1,7 +1,8 @@
+import { useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
-import type { ToastAction } from "@/lib/toast";
+import { showToastAgain, type ToastAction } from "@/lib/toast";
 import { ToneContext } from "@/theme";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
@@ -45,6 +46,8 @@ const CLEARANCE = 96;
 /** At the bottom, away from Back and the bell. A sheet has its own buttons there. */
 export function ToastHost({ overSheet }: { overSheet?: boolean }) {
   const { top, bottom } = useSafeAreaInsets();
+  // A sheet that closes would take with it the toast that says why.
+  useEffect(() => (overSheet ? showToastAgain : undefined), [overSheet]);
   return (
     <Toast
       config={config}

@@ -4,15 +4,14 @@ import { useState } from "react";
 import { FlatList, Modal, Platform, StyleSheet } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { forgetLastTap } from "@/lib/double-tap";
+import { toast } from "@/lib/toast";
 import { BottomSheet } from "./BottomSheet";
 import { Button } from "./Button";
 import { askFirst, ConfirmSheetHost } from "./ConfirmSheet";
 import { MomentInput } from "./MomentInput";
 import { Select } from "./Select";
+import { ToastHost } from "./ToastHost";
 import { Touchable } from "./Touchable";
-
-// The picker uses React Native's SafeAreaView, which warns that it is deprecated.
-jest.mock("react-native/Libraries/Utilities/warnOnce");
 
 const isIos = Platform.OS === "ios";
 const BARS = { top: 47, bottom: 34, left: 0, right: 0 };
@@ -145,6 +144,26 @@ describe("a question asked from a sheet", () => {
     await expectAfterFade(["Max"]);
     expect(onYes).not.toHaveBeenCalled();
   });
+});
+
+test("a toast outlasts the sheet that it was raised on, but only while it is up", async () => {
+  const page = (hasSheet) => (
+    <>
+      <ToastHost />
+      {hasSheet && <BottomSheet title="Max" onClose={jest.fn()} />}
+    </>
+  );
+  async function closeSheetAfter(milliseconds) {
+    screen.rerender(page(true));
+    await passTime(1000);
+    act(() => void toast("good", "Saved"));
+    await passTime(milliseconds);
+    screen.rerender(page(false));
+    await passTime(100);
+    return screen.queryAllByText("Saved").length;
+  }
+  render(page(false), { wrapper });
+  expect([await closeSheetAfter(10_000), await closeSheetAfter(0)]).toEqual([0, 1]);
 });
 
 describe("after a tap, a second", () => {
