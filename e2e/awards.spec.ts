@@ -52,7 +52,8 @@ test("the cost shows before confirming, and a rating or a leader that changed me
 }) => {
   const { admin, hawks, owls, seasonId, finalGame } = await smallLeague(server);
   const game = await finalGame([by("td", hawks, 0), by("int", owls, 0)]);
-  const page = await open(admin, mvpPath(seasonId, game));
+  const page = await open(admin, mvpPath(seasonId, game), { viewport: { width: 360, height: 480 } });
+  await page.getByTestId("candidate").last().scrollIntoViewIfNeeded();
   await press(page, "Confirm Max Hawk");
   const sheet = page.getByRole("dialog");
   await see(sheet, "Max Hawk can win nothing else this season, not even season MVP.");
@@ -64,7 +65,7 @@ test("the cost shows before confirming, and a rating or a leader that changed me
   await game.act({ kind: "undo", playClientId: (await game.sheet()).plays[0].clientId });
   await game.finish([], admin);
   await press(page, "Give the award");
-  await see(page, "This player's rating is now 0, not 6. Check the new list.");
+  await expect(text(page, "This player's rating is now 0, not 6. Check the new list.")).toBeInViewport();
 
   await press(page, "Confirm Ole Owl");
   await game.act({ kind: "reopen", reason: "It was Zed's" }, admin);

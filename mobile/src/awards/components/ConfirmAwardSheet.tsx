@@ -21,7 +21,8 @@ export function ConfirmAwardSheet({ slot, title, candidate, leader, onClose }: C
     onDone: () => onClose(),
     onFailure(error) {
       const isRule = error instanceof RequestError && error.status === 409;
-      if (isRule) onClose(error.message);
+      // The list itself says that games are unsettled, and only for as long as they are.
+      if (isRule) onClose(error.code === "games_unsettled" ? undefined : error.message);
       return isRule;
     },
   });

@@ -67,22 +67,26 @@ export function MvpScreen({ season, subtitle, isClosed }: AdminSeason) {
         </>
       }
       footer={
-        chosen && (
-          <Button
-            label={isProvisional ? "Settle the games to confirm" : `Confirm ${chosen.displayName}`}
-            disabled={isProvisional}
-            onPress={() =>
-              setProgress({
-                list: listKey,
-                chosenId: chosen.userId,
-                confirming: { candidate: chosen, leader: candidates[0] ?? chosen },
-              })
-            }
-          />
+        (chosen || refusal) && (
+          <View className="gap-2">
+            {refusal && <Notice kind="problem" text={refusal} />}
+            {chosen && (
+              <Button
+                label={isProvisional ? "Settle the games to confirm" : `Confirm ${chosen.displayName}`}
+                disabled={isProvisional}
+                onPress={() =>
+                  setProgress({
+                    list: listKey,
+                    chosenId: chosen.userId,
+                    confirming: { candidate: chosen, leader: candidates[0] ?? chosen },
+                  })
+                }
+              />
+            )}
+          </View>
         )
       }
     >
-      {refusal && <Notice kind="problem" text={refusal} />}
       <Loaded query={list}>
         {(loaded) => (
           <MvpList
