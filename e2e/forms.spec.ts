@@ -6,7 +6,18 @@ import { smallPicture } from "../server/src/testing/photo";
 import { newUser, smallLeague } from "../server/src/testing/small-league";
 import { runCommand } from "../system/support/server-process";
 import { expect, test } from "./support/fixtures";
-import { button, field, fill, pickTab, press, see, select, shownCode, text } from "./support/screen";
+import {
+  button,
+  field,
+  fill,
+  pickChip,
+  pickTab,
+  press,
+  see,
+  select,
+  shownCode,
+  text,
+} from "./support/screen";
 
 /** The message stands in the same block as the field, which keeps what was typed. */
 async function expectBeside(page, label, typed, message) {
@@ -27,17 +38,50 @@ test("a wrong field is named beside it, and leaving with changes asks first", as
   await expect(page.getByRole("heading", { name: "Valley <b>League</b>" })).toBeVisible();
 });
 
-test("Retry after a lost reply makes no second copy", async ({ open, server, link }) => {
+test("Retry after a lost reply makes no second copy, and saves a correction", async ({
+  open,
+  server,
+  link,
+}) => {
   const user = await newUser(server);
   const page = await open(user, "/teams/new", { origin: link.origin });
-  await fill(page, { "Team name": "Hawks" });
+  await fill(page, { "Team name": "Tigres" });
   link.set("losingReplies");
   await press(page, "Create team");
   await see(page, /^The server is slow or cannot be reached/);
   link.set("up");
+  await fill(page, { "Team name": "Tigers" });
   await press(page, "Retry");
   await see(page, "No players yet");
-  expect((await user.call(endpoints.home)).teams).toHaveLength(1);
+  await expect(button(page, "Retry")).toHaveCount(0);
+  expect((await user.call(endpoints.home)).teams).toMatchObject([{ name: "Tigers" }]);
+
+  for (const name of ["Delete team", "Delete for good"]) await press(page, name);
+  await see(page, "Get started");
+});
+
+test("editing a listed player saves what was edited, and keeps what someone else changed", async ({
+  open,
+  server,
+  link,
+}) => {
+  const listed = [{ name: "Ana Dias", gender: "women", jersey: 7 }];
+  const { id, coach, ...team } = await buildTeam(server.origin, { name: "Foxes", listed });
+  const page = await open(coach, `/teams/${id}`, { origin: link.origin });
+  await press(page, "Edit Ana Dias");
+  await coach.call(endpoints.editListedPlayer, { params: team.listed[0], body: { jersey: 9 } });
+  await pickChip(page, "Men");
+  link.set("losingReplies");
+  await press(page, "Save player");
+  await see(page, /^The server is slow or cannot be reached/);
+  link.set("up");
+  await pickChip(page, "Women");
+  await fill(page, { Name: "Ana Díaz" });
+  await press(page, "Save player");
+  await expect(button(page, "Edit Ana Díaz")).toBeVisible();
+  expect((await coach.call(endpoints.team, { params: { id } })).roster).toMatchObject([
+    { gender: "women", jersey: 9 },
+  ]);
 });
 
 test("an old code, a taken jersey, a full roster and an expired invite each get their own message", async ({
@@ -93,6 +137,7 @@ test("a photo is shown once saved, and a file that is no image is refused", asyn
     await choose(name, type, Buffer.from("not a picture"));
     await see(page, /^That file is not an image/);
   }
+  await see(page, "SS");
   await choose("me.png", "image/png", await smallPicture());
   await expect
     .poll(() =>
@@ -102,6 +147,7 @@ test("a photo is shown once saved, and a file that is no image is refused", asyn
         .evaluate((image) => image.naturalWidth),
     )
     .toBe(512);
+  await expect(text(page, "SS")).toHaveCount(0);
   await fill(page, { Name: "Sam Renamed", "Birth year": "1999" });
   await press(page, "Save profile");
   await see(page, "Sam Renamed");

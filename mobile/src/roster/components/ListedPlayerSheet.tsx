@@ -1,5 +1,5 @@
 import { byNearestName, endpoints, type TeamPlayer } from "@flag-league/domain";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { View } from "react-native";
 import { useActor, useApiForm, useWrite, write } from "@/api";
 import { AppText, BottomSheet, Button, SubmitButton, TextField } from "@/components/ui";
@@ -37,9 +37,15 @@ export function ListedPlayerSheet(props: PlayerSheetProps) {
   const [next, setNext] = useState<"invite" | "join">();
   const restore = useWrite(endpoints.restoreListedPlayer, { done: "Back on the roster", onDone: onClose });
   const shown = { displayName, gender, jersey: isOnRoster ? jersey : undefined };
-  const form = useApiForm(endpoints.editListedPlayer.body, shown, (body) =>
-    write(endpoints.editListedPlayer, { params: { id }, body }).then(onClose),
-  );
+  // Only these are sent, so that what someone else changed stays. One that is typed back may have been saved.
+  const edited = useRef(new Set<string>());
+  const form = useApiForm(endpoints.editListedPlayer.body, shown, (typed) => {
+    const fields = Object.entries(typed);
+    for (const [name, value] of fields)
+      if (value !== shown[name as keyof typeof shown]) edited.current.add(name);
+    const body = Object.fromEntries(fields.filter(([name]) => edited.current.has(name)));
+    return write(endpoints.editListedPlayer, { params: { id }, body }).then(onClose);
+  });
 
   if (next === "join") return <SamePersonSheet {...props} />;
   if (next === "invite")
