@@ -25,7 +25,7 @@ test("a season through the screens alone, from an empty server into the next sea
       timezoneId: "UTC",
       permissions: ["clipboard-read", "clipboard-write"],
     });
-    // Toasts come at their own pace, and cover the top of the screen.
+    // Toasts come at their own pace, and cover part of the screen.
     await page.addLocatorHandler(
       button(page, "Dismiss"),
       (dismiss) => dismiss.click({ timeout: 2000 }).catch(() => undefined),
@@ -68,7 +68,7 @@ test("a season through the screens alone, from an empty server into the next sea
   await press(hawksCoach, "Create team");
   const max = await invite(hawksCoach, "Invite a player", "Max Hawk", "Men");
   const mia = await invite(hawksCoach, "Invite a player", "Mia Hawk", "Women");
-  await see(mia, "Players · 2");
+  for (const page of [mia, hawksCoach]) await see(page, "Players · 2");
   async function askToJoin(coach) {
     await press(coach, "Join a league");
     await fill(coach, { Code: joinCode });
@@ -167,9 +167,16 @@ test("a season through the screens alone, from an empty server into the next sea
   await press(max, "Back");
   await press(max, /^Valley League Season 2/);
   const hawksRow = max.getByRole("row", { name: /Hawks/ }).getByRole("cell");
+  async function expectOdaFromTable(name) {
+    for (const row of [/^2 Owls/, /^Oda Owl/]) await press(max, row);
+    await expect(max.getByRole("group", { name })).toBeVisible();
+    for (const _ of [1, 2]) await press(max, "Back");
+  }
   await expect(hawksRow.last()).toHaveText("0");
+  await expectOdaFromTable("Interceptions: 0");
   await pickChip(max, "Season 1");
   await expect(hawksRow.last()).toHaveText("3");
+  await expectOdaFromTable("Interceptions: 1");
   await pickTab(max, "Awards");
   await expect(max.getByRole("group", { name: /MVP/ })).toHaveCount(3);
   await pickTab(max, "Feed");

@@ -6,9 +6,9 @@ import { AppText, Avatar, Button, EmptyState, ListCard, ListRow, Section } from 
 import { Invites } from "@/invite";
 import { TeamLink } from "./TeamLink";
 
-type PlayersProps = { team: Team; isCoach: boolean; onEdit(player: TeamPlayer): void };
+type PlayersProps = { team: Team; seasonId?: string; isCoach: boolean; onEdit(player: TeamPlayer): void };
 
-function PlayerRow({ team, isCoach, onEdit, player }: PlayersProps & { player: TeamPlayer }) {
+function PlayerRow({ team, seasonId, isCoach, onEdit, player }: PlayersProps & { player: TeamPlayer }) {
   const { userId, displayName, photoUrl, jersey, hasAccount } = player;
   const isListedHere = team.mayList && !hasAccount;
   return (
@@ -21,7 +21,7 @@ function PlayerRow({ team, isCoach, onEdit, player }: PlayersProps & { player: T
           #{jersey}
         </AppText>
       }
-      onPress={() => router.push(`/players/${userId}`)}
+      onPress={() => router.push(`/players/${userId}?seasonId=${seasonId ?? ""}`)}
       action={
         (isCoach || isListedHere) && (
           <Button

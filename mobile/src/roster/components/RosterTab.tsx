@@ -13,7 +13,9 @@ import { RosterRequests } from "./RosterRequests";
 import { TeamLeagues } from "./TeamLeagues";
 import { WalkOns } from "./WalkOns";
 
-export function RosterTab({ team, isCoach }: { team: Team; isCoach: boolean }) {
+type RosterTabProps = { team: Team; seasonId?: string; isCoach: boolean };
+
+export function RosterTab({ team, seasonId, isCoach }: RosterTabProps) {
   const controls = useTeamControls(team);
   const isPlayer = controls.isPlayer(useActor().userId);
   const [edited, setEdited] = useState<TeamPlayer>();
@@ -25,7 +27,7 @@ export function RosterTab({ team, isCoach }: { team: Team; isCoach: boolean }) {
       <WalkOns team={team} />
       <RosterRequests team={team} />
       {isCoach && <TeamLeagues team={team} />}
-      <Players team={team} isCoach={isCoach} onEdit={setEdited} />
+      <Players team={team} seasonId={seasonId} isCoach={isCoach} onEdit={setEdited} />
       <Coaches coaches={team.coaches} isCoach={isCoach} onRemove={controls.askToDemote} />
       <JoinedRecords joins={team.joins} onUndo={controls.askToPart} />
       <PlayerChoices title="Former players with no account" players={formerlyListed} onPick={setEdited} />

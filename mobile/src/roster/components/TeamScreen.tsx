@@ -79,7 +79,7 @@ export function TeamScreen({ teamId }: { teamId: string }) {
     >
       <Loaded query={team}>
         {(loaded) => {
-          if (tab === "roster") return <RosterTab team={loaded} isCoach={isCoach} />;
+          if (tab === "roster") return <RosterTab team={loaded} seasonId={season?.id} isCoach={isCoach} />;
           const SeasonTab = tab === "stats" ? TeamStats : TeamSchedule;
           if (season) return <SeasonTab teamId={teamId} seasonId={season.id} />;
           return (
