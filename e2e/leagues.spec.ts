@@ -1,4 +1,5 @@
 import { endpoints } from "@flag-league/domain";
+import { ApiGameDriver } from "../server/src/api-client/api-game";
 import { smallLeague } from "../server/src/testing/small-league";
 import { expect, test } from "./support/fixtures";
 import { button, field, fill, press, see, shownCode, text } from "./support/screen";
@@ -40,14 +41,34 @@ test("two admins see and keep each other's changes, until one removes the other"
   await expect(button(ada, /^Remove/)).toHaveCount(0);
 });
 
-test("what blocks a step is listed, and goes when it is put right", async ({ open, server }) => {
-  const { admin, seasonId, newGame } = await smallLeague(server);
+test("what blocks a step, or is double-booked, is shown until it is put right", async ({ open, server }) => {
+  const { admin, hawks, newGame } = await smallLeague(server);
   const game = await newGame();
-  const page = await open(admin, `/seasons/${seasonId}`);
-  for (const name of [/^Registrations/, "Reject Owls", "Reject team"]) await press(page, name);
-  await see(page, /^Owls has 1 game that must first be .*: Hawks v Owls \(match day 1\)/);
+  const clash = await newGame({ refereeId: null });
+  const page = await open(admin, "/admin");
+  let sendCount;
+  const counted = new Promise((resolve) => (sendCount = resolve));
+  await page.route("**/schedule/games?*", (route) => counted.then(() => route.continue()));
+  await press(page, /^Valley League/);
+  await expect(button(page, /^Match days/)).not.toContainText(/\d/);
+  sendCount();
+  await see(page, "2 games");
+
+  for (const name of [/^Referees/, "Hawks v Owls: No referee yet"]) await press(page, name);
+  await press(page.getByRole("dialog"), "Remy Referee");
+  await see(page, /Remy Referee is double-booked/);
+  await game.act({ kind: "cancel" }, admin);
+  await expect(text(page, /double-booked/)).toHaveCount(0);
+
+  for (const name of ["Back", /^Registrations/, "Reject Owls", "Reject team"]) await press(page, name);
+  await see(page, /^Owls has 1 game that must first be .*: Hawks v Owls \(match day 2\)/);
   for (const name of ["Back", "Close season"]) await press(page, name);
   await expect(button(page, /^Hawks v Owls/)).toBeVisible();
-  await game.act({ kind: "cancel" }, admin);
+  await (await ApiGameDriver.open(admin, clash.id)).act({ kind: "cancel" });
   await expect(text(page, /before the season closes/)).toHaveCount(0);
+
+  const coach = await open(hawks.coach, `/teams/${hawks.id}`);
+  for (const name of ["Withdraw", "Withdraw team"]) await press(coach, name);
+  await see(coach, "Season 1 · Withdrawn");
+  await see(page, "1 approved team");
 });

@@ -1,4 +1,13 @@
-import { endpoints, SCHEDULE_LIMITS, type GameFilter, type GameState } from "@flag-league/domain";
+import {
+  BOOKED_STATES,
+  endpoints,
+  LIMITS,
+  overlapSpanOf,
+  SCHEDULE_LIMITS,
+  type Booking,
+  type GameFilter,
+  type GameState,
+} from "@flag-league/domain";
 import { useState } from "react";
 import { useRead } from "@/api";
 
@@ -24,3 +33,18 @@ export function useGames({ states, ...within }: GameChoice, step: number) {
 
 /** Undefined until loaded. */
 export const useGameCount = (choice: GameChoice): number | undefined => useGames(choice, 0).query.data?.total;
+
+/** The season's games that could overlap one of these, as they stand now. */
+export function useGamesNear(
+  bookings: readonly Booking[],
+  gameMinutes: number,
+  within: Omit<GameChoice, "states">,
+) {
+  const span = bookings.length > 0 ? overlapSpanOf(bookings, gameMinutes) : undefined;
+  const query = { ...within, ...span, states: BOOKED_STATES.join(), limit: LIMITS.fixturesPerMatchDay };
+  // A year that is half typed is out of the server's range.
+  const enabled = span !== undefined && endpoints.seasonGames.query.safeParse(query).success;
+  const { data } = useRead(endpoints.seasonGames, { query }, { enabled, keepPrevious: true });
+  // A read that is off keeps its last reply, which nothing brings up to date.
+  return (enabled && data?.games) || [];
+}

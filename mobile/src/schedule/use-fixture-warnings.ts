@@ -1,15 +1,7 @@
-import {
-  BOOKED_STATES,
-  endpoints,
-  findDoubleBookings,
-  LIMITS,
-  namesIn,
-  overlapSpanOf,
-  type GameSummary,
-} from "@flag-league/domain";
-import { useRead } from "@/api";
+import { BOOKED_STATES, findDoubleBookings, namesIn, type GameSummary } from "@flag-league/domain";
 import type { Option } from "@/components/ui";
 import { showPlainDate } from "@/lib/dates";
+import { useGamesNear } from "./hooks";
 import { bookingOf, isUnstarted, type FixtureDraft } from "./match-day-draft";
 import { isWholeDate, today } from "./plain-dates";
 import type { EditedDay } from "./use-match-day-form";
@@ -29,17 +21,7 @@ export function useFixtureWarnings({ seasonId, dayId, gameMinutes }: EditedDay, 
     .filter(({ id }) => BOOKED_STATES.includes(games.get(id)?.state ?? "scheduled"))
     .map(bookingOf)
     .filter(({ startsAt }) => startsAt);
-  const span = bookings.length > 0 ? overlapSpanOf(bookings, gameMinutes) : undefined;
-  const query = {
-    seasonId,
-    exceptDayId: dayId,
-    states: BOOKED_STATES.join(),
-    limit: LIMITS.fixturesPerMatchDay,
-    ...span,
-  };
-  // A year that is half typed is out of the server's range.
-  const enabled = span !== undefined && endpoints.seasonGames.query.safeParse(query).success;
-  const near = useRead(endpoints.seasonGames, { query }, { enabled, keepPrevious: true }).data?.games ?? [];
+  const near = useGamesNear(bookings, gameMinutes, { seasonId, exceptDayId: dayId });
   const others = near.filter(({ id }) => !fixtures.some((fixture) => fixture.id === id));
 
   const names = new Map(namesIn([...games.values(), ...others]));

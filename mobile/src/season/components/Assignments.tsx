@@ -13,11 +13,9 @@ import { Fragment, useState } from "react";
 import { useWrite } from "@/api";
 import { FormCard, Loaded, Notice, Section, Select } from "@/components/ui";
 import { showDayAndTime } from "@/lib/dates";
-import { MoreGames, NO_REFEREE, refereeIdOf, refereeOptions, useGames } from "@/schedule";
+import { MoreGames, NO_REFEREE, refereeIdOf, refereeOptions, useGames, useGamesNear } from "@/schedule";
 
-type Choices = { officials: Person[]; gameMinutes: number };
-type Warning = Pick<BookingWarning, "message" | "gameIds">;
-type Assigned = { gameId?: string; warnings: Warning[] };
+type AssignmentsProps = { seasonId: string; officials: Person[]; gameMinutes: number };
 
 function RefereeSelect({
   game,
@@ -26,11 +24,9 @@ function RefereeSelect({
 }: {
   game: GameSummary;
   officials: Person[];
-  onAssigned(last: Assigned): void;
+  onAssigned(): void;
 }) {
-  const assign = useWrite(endpoints.assignReferee, {
-    onDone: ({ warnings }) => onAssigned({ gameId: game.id, warnings }),
-  });
+  const assign = useWrite(endpoints.assignReferee, { onDone: onAssigned });
   return (
     <Select
       label={fixtureTitle(game)}
@@ -42,7 +38,7 @@ function RefereeSelect({
   );
 }
 
-function Warnings({ warnings }: { warnings?: Warning[] }) {
+function Warnings({ warnings }: { warnings?: BookingWarning[] }) {
   return (
     warnings && (
       <Notice kind="warning" text={[...new Set(warnings.map(({ message }) => message))].join("\n")} />
@@ -50,22 +46,27 @@ function Warnings({ warnings }: { warnings?: Warning[] }) {
   );
 }
 
-function AssignmentList({ games, officials, gameMinutes }: Choices & { games: GameSummary[] }) {
-  const [last, setLast] = useState<Assigned>({ warnings: [] });
-  const names = new Map(namesIn(games));
+function AssignmentList({
+  games,
+  seasonId,
+  officials,
+  gameMinutes,
+}: AssignmentsProps & { games: GameSummary[] }) {
+  const [assignedId, setAssignedId] = useState<string>();
   const isListed = (id: string) => games.some((game) => game.id === id);
-  // Worked out here, so that a warning goes with its cause. Only the server knows of games beyond this list.
-  const warnings = [
-    ...findDoubleBookings(games, [], gameMinutes, (id) => names.get(id) ?? ""),
-    ...last.warnings.filter(({ gameIds }) => !gameIds.every(isListed)),
-  ];
-  const placeOf = ({ gameIds }: Warning) => gameIds.find((id) => id === last.gameId) ?? gameIds.at(-1);
+  // Worked out here, so that a warning goes with its cause. The last game assigned is checked beyond this list too.
+  const assigned = games.filter(({ id }) => id === assignedId);
+  const others = useGamesNear(assigned, gameMinutes, { seasonId }).filter(({ id }) => !isListed(id));
+  const names = new Map(namesIn([...games, ...others]));
+  const warnings = findDoubleBookings(games, others, gameMinutes, (id) => names.get(id) ?? "");
+  const placeOf = ({ gameIds }: BookingWarning) =>
+    gameIds.find((id) => id === assignedId) ?? gameIds.findLast(isListed);
   const warningsAt = groupBy(warnings, placeOf);
   return (
     <FormCard>
       {games.map((game) => (
         <Fragment key={game.id}>
-          <RefereeSelect game={game} officials={officials} onAssigned={setLast} />
+          <RefereeSelect game={game} officials={officials} onAssigned={() => setAssignedId(game.id)} />
           <Warnings warnings={warningsAt.get(game.id)} />
         </Fragment>
       ))}
@@ -73,14 +74,14 @@ function AssignmentList({ games, officials, gameMinutes }: Choices & { games: Ga
   );
 }
 
-export function Assignments({ seasonId, ...choices }: Choices & { seasonId: string }) {
-  const { query, showMore } = useGames({ seasonId, states: RECORDABLE_STATES }, 10);
+export function Assignments(props: AssignmentsProps) {
+  const { query, showMore } = useGames({ seasonId: props.seasonId, states: RECORDABLE_STATES }, 10);
   return (
     <Loaded query={query}>
       {(loaded) =>
         loaded.total > 0 && (
           <Section title="Assign to fixtures">
-            <AssignmentList games={loaded.games} {...choices} />
+            <AssignmentList games={loaded.games} {...props} />
             <MoreGames {...loaded} onPress={showMore} />
           </Section>
         )
