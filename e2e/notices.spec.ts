@@ -20,13 +20,17 @@ test("a notice shows once with its reader's kickoff, stays new until seen, and o
   await expect(page.getByRole("alert")).toContainText(
     "You have 2 new games on match day 2. Kickoff Sun 6 May, 14:00 · Valley League",
   );
+  const [toast, bell] = [page.getByRole("alert"), button(page, "Notifications")];
+  await expect(toast).toBeInViewport({ ratio: 1 });
+  const { y, height } = await bell.boundingBox();
+  expect((await toast.boundingBox()).y).toBeGreaterThan(y + height);
   await expect(bellCount(page)).toHaveText("3");
   await expect(button(page, /^Hawks v Bears, Scheduled/)).toBeVisible();
 
   await page.goto("/notifications");
   await expect(page.getByRole("img", { name: "Unread" })).toHaveCount(3);
   await expect(page.getByRole("alert")).toHaveCount(0);
-  await press(page, /^You have 2 new games/);
+  await press(page, /^You have 2 new games.* Valley League/);
   await see(page, /^Match day 2 · /);
 
   await press(page, "Back");

@@ -9,9 +9,11 @@ test.each([
   ["scheduleChange", "season", "/leagues/valley?season=spring&tab=schedule&day=third", "/"],
   ["registrationRequest", "season", "/seasons/it/registrations", "/"],
   ["rosterRequest", "team", "/teams/it", "/"],
+  ["award", "award", "/awards/it", "/players/me?seasonId=spring"],
   ["role", "season", "/seasons/it", "/"],
   ["role", "league", "/leagues/valley", "/"],
 ])("a %s about a %s opens %s, and %s once access has ended", (type, refKind, path, pathAfterwards) => {
   const item = { type, refKind, refId: "it", leagueId: "valley", seasonId: "spring", matchDayId: "third" };
-  expect([destinationOf(item, ROLES), destinationOf(item, NO_ROLES)]).toEqual([path, pathAfterwards]);
+  const paths = [ROLES, NO_ROLES].map((roles) => destinationOf(item, { userId: "me", roles }));
+  expect(paths).toEqual([path, pathAfterwards]);
 });

@@ -5,12 +5,12 @@ import { Button, EmptyState, Loaded } from "@/components/ui";
 import { feedPages } from "../pages";
 import { NewsList, type NewsListProps } from "./NewsList";
 
-type NewsPagesProps = Pick<NewsListProps, "unreadIds"> & {
+type NewsPagesProps = Omit<NewsListProps, "items"> & {
   news: UseInfiniteQueryResult<InfiniteData<FeedPage>>;
   emptyText: string;
 };
 
-export function NewsPages({ news, emptyText, unreadIds }: NewsPagesProps) {
+export function NewsPages({ news, emptyText, ...list }: NewsPagesProps) {
   return (
     <Loaded query={news}>
       {({ pages }) => {
@@ -18,7 +18,7 @@ export function NewsPages({ news, emptyText, unreadIds }: NewsPagesProps) {
         if (items.length === 0) return <EmptyState icon="bell" title="Nothing yet" text={emptyText} />;
         return (
           <>
-            <NewsList items={items} unreadIds={unreadIds} />
+            <NewsList items={items} {...list} />
             {news.hasNextPage && (
               <Button
                 label="Show older"
@@ -36,5 +36,5 @@ export function NewsPages({ news, emptyText, unreadIds }: NewsPagesProps) {
 
 export function PagedNews({ leagueId }: { leagueId: string }) {
   const news = useInfiniteQuery({ ...feedPages(leagueId), subscribed: useIsFocused() });
-  return <NewsPages news={news} emptyText="Results, awards and schedule changes appear here." />;
+  return <NewsPages news={news} inOneLeague emptyText="Results, awards and schedule changes appear here." />;
 }
