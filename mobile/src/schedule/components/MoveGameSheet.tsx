@@ -1,4 +1,10 @@
-import { BOOKED_STATES, fixtureTitle, type ListedGame, type NumberedDay } from "@flag-league/domain";
+import {
+  BOOKED_STATES,
+  fixtureTitle,
+  RECORDABLE_STATES,
+  type ListedGame,
+  type NumberedDay,
+} from "@flag-league/domain";
 import { useState } from "react";
 import { BottomSheet, ListCard, ListRow, Loaded, Notice } from "@/components/ui";
 import { STATE_LABELS } from "@/game";
@@ -7,7 +13,8 @@ import { useGames } from "../hooks";
 import { DayChips } from "./DayChips";
 import { MoreGames } from "./MoreGames";
 
-const ALL_DAYS = { value: "", label: "All days" };
+/** These are what is mostly moved, and late in a season the played games would bury them. */
+const STILL_TO_PLAY = { value: "", label: "Still to play" };
 const GAMES_AT_FIRST = 12;
 
 type MoveGameSheetProps = {
@@ -21,8 +28,9 @@ type MoveGameSheetProps = {
 };
 
 export function MoveGameSheet({ seasonId, dayId, days, takenIds, onPick, onClose }: MoveGameSheetProps) {
-  const [from, setFrom] = useState(ALL_DAYS.value);
-  const choice = { seasonId, exceptDayId: dayId, matchDayId: from || undefined, states: BOOKED_STATES };
+  const [from, setFrom] = useState(STILL_TO_PLAY.value);
+  const states = from ? BOOKED_STATES : RECORDABLE_STATES;
+  const choice = { seasonId, exceptDayId: dayId, matchDayId: from || undefined, states };
   const { query, showMore } = useGames(choice, GAMES_AT_FIRST);
   const rowOf = (game: ListedGame) => (
     <ListRow
@@ -37,13 +45,23 @@ export function MoveGameSheet({ seasonId, dayId, days, takenIds, onPick, onClose
   );
   return (
     <BottomSheet title="Move a game here" onClose={onClose}>
-      {days.length > 1 && <DayChips days={days} first={ALL_DAYS} value={from} onChange={setFrom} />}
+      <DayChips days={days} first={STILL_TO_PLAY} value={from} onChange={setFrom} />
       <Loaded query={query}>
         {(page) => {
           const rows = page.games.filter(({ id }) => !takenIds.includes(id)).map(rowOf);
           return (
             <>
-              {rows.length > 0 ? <ListCard>{rows}</ListCard> : <Notice text="No games to move from here." />}
+              {rows.length > 0 ? (
+                <ListCard>{rows}</ListCard>
+              ) : (
+                <Notice
+                  text={
+                    from
+                      ? "No games to move from here."
+                      : "No other day has a game still to play. Choose a day to see its played games."
+                  }
+                />
+              )}
               <MoreGames {...page} onPress={showMore} />
             </>
           );
