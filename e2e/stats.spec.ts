@@ -41,7 +41,7 @@ test("a member on a small phone follows an award to its reasons, the leaders and
   const card = page.getByRole("group", { name: "Season men's MVP: Zed Hawk" });
   await expect(card).toContainText(String(new Date().getFullYear()));
   await press(card, "Why this player");
-  await see(page, "12 interceptions × 4 = 48");
+  await expect(page.getByRole("table", { name: "The rating" })).toContainText("Interceptions12× 448Total48");
   await see(
     page,
     "Zed Hawk was number 2 on a list of 3 eligible players. Ada Admin passed over Ole Owl, who topped it.",
@@ -64,12 +64,24 @@ test("a member on a small phone follows an award to its reasons, the leaders and
 
   const list = await open(admin, `/seasons/${seasonId}/mvp?scope=${games[11].day.id}`, SMALL_PHONE);
   for (const name of ["Season", "Day 12"]) await expect(list.getByRole("radio", { name })).toBeInViewport();
+  await press(list, "Scroll left");
+  await expect(list.getByRole("radio", { name: "Day 12" })).not.toBeInViewport();
+  await press(list, "Scroll right");
+  await expect(list.getByRole("radio", { name: "Day 12" })).toBeInViewport();
+  await list.goto(`/seasons/${seasonId}/match-day`);
+  await press(list, /^Move a game here/);
+  await see(list, /^No other day has a game still to play/);
+  await pickChip(list, "Day 1");
+  await expect(button(list, /^Day 1: Hawks v Owls Final/)).toBeVisible();
 
   await hawks.coach.call(endpoints.dropPlayer, { params: { id: hawks.id, userId: max.id } });
   await page.goto(`/players/${max.id}`);
   await see(page, /^You are no longer in this league/);
   await expect(page.getByRole("group", { name: "Touchdowns: 180" })).toBeVisible();
   await expect(button(page, /Owls|Why this player/)).toHaveCount(0);
+  await page.goto("/notifications");
+  await press(page, /^Max Hawk is the match day 1/);
+  await expect(page).toHaveURL(`/players/${max.id}?seasonId=${seasonId}`);
 });
 
 test("Compare keeps its two teams until the reader changes one", async ({ open, server }) => {

@@ -45,7 +45,7 @@ async function closeQuestion({ id: seasonId, name }: Season): Promise<Question> 
   const warnings = await closingWarnings(seasonId);
   return {
     title: `Close ${name}?`,
-    text: [...warnings, "A closed season is read-only for good."].join(" "),
+    text: [...warnings, "A closed season is read-only for good."].join("\n\n"),
     yes: "Close for good",
     destructive: true,
   };

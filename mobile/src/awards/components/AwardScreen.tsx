@@ -1,4 +1,4 @@
-import { awardTitle, countOf, endpoints, explainRating, type AwardExplanation } from "@flag-league/domain";
+import { awardTitle, countOf, endpoints, type AwardExplanation } from "@flag-league/domain";
 import { router } from "expo-router";
 import { useRead } from "@/api";
 import {
@@ -14,6 +14,7 @@ import {
 } from "@/components/ui";
 import { describePlace, LIST_ORDER, winnerTiesOf } from "../explain";
 import { AwardCard } from "./AwardCard";
+import { RatingSum } from "./RatingSum";
 
 const RATING: Column<{ rating: number }> = {
   heading: "Rating",
@@ -39,7 +40,6 @@ function Explanation(explanation: AwardExplanation) {
       {caveat && <Notice text={caveat} />}
       <Section title="Why this player">
         <Card>
-          {stats && <AppText variant="strong">{explainRating(stats)}</AppText>}
           <AppText>{describePlace(explanation)}</AppText>
           {winnerTiesOf(rows).map((tie, index) => (
             <AppText key={index} ink="action">
@@ -53,6 +53,7 @@ function Explanation(explanation: AwardExplanation) {
             </AppText>
           )}
         </Card>
+        {stats && <RatingSum stats={stats} />}
       </Section>
       {rows.length > 0 && (
         <Section

@@ -10,7 +10,7 @@ import type { ReactNode } from "react";
 import { DataTable, EmptyState, Loaded, Section, ShowMore, type Column } from "@/components/ui";
 import { useProjection } from "../hooks";
 
-export const signed = (value: number): string => (value > 0 ? `+${value}` : String(value));
+export const signed = (value: number): string => (value > 0 ? `+${value}` : String(value).replace("-", "−"));
 
 export const NoTeams = () => (
   <EmptyState icon="team" title="No teams yet" text="This fills in as teams are approved." />
