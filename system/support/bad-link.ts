@@ -13,12 +13,13 @@ const PACKET_BYTES = 1400;
 
 /** One direction of a link, which all of its requests share. */
 function createLane(bitsPerSecond: () => number) {
-  let freeAt = 0;
+  let [freeAt, carried] = [0, 0];
   async function carry(bytes: number): Promise<void> {
+    carried += bytes;
     freeAt = Math.max(freeAt, Date.now()) + (8000 * bytes) / bitsPerSecond();
     if (freeAt > Date.now()) await sleep(freeAt - Date.now());
   }
-  return async function* (message: IncomingMessage) {
+  async function* pass(message: IncomingMessage) {
     await carry(message.rawHeaders.join("  ").length);
     for await (const chunk of message as AsyncIterable<Buffer>) {
       for (let start = 0; start < chunk.length; start += PACKET_BYTES) {
@@ -27,7 +28,8 @@ function createLane(bitsPerSecond: () => number) {
         yield packet;
       }
     }
-  };
+  }
+  return { pass, bytes: () => carried };
 }
 
 /** The network between a browser and a server on this machine, which a test can cut, stall or slow. */
@@ -53,10 +55,12 @@ export async function openBadLink(serverOrigin: string, delayMs = 0) {
         if (condition === "losingReplies") return cut();
         if (condition === "swallowingReplies") return void reply.on("error", cut).resume();
         reply.on("error", cut);
-        pipeline(downwards(reply), outgoing.writeHead(reply.statusCode ?? 502, reply.headers)).catch(cut);
+        pipeline(downwards.pass(reply), outgoing.writeHead(reply.statusCode ?? 502, reply.headers)).catch(
+          cut,
+        );
       });
       outgoing.on("close", () => upstream.destroy());
-      pipeline(upwards(incoming), upstream.on("error", cut)).catch(cut);
+      pipeline(upwards.pass(incoming), upstream.on("error", cut)).catch(cut);
     }, delayMs);
   });
   await once(proxy.listen(0, "127.0.0.1"), "listening");
@@ -65,6 +69,8 @@ export async function openBadLink(serverOrigin: string, delayMs = 0) {
     origin: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
     /** Those that reached the server. */
     requests,
+    /** All that has come from the server, headers included. */
+    bytesDown: downwards.bytes,
     /** One condition from now on, or a function that picks one for each request. */
     set(next: Condition | (() => Condition)): void {
       conditionNow = typeof next === "string" ? () => next : next;
