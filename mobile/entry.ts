@@ -1,2 +1,2 @@
-import "./src/navigation/reopen-game";
+import "./src/navigation/before-router";
 import "expo-router/entry";

@@ -1,2 +1,2 @@
-// On a phone, app/+native-intent.ts does this.
+// Only a browser needs this. On a phone, app/+native-intent.ts picks the first screen.
 export {};

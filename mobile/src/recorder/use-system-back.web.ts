@@ -1,12 +1,10 @@
 import { useCallback, useEffect, useRef } from "react";
 import useLatestCallback from "use-latest-callback";
+import { claimBack } from "@/lib/back-claims";
 import { goBack } from "@/lib/url-state";
 
 // The router writes the address a moment after it has drawn the screen.
 const isAtRecorder = (): boolean => location.pathname.endsWith("/record");
-
-/** Heard ahead of the router, which would start a screen that was opened by its address afresh. */
-const AHEAD_OF_ROUTER = { capture: true };
 
 /**
  * A browser's Back cannot be refused, so each open view has a spare history entry, at the same address, for Back
@@ -22,28 +20,28 @@ export function useSystemBack(openViews: number, closeView: () => void): () => v
 
   const dropSpare = useCallback((then?: () => void) => {
     if (spare.current === 0) return then?.();
-    function onDropped(event: PopStateEvent): void {
-      event.stopImmediatePropagation();
+    const end = claimBack(() => {
+      end();
       then?.();
-    }
-    addEventListener("popstate", onDropped, { ...AHEAD_OF_ROUTER, once: true });
+      return true;
+    });
     history.go(-spare.current);
     spare.current = 0;
   }, []);
   const leave = useCallback(() => dropSpare(goBack), [dropSpare]);
 
-  const onBack = useLatestCallback((event: PopStateEvent) => {
-    if (spare.current === 0 || !isAtRecorder()) return;
-    event.stopImmediatePropagation();
+  const onBack = useLatestCallback((): boolean => {
+    if (spare.current === 0 || !isAtRecorder()) return false;
     spare.current -= 1;
     if (openViews > 0) closeView();
     else leave();
+    return true;
   });
 
   useEffect(() => {
-    addEventListener("popstate", onBack, AHEAD_OF_ROUTER);
+    const end = claimBack(onBack);
     return () => {
-      removeEventListener("popstate", onBack, AHEAD_OF_ROUTER);
+      end();
       if (isAtRecorder()) dropSpare();
     };
   }, [onBack, dropSpare]);
