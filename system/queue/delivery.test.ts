@@ -95,6 +95,20 @@ describe("after a restore", () => {
     expect([onServer(), shown().pending]).toMatchObject([{ state: "submitted", homeScore: 7, stats }, []]);
   });
 
+  test("a touchdown that the backup holds stays struck out, if this phone had corrected it before an admin did that", async () => {
+    const { tap, admin, games, onServer, reconnect } = await atTheField();
+    const playClientId = await tap(TOUCHDOWN);
+    await reconnect();
+    const restore = games.backUp();
+    await tap({ kind: "credit", playClientId, playerIds: ["hawks-8"] });
+    await reconnect();
+    admin({ kind: "undo", playClientId });
+    await reconnect();
+    restore();
+    await reconnect();
+    expect(onServer().plays).toMatchObject([{ playerIds: ["hawks-8"], undone: true }]);
+  });
+
   test("a touchdown that an admin typed in again, up to the same version, counts once", async () => {
     const { tap, admin, games, onServer, reconnect, accept, shown } = await atTheField();
     const restore = games.backUp();

@@ -1,5 +1,12 @@
-import { naming, playChanges, previewActions, recordedPlayersOf, type Sheet } from "@flag-league/domain";
-import { sentOf, type QueuedAction, type StepContext, type StoredGame } from "./stored-game";
+import {
+  naming,
+  playChanges,
+  previewActions,
+  recordedPlayersOf,
+  type Play,
+  type Sheet,
+} from "@flag-league/domain";
+import { playIdIn, sentOf, type QueuedAction, type StepContext, type StoredGame } from "./stored-game";
 
 /**
  * Someone else's corrections of these plays were lost along with them. They are made again, before any last
@@ -12,7 +19,12 @@ function withCorrectionsSeen(
 ): QueuedAction[] {
   const place = lost.findLastIndex(({ kind }) => kind !== "submit") + 1;
   const at = lost[place - 1]?.at ?? "";
-  const asTapped = previewActions({ ...seen, plays: [] }, lost, actor.userId).plays;
+  // A play that the server still has, and of which only corrections were lost, starts out standing.
+  const isAbout = ({ clientId }: Play) => lost.some((action) => playIdIn(action) === clientId);
+  const corrected = seen.plays
+    .filter((play) => isAbout(play) && !lost.some(({ clientId }) => clientId === play.clientId))
+    .map((play) => ({ ...play, undone: false }));
+  const asTapped = previewActions({ ...seen, plays: corrected }, lost, actor.userId).plays;
   const corrections = playChanges(asTapped, seen.plays).flatMap(({ change, play }): QueuedAction[] => {
     if (change !== "undone" && change !== "credited") return [];
     const stamp = { clientId: newId(), at, playClientId: play.clientId };

@@ -31,7 +31,11 @@ function creditToMerge(mine: Play, theirs: Play, { aliases }: Sheet): Tap[] {
 }
 
 /** What a choice does to the server's play. */
-function tapsFor({ mine, theirs, choice, isCorrection }: ReviewItem, latest: Sheet): Tap[] {
+function tapsFor(item: ReviewItem, latest: Sheet, last: QueuedAction): Tap[] {
+  const { mine, theirs, choice, isCorrection } = item;
+  // It shows as undone here by someone else's undo, which a restore has taken away.
+  if (mine?.undone && keepsMine(item) && last.kind !== "undo")
+    return [{ kind: "undo", playClientId: mine.clientId }];
   if (!mine || !theirs || isCorrection) return [];
   if (choice === "mine") return [{ kind: "undo", playClientId: theirs.clientId }];
   return choice === "one" ? creditToMerge(mine, theirs, latest) : [];
@@ -56,7 +60,7 @@ function pendingAfter({ game, latest, items, wasReset }: Review, { newId }: Step
     const item = itemOf.get(playId);
     if (!item) return unsentIds.has(playId) || playIn(latest, playId) ? action : [];
     // At the last action about a play, every walk-on that it names has been checked in.
-    const taps = lastAbout.get(playId) === action ? tapsFor(item, latest) : [];
+    const taps = lastAbout.get(playId) === action ? tapsFor(item, latest, action) : [];
     const added = taps.map((tap) => ({ ...tap, clientId: newId(), at: action.at }));
     return keepsMine(item) ? [inPlace(action), ...added] : added;
   });

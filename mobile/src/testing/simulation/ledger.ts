@@ -152,11 +152,13 @@ export function createLedger(games: StandInGames, gameId: string) {
           );
         const tap = taps.get(action.clientId);
         if (!tap) return;
-        if (delivered.has(tap)) counts.deliveredAgain += 1;
+        const isAgain = delivered.has(tap);
+        if (isAgain) counts.deliveredAgain += 1;
         delivered.add(tap);
         insist(tap.fate !== "discardedInReview", "a play discarded in a review reached the server");
-        const isForThisFixture =
-          action.kind === "attendance" || before.awayTeamId === tap.seenBeside[0]?.awayTeamId;
+        // A fixture's teams can change after a check-in or a no-show report, so a restore can bring those back to it.
+        const outlastsTeams = action.kind === "attendance" || (action.kind === "no-show" && isAgain);
+        const isForThisFixture = outlastsTeams || before.awayTeamId === tap.seenBeside[0]?.awayTeamId;
         insist(isForThisFixture, "an action landed in a fixture of other teams");
         checkSeen(tap, before, earlier);
       });
