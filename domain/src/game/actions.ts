@@ -15,7 +15,7 @@ const optionalText = (text: z.ZodType<string, string>) =>
     .pipe(text.optional())
     .optional();
 
-export const refereeNote = optionalText(typedText("a note", GAME_LIMITS.noteLength));
+const refereeNote = optionalText(typedText("a note", GAME_LIMITS.noteLength));
 export const walkOnName = optionalText(personName("a name"));
 
 const stamp = z.object({

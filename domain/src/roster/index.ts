@@ -4,6 +4,5 @@ export * from "./limits";
 export * from "./nearest-name";
 export * from "./new-players";
 export * from "./pasted-list";
-export { listedPlayer } from "./player-api";
 export type { JoinedRecord, RosterRequest, Team, TeamPlayer, TeamSummary, TeamWalkOn } from "./team";
 export * from "./team-link";

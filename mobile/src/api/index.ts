@@ -4,7 +4,7 @@ export { queryKeyOf, readAhead, useRead, write, useTask, useWrite } from "./hook
 export { queryClient, isDenial } from "./query-cache";
 export { reloadChanged, reloadChangedSoon, reloadEverything, reloadGameListsSoon } from "./reload";
 export { renewAccess, request } from "./request";
-export { isTemporary, NO_ACCESS, RequestError, unreachable } from "./request-error";
+export { isTemporary, RequestError } from "./request-error";
 export { dropSavedPages, keepPagesSaved, restorePages, savePages } from "./saved-pages";
 export { serverNow } from "./server-clock";
 export { useSession, currentSession, rereadSession, keepSession, dropSession, useActor } from "./session";

@@ -5,12 +5,12 @@ import { useEffect, useState } from "react";
 import { queryClient, reloadChanged, request, useActor } from "@/api";
 import { notificationPages } from "./pages";
 
-export const useNotifications = () => useInfiniteQuery(notificationPages(useActor().userId));
+export const useNotificationPages = () => useInfiniteQuery(notificationPages(useActor().userId));
 
 /** For the list. Seeing a notification there reads it, but it keeps its mark until the list is closed. */
 export function useNotificationReading() {
   const { userId } = useActor();
-  const news = useNotifications();
+  const news = useNotificationPages();
   const items = news.data?.pages.flatMap((page) => page.items) ?? [];
 
   const [unreadIds, setUnreadIds] = useState<string[]>([]);

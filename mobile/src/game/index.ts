@@ -3,7 +3,6 @@ export { FixtureList, FixtureRow } from "./components/FixtureRow";
 export { GameScreen } from "./components/GameScreen";
 export { OddityList } from "./components/OddityList";
 export { PlayText } from "./components/PlayText";
-export { PlayTimeline } from "./components/PlayTimeline";
 export { ScoreCard } from "./components/ScoreCard";
 export { describeNoShow, describePlay, STATE_LABELS, UNSENT_TEXT } from "./describe-play";
 export { SIDE_COLOURS } from "./side-colours";

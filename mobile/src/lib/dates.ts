@@ -46,7 +46,6 @@ export const showTime = formatter(TIME);
 export const showTimeToSecond = formatter({ ...TIME, second: "2-digit" });
 export const showShortDay = formatter({ day: "numeric", month: "short" });
 export const showDate = formatter({ day: "numeric", month: "short", year: "numeric" });
-export const showDateAndTime = formatter({ ...DAY, year: "numeric", ...TIME });
 export const showDayAndTime = formatter({ ...DAY, ...TIME });
 
 /** A match day's date is a plain date, so it is read in UTC and never shifts. */

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { View } from "react-native";
 import { AppText, Button } from "@/components/ui";
-import { useNotifications } from "../use-notifications";
+import { useNotificationPages } from "../use-notifications";
 
 const MOST_COUNTED = 9;
 
 export function Bell() {
-  const count = useNotifications().data?.pages[0]?.unreadCount ?? 0;
+  const count = useNotificationPages().data?.pages[0]?.unreadCount ?? 0;
   return (
     <View>
       <Button

@@ -5,7 +5,7 @@ import { describePlay } from "@/game";
 import { showTimeToSecond } from "@/lib/dates";
 import { isUndecided, type ReviewChoice, type ReviewItem } from "@/queue";
 
-export const CHOICE_LABELS: Record<ReviewChoice, string> = {
+const CHOICE_LABELS: Record<ReviewChoice, string> = {
   keep: "Keep",
   discard: "Discard",
   one: "One play",

@@ -45,7 +45,7 @@ async function heal(world: World): Promise<void> {
 }
 
 /** Throws if the queue breaks a promise. */
-export async function runSchedule(world: World): Promise<void> {
+async function runSchedule(world: World): Promise<void> {
   await world.openPhones();
   await settle(world);
   const later: Answer[] = [];

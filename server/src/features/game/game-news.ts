@@ -63,7 +63,7 @@ export async function audiencesOf(db: Db, games: readonly Participants[]) {
   };
 }
 
-export const peopleOfGames = async ({ db }: Tx, games: readonly Participants[]): Promise<string[]> =>
+const peopleOfGames = async ({ db }: Tx, games: readonly Participants[]): Promise<string[]> =>
   games.flatMap(await audiencesOf(db, games));
 
 /** Posts to the feed, and notifies the players, coaches and referees of these games. */

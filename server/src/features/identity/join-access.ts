@@ -8,7 +8,7 @@ import { playerRow, type PlayerRow } from "../roster/teams";
 import { linksTo } from "./chains";
 
 /** A player with no account, and the one team that they played for. */
-export type TeamRecord = PlayerRow & { teamId: string };
+export type RecordOnTeam = PlayerRow & { teamId: string };
 
 export async function shirtOfWalkOn(db: Db, { userId, walkOnGameId }: PlayerRow) {
   const shirt = await db
@@ -37,7 +37,7 @@ async function lockTeamOf(tx: Tx, actor: Actor, player: PlayerRow): Promise<stri
 }
 
 /** The record that the actor wants joined or parted, as it stands once its team is locked. */
-export async function lockRecord(tx: Tx, actor: Actor, userId: string): Promise<TeamRecord> {
+export async function lockRecord(tx: Tx, actor: Actor, userId: string): Promise<RecordOnTeam> {
   const read = async (id: string) => found(await playerRow(tx.db, id), "player");
   const teamId = await lockTeamOf(tx, actor, await read(userId));
   const player = await read(userId);

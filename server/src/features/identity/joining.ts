@@ -9,7 +9,7 @@ import { requireListedPlayer, requireOwnRecord } from "../roster/listed-players"
 import { addToRoster, cameOnRoster } from "../roster/roster-changes";
 import { rosterChanged, tellOfRole } from "../roster/roster-news";
 import { playerRow, type PlayerRow } from "../roster/teams";
-import type { TeamRecord } from "./join-access";
+import type { RecordOnTeam } from "./join-access";
 import { handOverPlace, isActive } from "./roster-places";
 
 async function requireOnePerson(db: Db, first: PlayerRow, second: PlayerRow): Promise<void> {
@@ -23,7 +23,7 @@ async function requireOnePerson(db: Db, first: PlayerRow, second: PlayerRow): Pr
 }
 
 /** The team must be locked. */
-async function join(tx: Tx, first: TeamRecord, secondId: string): Promise<void> {
+async function join(tx: Tx, first: RecordOnTeam, secondId: string): Promise<void> {
   const [{ db, now }, { teamId, userId: firstId }] = [tx, first];
   await tx.lock("user", [firstId, secondId]);
   const second = found(await playerRow(db, secondId), "player");
@@ -54,7 +54,7 @@ async function join(tx: Tx, first: TeamRecord, secondId: string): Promise<void> 
 }
 
 /** "This player is that one", where that one is or was on the same team. */
-export async function joinPlayers(tx: Tx, first: TeamRecord, chosenId: string): Promise<void> {
+export async function joinPlayers(tx: Tx, first: RecordOnTeam, chosenId: string): Promise<void> {
   const [{ db }, { teamId }] = [tx, first];
   const chosen = await playerRow(db, chosenId);
   if (!chosen || !(await entryOf(db, { teamId, userId: chosenId })))

@@ -11,7 +11,7 @@ import { rosterLimitOf } from "../roster/roster-limit";
 import { rosterChanged, tellOfRole } from "../roster/roster-news";
 import { rosterOf } from "../roster/teams";
 import { followersOf, linksTo } from "./chains";
-import type { TeamRecord } from "./join-access";
+import type { RecordOnTeam } from "./join-access";
 import { handBackPlace, handOverPlace, isActive, membersOf, type PlacesBefore } from "./roster-places";
 
 type JoinRow = Selectable<Tables["playerJoins"]>;
@@ -63,7 +63,7 @@ async function partPlaces(tx: Tx, join: JoinRow, personId: string): Promise<void
 }
 
 /** Undoes the join of this record. Whatever was joined to it goes with it. */
-export async function partPlayers(tx: Tx, actor: Actor, first: TeamRecord): Promise<void> {
+export async function partPlayers(tx: Tx, actor: Actor, first: RecordOnTeam): Promise<void> {
   const [{ db }, { userId: firstId, sameAs: secondId, teamId }] = [tx, first];
   const join = await db
     .selectFrom("playerJoins")

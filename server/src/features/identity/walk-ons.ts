@@ -12,14 +12,14 @@ import { mayListFor } from "../roster/roster-access";
 import { hasRoom } from "../roster/roster-changes";
 import { requireAdmin } from "../../platform/http/access";
 import { gameSummaryOf } from "../game/summaries";
-import { shirtOfWalkOn, type TeamRecord } from "./join-access";
+import { shirtOfWalkOn, type RecordOnTeam } from "./join-access";
 import { joinPlayers } from "./joining";
 
 /** Makes a listed player of a walk-on who is nobody on the team. Returns their id. */
 export async function listWalkOn(
   tx: Tx,
   actor: Actor,
-  walkOn: TeamRecord,
+  walkOn: RecordOnTeam,
   { id: userId = newId(), ...details }: { id?: string; displayName: string; gender: Gender },
 ): Promise<string> {
   const [{ db }, { teamId, walkOnGameId }] = [tx, walkOn];

@@ -79,7 +79,7 @@ const columnsOf = ({ name, category, rosterMax, minPlayers, gameMinutes, pointsR
 });
 
 /** Returns the league's id. */
-export async function createLeague(
+export async function startLeague(
   tx: Tx,
   actor: Actor,
   { id = newId(), ...settings }: LeagueSettings & { id?: string },

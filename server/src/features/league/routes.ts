@@ -5,7 +5,7 @@ import { profileOf } from "../account/profile";
 import { addSeason } from "../season/season-changes";
 import { addAdmin } from "./admins";
 import { leagueRow } from "./league-row";
-import { createLeague, leagueFor, leaguesOf, renewJoinCode, saveLeague } from "./leagues";
+import { startLeague, leagueFor, leaguesOf, renewJoinCode, saveLeague } from "./leagues";
 import { membersOf } from "./members";
 
 export function leagueRoutes({ route, store, settings }: Router): void {
@@ -15,7 +15,7 @@ export function leagueRoutes({ route, store, settings }: Router): void {
   route(endpoints.createLeague, async ({ actor, body }) => {
     if (!(await mayCreate(actor))) throw new Refusal(403, "creators_only", CREATORS_ONLY);
     return store.write(async (tx) => {
-      const league = await leagueFor(tx.db, actor, await createLeague(tx, actor, body));
+      const league = await leagueFor(tx.db, actor, await startLeague(tx, actor, body));
       return { league, season: found(league.seasons.at(-1), "season") };
     });
   });

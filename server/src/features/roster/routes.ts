@@ -6,7 +6,7 @@ import { eraseListedPlayer } from "./erasing";
 import { editListedPlayer, listPlayers, lockListedPlayer, restoreListedPlayer } from "./listed-players";
 import { lockAsCoach, lockAsLister } from "./roster-access";
 import { addToRoster, dropPlayer, lockToChange, setJersey } from "./roster-changes";
-import { createTeam, deleteTeam, renameTeam } from "./team-changes";
+import { formTeam, disbandTeam, renameTeam } from "./team-changes";
 
 export function rosterRoutes({ route, store }: Router): void {
   const asCoach = (actor: Actor, teamId: string, change: (tx: Tx) => Promise<void>): Promise<void> =>
@@ -16,14 +16,14 @@ export function rosterRoutes({ route, store }: Router): void {
     });
 
   route(endpoints.createTeam, async ({ actor, body }) => ({
-    id: await store.write((tx) => createTeam(tx, actor, body)),
+    id: await store.write((tx) => formTeam(tx, actor, body)),
   }));
 
   route(endpoints.renameTeam, ({ actor, params: { id }, body }) =>
     asCoach(actor, id, (tx) => renameTeam(tx, id, body.name)),
   );
 
-  route(endpoints.deleteTeam, ({ actor, params: { id } }) => store.write((tx) => deleteTeam(tx, actor, id)));
+  route(endpoints.deleteTeam, ({ actor, params: { id } }) => store.write((tx) => disbandTeam(tx, actor, id)));
 
   route(endpoints.joinOwnRoster, ({ actor, params: { id } }) =>
     asCoach(actor, id, (tx) => addToRoster(tx, id, actor.userId)),

@@ -18,7 +18,7 @@ export async function renameTeam(tx: Tx, teamId: string, name: string): Promise<
   await rosterChanged(tx, teamId);
 }
 
-export async function createTeam(
+export async function formTeam(
   tx: Tx,
   { userId }: Actor,
   { id = newId(), name }: { id?: string; name: string },
@@ -34,7 +34,7 @@ export async function createTeam(
 }
 
 /** A team that never registered has no games, so its listed players can go with it. */
-export async function deleteTeam(tx: Tx, actor: Actor, teamId: string): Promise<void> {
+export async function disbandTeam(tx: Tx, actor: Actor, teamId: string): Promise<void> {
   const { db } = tx;
   await lockAsCoach(tx, actor, (await teamRow(db, teamId)).id);
   if (await seasonsOfTeam(db, teamId).executeTakeFirst()) {

@@ -2,12 +2,12 @@ import { API_BASE_PATH, pathOf } from "@flag-league/domain";
 import { ACCOUNTS } from "./accounts";
 import { AWARDS } from "./awards";
 import { GAMES } from "./games";
-import { LEAGUES } from "./leagues";
+import { LEAGUE_ENTRIES } from "./leagues";
 import { SCHEDULE } from "./schedule";
-import { TEAMS } from "./teams";
+import { TEAM_ENTRIES } from "./teams";
 
 /** Who may make each call. The inputs are valid, and change nothing that a later entry depends on. */
-export const ENTRIES = [...ACCOUNTS, ...TEAMS, ...SCHEDULE, ...GAMES, ...AWARDS, ...LEAGUES];
+export const ENTRIES = [...ACCOUNTS, ...TEAM_ENTRIES, ...SCHEDULE, ...GAMES, ...AWARDS, ...LEAGUE_ENTRIES];
 
 export async function callAs(server, user, endpoint, input) {
   const headers = {

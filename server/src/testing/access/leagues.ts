@@ -3,7 +3,7 @@ import { ADMIN, COACH, inSeason, league, MEMBERS, nothing, season, SIGNED_IN, wo
 
 const SETTINGS = { name: "Valley League", category: "mixed" };
 
-export const LEAGUES = [
+export const LEAGUE_ENTRIES = [
   [endpoints.leagues, SIGNED_IN, nothing],
   [endpoints.createLeague, SIGNED_IN, () => ({ body: { ...SETTINGS, id: world.leagueId } })],
   [endpoints.league, MEMBERS, league()],

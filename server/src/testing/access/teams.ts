@@ -5,7 +5,7 @@ const LISTERS = ["coach", "admin"];
 const UNKNOWN_CODE = { code: "AAAAAAAAAAAA" };
 const listed = (more) => () => ({ params: { id: world.listed.id }, ...more });
 
-export const TEAMS = [
+export const TEAM_ENTRIES = [
   [endpoints.createTeam, SIGNED_IN, () => ({ body: { id: world.hawks.id, name: "Hawks" } })],
   [endpoints.team, MEMBERS, team()],
   [endpoints.renameTeam, COACH, team({ body: { name: "Hawks" } })],
