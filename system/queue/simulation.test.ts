@@ -52,7 +52,7 @@ test.each([
   ["keeping live events off a sheet with pending actions", "delivery", "game?.pending.length === 0 &&", "game &&"],
   ["leaving the sheet alone while actions rest on it", "assignments", "isOnlyASheet(game) && !hasMovedOn", "!hasMovedOn"],
   ["checking the games that are no longer to be stored", "assignments", "|| !isSameChange(games.find(isIt), latest)", ""],
-  ["the second copy", "batches", "[...notAfter(now, sentOf(game)), ...accepted]", "[]"],
+  ["the second copy", "batches", "[...sentOf(game), ...accepted]", "[]"],
   ["delivering again what the history lacks", "second-copy", "const lost = sentOf(game)", "const lost = []"],
   ["making lost corrections again", "second-copy", "...corrections,", ""],
   ["reviewing a conflict", "reconcile", "return needsReview ?", "return wasReset ?"],

@@ -34,7 +34,7 @@ export function nextBatchOf({ sheet, pending }: StoredGame): Batch {
   return { version: sheet.version, after: sheet.lastChangeId, actions };
 }
 
-/** The server took a tap dated in the future as made now. Left so, it would hold every later tap time there too. */
+/** The server took a tap dated in the future as made now. */
 function notAfter(now: string, actions: readonly QueuedAction[]): QueuedAction[] {
   const at = new Date(Date.parse(now) + CLOCK_DOUBT_MS).toISOString();
   return actions.map((action) => (action.at > at ? { ...action, at } : action));
@@ -50,11 +50,12 @@ export function afterReceipt(
   receipt: BatchReceipt,
   { actor, now }: StepContext,
 ): StoredGame | undefined {
-  const accepted = notAfter(now, game.pending.slice(0, receipt.accepted));
-  const sheet = afterActions(game.sheet, accepted, actor.userId);
+  const accepted = game.pending.slice(0, receipt.accepted);
+  const sheet = afterActions(game.sheet, notAfter(now, accepted), actor.userId);
   if (isBlocked(game) || !isSameChange(sheet, receipt)) return undefined;
   const pending = game.pending.slice(receipt.accepted);
-  const next = { sheet, pending, sent: { actions: [...notAfter(now, sentOf(game)), ...accepted], at: now } };
+  // They keep the times that they were sent with, so that copies old and new arrive in order after a restore.
+  const next = { sheet, pending, sent: { actions: [...sentOf(game), ...accepted], at: now } };
   const refused = { ...next, pending: asked.pending.slice(receipt.accepted) };
   return (receipt.refusal && afterRefusal(next, refused, receipt.refusal)) ?? next;
 }

@@ -70,11 +70,11 @@ export function createDelivery(storage: GameStorage, api: RecorderApi, context: 
     });
   }
 
-  /** The echo of the phone's own batch is no news. */
-  function weighNews({ sheet, latest = sheet }: StoredGame): void {
+  /** The echo of the phone's own batch is no news. To a held queue an earlier version is, since a restore gives those. */
+  function weighNews({ sheet, latest = sheet, hold }: StoredGame): void {
     const heard = news.get(sheet.id);
     news.delete(sheet.id);
-    if (heard && heard.version >= latest.version && heard.lastChangeId !== latest.lastChangeId)
+    if (heard && (hold || heard.version >= latest.version) && heard.lastChangeId !== latest.lastChangeId)
       doubted.add(sheet.id);
   }
 
