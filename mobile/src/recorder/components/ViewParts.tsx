@@ -65,7 +65,7 @@ export function TeamButton({
       disabled={disabled}
       onPress={onPress}
       className={classes(
-        "h-12 justify-center rounded-button bg-night-control active:bg-white/20",
+        "h-12 justify-center rounded-button px-1 bg-night-control active:bg-white/20",
         disabled && "opacity-40",
         className,
       )}

@@ -19,7 +19,7 @@ export function SyncBanner({ recording, onOpen }: SyncBannerProps) {
   const standsOut = icon === "offline" || icon === "alert";
   const ink = opens ? "white" : standsOut ? "onGold" : "muted";
   const line = { ink, numberOfLines: 1, maxFontSizeMultiplier: 1.2 } as const;
-  const hint = opens ? "Open" : mustStayOpen && icon !== "alert" && "Keep tab open";
+  const hint = mustStayOpen && icon !== "alert" && "Keep tab open";
 
   const bar = (
     <View
@@ -29,11 +29,11 @@ export function SyncBanner({ recording, onOpen }: SyncBannerProps) {
       )}
     >
       <Icon name={icon} size={16} ink={ink} />
-      <AppText variant="label" className={hint ? "flex-1" : "shrink"} {...line}>
+      <AppText variant="label" className={hint || opens ? "flex-1" : "shrink"} {...line}>
         {text}
       </AppText>
       {hint && (
-        <AppText variant={opens ? "label" : "caption"} {...line}>
+        <AppText variant="caption" {...line}>
           {hint}
         </AppText>
       )}
