@@ -1,9 +1,9 @@
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useMemo, useState } from "react";
-import { useParam } from "@/lib/url-state";
 import { useRecordAction, type Recording } from "@/queue";
 import { useScreenAwake } from "./use-screen-awake";
-import { withoutSteps, type Controls, type RecorderView } from "./views";
+import { useViews } from "./use-views";
+import type { Controls, RecorderView } from "./views";
 
 // Many devices have no haptics.
 const ignore = () => undefined;
@@ -12,17 +12,8 @@ const ignore = () => undefined;
 export function useControls({ sheet }: Recording) {
   const record = useRecordAction(sheet.id);
   const keepAwake = useScreenAwake();
-  const [views, setViews] = useState<RecorderView[]>(
-    useParam("view") === "review" ? [{ name: "submit" }] : [],
-  );
+  const { views, setViews, setFinished } = useViews(sheet);
   const [problem, setProblem] = useState<string>();
-
-  // A reset takes away the plays and the check-in that the open views were about.
-  const [resets, setResets] = useState(sheet.resets);
-  if (resets !== sheet.resets) {
-    setResets(sheet.resets);
-    setViews([]);
-  }
 
   const controls = useMemo((): Controls => {
     function move(change: (open: RecorderView[]) => RecorderView[]): void {
@@ -49,10 +40,10 @@ export function useControls({ sheet }: Recording) {
       back: () => move((open) => open.slice(0, -1)),
       finish(...intents) {
         act(...intents);
-        move(withoutSteps);
+        setFinished(true);
       },
     };
-  }, [record, keepAwake]);
+  }, [record, keepAwake, setViews, setFinished]);
 
   return { views, problem, controls };
 }

@@ -61,7 +61,7 @@ const Jersey = memo(function Jersey({ side, name, player, checksIn, byName = fal
       {face}
     </Choosable>
   ) : (
-    <Touchable role="button" {...control}>
+    <Touchable role="button" instant {...control}>
       {face}
     </Touchable>
   );

@@ -25,7 +25,8 @@ export function Layer({ label, inFront, isWaiting, children }: LayerProps) {
       onFocus={(event) => (lastFocused.current = event.target)}
       className={classes(
         "absolute inset-0 flex flex-col outline-none [contain:size_layout]",
-        !inFront && "invisible",
+        // Unlike `invisible`, this restyles nothing inside.
+        !inFront && "pointer-events-none [content-visibility:hidden]",
       )}
     >
       {children}

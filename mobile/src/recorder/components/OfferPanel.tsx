@@ -33,6 +33,7 @@ const ShortcutButton = memo(function ShortcutButton({
   return (
     <Touchable
       role="button"
+      instant
       aria-label={teamName ? `${label}, ${teamName}` : label}
       onPress={() => act(shortcut.intent)}
       className={`h-12 flex-1 items-center justify-center rounded-full px-3 ${fill}`}

@@ -18,6 +18,7 @@ function PlayButton({ type, onPress }: { type: PlayType; onPress(): void }) {
   return (
     <Touchable
       role="button"
+      instant
       aria-label={label}
       onPress={onPress}
       className={`flex-1 items-center justify-center rounded-field border border-white/30 ${fill}`}
