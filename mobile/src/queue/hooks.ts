@@ -4,6 +4,7 @@ import { createContext, use, useCallback } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/shallow";
 import { queryKeyOf, useActor } from "@/api";
+import { afterNextFrame } from "@/lib/pacing";
 import type { RecorderStore } from "./recorder-store";
 import type { Recording } from "./recording";
 import type { Tap } from "./taps";
@@ -25,8 +26,7 @@ export function useRecordAction(gameId: string): (...taps: Tap[]) => Promise<voi
   return useCallback(
     async (...taps) => {
       await queue.record(gameId, ...taps);
-      // The screen is drawn first.
-      requestAnimationFrame(() => setTimeout(() => void sync(gameId)));
+      afterNextFrame(() => void sync(gameId));
     },
     [queue, sync, gameId],
   );

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from "react";
 import { classes } from "@/lib/classes";
+import { afterNextFrame } from "@/lib/pacing";
 import type { LayerProps } from "./Layer";
 
 const isLost = (focused: Element | null): boolean =>
@@ -11,9 +12,13 @@ export function Layer({ label, inFront, isWaiting, children }: LayerProps) {
   const lastFocused = useRef<HTMLElement>(null);
   useEffect(() => {
     if (isWaiting) lastFocused.current = null;
-    for (const target of [lastFocused.current, layer.current]) {
-      if (inFront && isLost(document.activeElement)) target?.focus({ preventScroll: true });
-    }
+    if (!inFront) return undefined;
+    // Moving the focus lays the page out, so it waits until the view has been drawn.
+    return afterNextFrame(() => {
+      for (const target of [lastFocused.current, layer.current]) {
+        if (isLost(document.activeElement)) target?.focus({ preventScroll: true });
+      }
+    });
   });
   return (
     <div
