@@ -43,7 +43,7 @@ test.each([
   ["reading what other tabs wrote before sending", "delivery", "await storage.refresh(gameId);", "await 0;"],
   ["tap times that never go backwards", "taps", "lastAt > now ? lastAt : now", "now"],
   ["naming the change last seen", "batches", "after: sheet.lastChangeId,", ""],
-  ["believing more than a version number", "stored-game", "&& a?.lastChangeId === b?.lastChangeId", "", 3900],
+  ["believing more than a version number", "stored-game", "&& a?.lastChangeId === b?.lastChangeId", ""],
   ["ignoring a receipt for another sheet", "batches", "|| !isSameChange(sheet, receipt)", ""],
   ["ignoring a late refusal", "batches", "isStillAsked(game, asked) && refusal", "refusal", 2150],
   ["ignoring a late reload", "delivery", "|| hasMovedOn(asked, game)", ""],

@@ -75,3 +75,12 @@ export function restore(world: World): void {
   world.tabs.forEach(reconnect);
   world.ledger.counts.restores += 1;
 }
+
+/** After a restore the game goes another way, and ends at the very version that the phones last saw. */
+export function restoreAndDiverge(world: World): void {
+  const versionNow = () => world.games.stored(GAME).version;
+  const seen = versionNow();
+  restore(world);
+  while (versionNow() < seen - 1) edit(world, { field: world.newId() });
+  world.officeActs({ kind: "cancel" });
+}

@@ -1,6 +1,6 @@
 import { pick } from "@flag-league/domain";
 import { dropCause, IDLE_MOVES, MOVES, review, shownIn, storedIn, sync, type Answer } from "./moves";
-import { makeRoomFor, officeMove, reconnect, restore } from "./office";
+import { makeRoomFor, officeMove, reconnect, restore, restoreAndDiverge } from "./office";
 import { createWorld, GAME, type World } from "./world";
 
 const MOVES_PER_SCHEDULE = 200;
@@ -62,7 +62,7 @@ async function runSchedule(world: World): Promise<void> {
   await heal(world);
   // One more change that no phone hears of, with nothing after it that could cover for a missed check.
   if (world.random() < 0.3) {
-    pick(world.random, [restore, officeMove])(world);
+    pick(world.random, [restore, restoreAndDiverge, officeMove])(world);
     world.tabs.forEach(reconnect);
     await heal(world);
   }
