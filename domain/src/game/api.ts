@@ -116,5 +116,3 @@ export const gameEndpoints = {
   },
   ...actionEndpoints,
 } satisfies EndpointTable;
-
-export type { GameEvent } from "./game-event";

@@ -1,5 +1,5 @@
 import type { Topic } from "../api/topics";
-import type { GameEvent } from "../game/api";
+import type { GameEvent } from "../game/game-event";
 
 export const LIVE_PATH = "/live";
 export const HEARTBEAT_MS = 20_000;

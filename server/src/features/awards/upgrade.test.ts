@@ -18,7 +18,7 @@ const idsOf = (players) => players.map(({ id }) => id);
 
 test("awards given by 0.1.0 stay as flagged or unflagged as they were, and explain what they can", async () => {
   const league = await smallLeague(server);
-  const [{ admin, hawks, owls, seasonId }, desk] = [league, awardDesk(league)];
+  const [{ admin, hawks, owls }, desk] = [league, awardDesk(league)];
   const everyone = [...hawks.players, ...owls.players];
   const [max, mia, zed, ole, oda, nil] = everyone;
   const rows = [];
