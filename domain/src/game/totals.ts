@@ -17,10 +17,13 @@ type CountedPlay = Pick<Play, "type" | "playerIds" | "secondPlayerId" | "undone"
 /** As much of a game as a box score needs. It may hold only some players, and the plays that name them. */
 export type CountedGame = Pick<Sheet, "state" | "attendance"> & { plays: readonly CountedPlay[] };
 
+/** Copying a whole line is several times quicker than building one from parts. */
+const BLANK_LINE = { userId: "", ...NO_STATS };
+
 export function statsOf({ state, attendance, plays }: CountedGame): Sheet["stats"] {
   if (state === "forfeit" || state === "cancelled") return [];
   const lines = new Map<string | undefined, Sheet["stats"][number]>();
-  for (const { userId, present } of attendance) if (present) lines.set(userId, { userId, ...NO_STATS });
+  for (const { userId, present } of attendance) if (present) lines.set(userId, { ...BLANK_LINE, userId });
   for (const play of plays) {
     if (play.undone) continue;
     const players = playersOf(play);

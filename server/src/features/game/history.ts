@@ -1,4 +1,6 @@
 import type { BatchStep, HistoryEntry, StoredAction } from "@flag-league/domain";
+import { sql } from "kysely";
+import { runFixed } from "../../platform/database/fixed-sql";
 import type { Tx } from "../../platform/database/store";
 import type { Db } from "../../platform/database/tables";
 import { putRows } from "./put-rows";
@@ -8,12 +10,15 @@ export async function storedActions(
   gameId: string,
   clientIds: string[],
 ): Promise<Map<string, StoredAction>> {
-  const rows = await db
-    .selectFrom("gameActions")
-    .select(["clientId", "userId", "version", "changeId"])
-    .where("gameId", "=", gameId)
-    .where("clientId", "in", clientIds)
-    .execute();
+  const select = () => sql`
+    select "clientId", "userId", version, "changeId" from "gameActions"
+    where "gameId" = ${gameId} and "clientId" in (${sql.join(clientIds)})`;
+  const rows = await runFixed<StoredAction & { clientId: string }>(
+    db,
+    `stored actions ${clientIds.length}`,
+    select,
+    [gameId, ...clientIds],
+  );
   return new Map(rows.map((row) => [row.clientId, row]));
 }
 

@@ -83,13 +83,9 @@ export const checkInRowsOf = ({ id, attendance, startedAt }: Sheet): Tables["che
       }),
     );
 
-export function lineRowsOf(
-  gameId: string,
-  game: CountedGame,
-  stats = statsOf(game),
-): Tables["gamePlayers"][] {
+export function lineRowsOf(gameId: string, game: CountedGame): Tables["gamePlayers"][] {
   const firstPlays = firstPlayTimes(game.plays);
-  const lines = new Map(stats.map((line) => [line.userId, line]));
+  const lines = new Map(statsOf(game).map((line) => [line.userId, line]));
   return game.attendance.map(({ userId, teamId, jersey, present }) => {
     const { td, xp, int, flagPulls, sacks, completions, catches, tdPasses, rating } =
       lines.get(userId) ?? NO_STATS;

@@ -1,4 +1,13 @@
-import { checkInsOf, isSettled, unnamedWalkOn, type Sheet } from "@flag-league/domain";
+import {
+  checkInsOf,
+  isSettled,
+  playersOf,
+  unnamedWalkOn,
+  type CountedGame,
+  type Play,
+  type Sheet,
+} from "@flag-league/domain";
+import { fixedSql } from "../../platform/database/fixed-sql";
 import type { Tx } from "../../platform/database/store";
 import { flag } from "../../platform/database/tables";
 import { putRows } from "./put-rows";
@@ -46,25 +55,43 @@ async function saveWalkOn({ db, now }: Tx, walkOn: ReturnType<typeof walkOnRowsO
       .execute();
 }
 
+/** A sheet is never changed in place, so what is the same object in two of them needs no comparing. */
+function onlyIn<Item>(items: readonly Item[], others: readonly Item[]): Item[] {
+  if (items === others) return [];
+  const shared = new Set(others);
+  return items.filter((item) => !shared.has(item));
+}
+
+/** As much of the game as its changed lines need. A line follows from the state, a check-in and its player's plays. */
+function partTouched(before: Sheet, after: Sheet, written: readonly Play[]): CountedGame {
+  if (after.state !== before.state) return after;
+  const replaced = written.flatMap(({ seq }) => before.plays.find((play) => play.seq === seq) ?? []);
+  const userIds = new Set([...written, ...replaced].flatMap(playersOf));
+  for (const { userId } of onlyIn(after.attendance, before.attendance)) userIds.add(userId);
+  return {
+    state: after.state,
+    attendance: after.attendance.filter(({ userId }) => userIds.has(userId)),
+    plays: after.plays.filter((play) => playersOf(play).some((userId) => userId && userIds.has(userId))),
+  };
+}
+
 async function saveRows(tx: Tx, before: Sheet, after: Sheet): Promise<void> {
   const [{ db }, { id }] = [tx, after];
   const changed = <Row extends object>(rowsOf: (sheet: Sheet) => Row[], key: keyof Row) =>
     changedRows(rowsOf(before), rowsOf(after), key);
 
-  // A sheet is never changed in place, so what is the same object in both needs no comparing.
   if (after.attendance !== before.attendance) {
     for (const walkOn of changed(walkOnRowsOf, "id")) await saveWalkOn(tx, walkOn);
     await putRows(db, "checkIns", changed(checkInRowsOf, "userId"));
   }
-  const untouched = new Set(before.plays);
-  const plays = after.plays.filter((play) => !untouched.has(play)).map((play) => rowOfPlay(id, play));
-  await putRows(db, "plays", plays);
+  const plays = onlyIn(after.plays, before.plays);
+  await putRows(
+    db,
+    "plays",
+    plays.map((play) => rowOfPlay(id, play)),
+  );
   if (after.startedAt !== null)
-    await putRows(
-      db,
-      "gamePlayers",
-      changed((sheet) => lineRowsOf(id, sheet, sheet.stats), "userId"),
-    );
+    await putRows(db, "gamePlayers", lineRowsOf(id, partTouched(before, after, plays)));
 }
 
 /** Writes the rows that differ between two versions of a sheet. */
@@ -80,20 +107,17 @@ export async function saveSheet(tx: Tx, before: Sheet, after: Sheet): Promise<vo
   }
   await saveRows(tx, isRedrawn ? { ...before, plays: [], attendance: [] } : before, after);
 
-  const noShowTeamIds = JSON.stringify(after.noShowTeamIds);
-  const isMovedOn = isRedrawn || state !== before.state || forfeitWinnerId !== before.forfeitWinnerId;
+  await fixedSql(db)`
+    update games set version = ${version}, "lastChangeId" = ${lastChangeId}, "homeScore" = ${homeScore},
+      "awayScore" = ${awayScore}, "noShowTeamIds" = ${JSON.stringify(after.noShowTeamIds)}
+    where id = ${id}`;
+  if (!isRedrawn && state === before.state && forfeitWinnerId === before.forfeitWinnerId) return;
+
   // A reopened game goes on counting for awards until it is settled again, or reset.
   const counting = (isSettled(state) || isRedrawn) && { countsForAwards: flag(state === "final") };
   await db
     .updateTable("games")
-    .set({
-      version,
-      lastChangeId,
-      homeScore,
-      awayScore,
-      noShowTeamIds,
-      ...(isMovedOn && { state, startedAt, forfeitWinnerId, resets, ...counting }),
-    })
+    .set({ state, startedAt, forfeitWinnerId, resets, ...counting })
     .where("id", "=", id)
     .execute();
 }

@@ -4,7 +4,7 @@ import { LRUCache } from "lru-cache";
 export type RecentSheets = ReturnType<typeof createRecentSheets>;
 
 /** What the database says of a game, read under its lock. */
-type Stamp = { version: number; lastChangeId: string; joins: number };
+export type Stamp = { version: number; lastChangeId: string; joins: number };
 
 /** Names and rosters change without a new version, so a kept sheet serves only plays by players already on it. */
 const needsOnlyTheLog = (sheet: Sheet, action: Action): boolean =>

@@ -9,7 +9,9 @@ import {
   type BatchResult,
   type Intent,
 } from "@flag-league/domain";
+import { fixedSql } from "../../platform/database/fixed-sql";
 import type { Tx } from "../../platform/database/store";
+import type { Db, Flag } from "../../platform/database/tables";
 import { found } from "../../platform/http/access";
 import { newId } from "../../platform/ids";
 import { addToHistory, storedActions } from "../game/history";
@@ -18,7 +20,13 @@ import { saveSheet } from "../game/save-sheet";
 import { gameSummaryOf } from "../game/summaries";
 import { followUp } from "./follow-up";
 import { outsideRulesFor } from "./outside-rules";
-import type { RecentSheets } from "./recent-sheets";
+import type { RecentSheets, Stamp } from "./recent-sheets";
+
+async function standingOf(db: Db, gameId: string) {
+  const [game] = await fixedSql<Stamp & { countsForAwards: Flag }>(db)`
+    select version, "lastChangeId", joins, "countsForAwards" from games where id = ${gameId}`;
+  return found(game, "game");
+}
 
 /** The one write path of a game. It throws the refusal of a batch's first action, and returns a later one's. */
 export async function recordActions(
@@ -33,14 +41,7 @@ export async function recordActions(
     if (isAdminOf(actor, leagueId)) await tx.lock("league", leagueId);
   }
   await tx.lock("game", gameId);
-  const game = found(
-    await db
-      .selectFrom("games")
-      .select(["version", "lastChangeId", "joins", "countsForAwards"])
-      .where("id", "=", gameId)
-      .executeTakeFirst(),
-    "game",
-  );
+  const game = await standingOf(db, gameId);
   const before = recent?.get(gameId, game, actions) ?? (await loadSheet(db, gameId));
   const result = applyBatch(before, batch, {
     actor,

@@ -1,7 +1,7 @@
 import { Refusal, type Actor, type Roles } from "@flag-league/domain";
 import { errors, jwtVerify, SignJWT } from "jose";
-import { sql } from "kysely";
 import { LRUCache } from "lru-cache";
+import { fixedSql } from "../database/fixed-sql";
 import type { Store } from "../database/store";
 
 const LIFETIME_SECONDS = 15 * 60;
@@ -41,11 +41,10 @@ export async function createAccessTokens(store: Store) {
   }
 
   async function isCurrent({ sessionId, rolesVersion }: Caller): Promise<boolean> {
-    // Every request runs this, and the query builder would cost more than the query.
-    const { rows } = await sql<{ rolesVersion: number }>`
+    const [user] = await fixedSql<{ rolesVersion: number }>(store.db)`
       select "rolesVersion" from sessions join users on users.id = "userId" where sessions.id = ${sessionId}
-    `.execute(store.db);
-    return rows[0]?.rolesVersion === rolesVersion;
+    `;
+    return user?.rolesVersion === rolesVersion;
   }
 
   return {
