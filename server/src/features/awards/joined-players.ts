@@ -5,18 +5,18 @@ import {
   groupBy,
   inSentence,
   isAdminOf,
-  sumOf,
   type Actor,
 } from "@flag-league/domain";
 import type { Tx } from "../../platform/database/store";
 import type { Db } from "../../platform/database/tables";
 import { seasonChanged, leagueChanged } from "../../platform/live/publish";
 import { lockSeason, seasonRow, type SeasonRow } from "../season/seasons";
-import { countedLines, retotalSeason } from "../stats/player-sums";
+import { retotalSeason } from "../stats/player-sums";
 import { dropBorrowedCategories, fixCategories } from "./categories";
-import { inFull, parseList, selectStanding } from "./history";
+import { parseList } from "./history";
 import { reflagAwards } from "./recheck";
 import { idsOfPerson } from "./records";
+import { scopesWithinReach } from "./within-reach";
 
 /** The first is, or was, the same player as the second. */
 export type Pair = { firstId: string; secondId: string };
@@ -112,19 +112,6 @@ async function retotalPair(
   return seasons;
 }
 
-/** A join only adds to a rating, so it leaves alone every list where the two together rate below the winner. */
-async function scopesWithinReach(db: Db, seasonId: string, userId: string): Promise<(string | null)[]> {
-  const lines = await countedLines(db, { seasonId, userIds: [userId], withReopened: true })
-    .select(["matchDayId", "rating"])
-    .execute();
-  const byDay = groupBy(lines, ({ matchDayId }) => matchDayId);
-  const ratingIn = (matchDayId: string | null) =>
-    sumOf(matchDayId ? (byDay.get(matchDayId) ?? []) : lines, ({ rating }) => rating);
-  return (await inFull(selectStanding(db, seasonId)))
-    .filter(({ matchDayId, flagged, rating }) => flagged || ratingIn(matchDayId) >= rating)
-    .map(({ matchDayId }) => matchDayId);
-}
-
 /** Once the first's `sameAs` is set and these games are recounted. */
 export async function awardsFollowJoin(
   tx: Tx,
@@ -137,7 +124,7 @@ export async function awardsFollowJoin(
   await fixCategories(tx, { userIds: await idsOfPerson(db, secondId) });
   for (const season of await retotalPair(tx, pair, [...games, ...moved])) {
     if (season.status === "closed") continue;
-    const scopes = await scopesWithinReach(db, season.id, secondId);
+    const scopes = await scopesWithinReach(db, season.id, [secondId]);
     await reflagAwards(tx, season, { cause: "joined", joinedId: firstId }, scopes);
   }
 }
@@ -148,7 +135,7 @@ export async function awardsFollowParting(
   pair: Pair,
   games: readonly { seasonId: string }[],
 ): Promise<void> {
-  const [{ db }, { firstId }] = [tx, pair];
+  const [{ db }, { firstId, secondId }] = [tx, pair];
   const partedIds = await idsOfPerson(db, firstId);
   const moved = [];
   for (const award of await awardsOfPair(db, pair)) {
@@ -165,6 +152,8 @@ export async function awardsFollowParting(
   const seasons = await retotalPair(tx, pair, [...games, ...moved]);
   for (const { id } of seasons) await dropBorrowedCategories(tx, id, partedIds);
   await fixCategories(tx, { userIds: partedIds });
-  for (const season of seasons.filter(({ status }) => status !== "closed"))
-    await reflagAwards(tx, season, { cause: "parted", joinedId: firstId });
+  for (const season of seasons.filter(({ status }) => status !== "closed")) {
+    const scopes = await scopesWithinReach(db, season.id, [firstId, secondId]);
+    await reflagAwards(tx, season, { cause: "parted", joinedId: firstId }, scopes);
+  }
 }

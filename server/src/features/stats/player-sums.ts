@@ -67,13 +67,7 @@ export async function retotalSeason(
 
 export type PlayerSum = Sums & Person & { walkOn: boolean };
 
-export async function playerSums(db: Db, { seasonId, ...within }: SumScope): Promise<PlayerSum[]> {
-  const isWholeSeason = !Object.values(within).some(Boolean);
-  const sums = (
-    isWholeSeason
-      ? db.selectFrom("seasonTotals").selectAll().where("seasonId", "=", seasonId)
-      : addedUp(db, { seasonId, ...within })
-  ) as SelectQueryBuilder<Tables, never, Sums>;
+async function withPeople(db: Db, sums: SelectQueryBuilder<Tables, never, Sums>): Promise<PlayerSum[]> {
   const rows = await db
     .selectFrom(sums.as("sums"))
     .innerJoin("users", "users.id", "sums.userId")
@@ -83,4 +77,25 @@ export async function playerSums(db: Db, { seasonId, ...within }: SumScope): Pro
   return rows.map((row) =>
     Object.assign(row, { photoUrl: photoUrlOf(row.photoId), walkOn: row.walkOnGameId !== null }),
   );
+}
+
+/** The stored totals leave a reopened game out, so only its players are added up again. */
+async function withReopenedGames(db: Db, seasonId: string, totals: PlayerSum[]): Promise<PlayerSum[]> {
+  const lines = await countedLines(db, { seasonId, withReopened: true })
+    .where("state", "<>", "final")
+    .select("userId")
+    .distinct()
+    .execute();
+  if (lines.length === 0) return totals;
+  const userIds = new Set(lines.map(({ userId }) => userId));
+  const again = await playerSums(db, { seasonId, userIds: [...userIds], withReopened: true });
+  return [...totals.filter(({ userId }) => !userIds.has(userId)), ...again];
+}
+
+export async function playerSums(db: Db, scope: SumScope): Promise<PlayerSum[]> {
+  const { seasonId, withReopened, ...within } = scope;
+  if (Object.values(within).some(Boolean)) return withPeople(db, addedUp(db, scope));
+  const stored = db.selectFrom("seasonTotals").selectAll().where("seasonId", "=", seasonId);
+  const totals = await withPeople(db, stored);
+  return withReopened ? withReopenedGames(db, seasonId, totals) : totals;
 }
