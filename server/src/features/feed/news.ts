@@ -1,4 +1,5 @@
-import { NEWS_KEPT, type FeedItem } from "@flag-league/domain";
+import { groupBy, NEWS_KEPT, type FeedItem } from "@flag-league/domain";
+import { sql } from "kysely";
 import { parsePrefs } from "../account/profile";
 import type { Tx } from "../../platform/database/store";
 import { anyOf } from "../../platform/database/tables";
@@ -61,8 +62,9 @@ export async function notifyEach(tx: Tx, deliveries: readonly Delivery[]): Promi
       .insertInto("notifications")
       .values(rows.slice(start, start + ROWS_PER_INSERT))
       .execute();
-  const told = [...new Set(rows.map(({ userId }) => userId))];
-  await trimNotifications(tx, told, [...new Set(rows.map(({ type }) => type))]);
+  for (const alike of groupBy(rows, ({ leagueId, type }) => `${leagueId} ${type}`).values())
+    await trimNotifications(tx, alike);
+  const told = new Set(rows.map(({ userId }) => userId));
   for (const userId of told) userChanged(tx, userId, "notifications");
 }
 
@@ -70,21 +72,21 @@ export const notify = (tx: Tx, userIds: readonly string[], news: News): Promise<
   notifyEach(tx, [{ userIds, news }]);
 
 /** Counted by league and type, so that a flood of one kind pushes out no other. */
-async function trimNotifications({ db }: Tx, userIds: string[], types: News["type"][]): Promise<void> {
-  const ranked = db
+async function trimNotifications({ db }: Tx, added: readonly (News & { userId: string })[]): Promise<void> {
+  const [{ leagueId = null, type }] = added as [News & { userId: string }];
+  const alike = db
     .selectFrom("notifications")
-    .select(({ fn }) => [
-      "id",
-      fn
-        .agg<number>("row_number")
-        .over((rows) => rows.partitionBy(["userId", "leagueId", "type"]).orderBy("id", "desc"))
-        .as("place"),
-    ])
-    .where("userId", "in", userIds)
-    .where("type", "in", types);
+    .select("notifications.id")
+    .where("notifications.userId", "=", sql.ref<string>("users.id"))
+    .where((eb) => eb.and({ leagueId, type }));
+  const newestToGo = alike.orderBy("notifications.id", "desc").limit(1).offset(NEWS_KEPT.notifications);
   const surplus = db
-    .selectFrom(ranked.as("ranked"))
-    .select("id")
-    .where("place", ">", NEWS_KEPT.notifications);
+    .selectFrom("users")
+    .crossJoin("notifications")
+    .select("notifications.id")
+    .where("users.id", "in", [...new Set(added.map(({ userId }) => userId))])
+    .whereRef("notifications.userId", "=", "users.id")
+    .where((eb) => eb.and({ leagueId, type }))
+    .where("notifications.id", "<=", newestToGo);
   await db.deleteFrom("notifications").where("id", "in", surplus).execute();
 }
