@@ -1,8 +1,8 @@
 import { attendeesOf, groupBy, personOf, UNSETTLED_STATES, type GameSummary } from "@flag-league/domain";
 import type { Tx } from "../../platform/database/store";
 import { anyOf, type Db } from "../../platform/database/tables";
-import { aliasesAmong } from "./load-sheet";
 import { putRows } from "./put-rows";
+import { aliasesAmong } from "./rosters";
 import { checkInOfRow, lineRowsOf, playOfRow } from "./rows";
 import { gameSummaryOf, selectGames } from "./summaries";
 

@@ -1,7 +1,6 @@
-import { isRecordable, mayRecord, type Actor, type GameSummary, type Sheet } from "@flag-league/domain";
+import { isRecordable, mayRecord, type Actor, type GameSummary } from "@flag-league/domain";
 import type { Db } from "../../platform/database/tables";
 import { DAY_MS, shifted } from "../../platform/time";
-import { loadSheet } from "../game/load-sheet";
 import { selectGames } from "../game/summaries";
 
 /** A phone keeps the sheets of this many next games. */
@@ -20,17 +19,15 @@ export async function gamesAssignedTo(db: Db, actor: Actor) {
   return assigned.filter((game) => mayRecord(game, actor));
 }
 
-/** The sheets of the games to be recorded next, soonest first. */
-export async function nextSheetsAmong(db: Db, games: readonly GameSummary[], now: string): Promise<Sheet[]> {
+/** The ids of the games to be recorded next, soonest first. */
+export function nextAmong(games: readonly GameSummary[], now: string): string[] {
   const yesterday = shifted(now, -DAY_MS);
   const next = [
     ...games.filter(({ state }) => state === "live"),
     ...games.filter(({ state, startsAt }) => state === "scheduled" && startsAt >= yesterday),
     ...games.filter(({ state, startsAt }) => state === "scheduled" && startsAt < yesterday).reverse(),
   ];
-  const sheets = [];
-  for (const { id } of next.slice(0, SHEETS_KEPT_OFFLINE)) sheets.push(await loadSheet(db, id));
-  return sheets;
+  return next.slice(0, SHEETS_KEPT_OFFLINE).map(({ id }) => id);
 }
 
 export const latestPlayedAmong = <Game extends GameSummary>(games: readonly Game[]): Game[] =>

@@ -13,9 +13,9 @@ import {
 import { requireSeasonReader } from "../../platform/http/access";
 import type { Router } from "../../platform/http/router";
 import { clientIdsSentBy, historyOf } from "../game/history";
-import { loadSheet } from "../game/load-sheet";
+import { loadSheet, loadSheets, loadStamps } from "../game/load-sheet";
 import { gameSummaryOf } from "../game/summaries";
-import { gamesAssignedTo, latestPlayedAmong, nextSheetsAmong } from "./assignments";
+import { gamesAssignedTo, latestPlayedAmong, nextAmong } from "./assignments";
 import { createRecentSheets } from "./recent-sheets";
 import { recordActions } from "./record-action";
 
@@ -44,14 +44,20 @@ export function recordingRoutes({ route, store }: Router): void {
   route(endpoints.assignedGames, ({ actor, query }) =>
     store.snapshot(async (db) => {
       const games = await gamesAssignedTo(db, actor);
-      return { games, sheets: query.sheets === "none" ? [] : await nextSheetsAmong(db, games, store.now()) };
+      return {
+        games,
+        sheets: query.sheets === "none" ? [] : await loadSheets(db, nextAmong(games, store.now())),
+      };
     }),
   );
 
   route(endpoints.assignedStamps, ({ actor }) =>
     store.snapshot(async (db) => {
       const games = await gamesAssignedTo(db, actor);
-      return { toStore: await nextSheetsAmong(db, games, store.now()), played: latestPlayedAmong(games) };
+      return {
+        toStore: await loadStamps(db, nextAmong(games, store.now())),
+        played: latestPlayedAmong(games),
+      };
     }),
   );
 
@@ -59,7 +65,7 @@ export function recordingRoutes({ route, store }: Router): void {
     store.snapshot(async (db) => {
       const ids = query.ids.split(",");
       const games = (await gamesAssignedTo(db, actor)).filter(({ id }) => ids.includes(id));
-      return { sheets: await nextSheetsAmong(db, games, store.now()) };
+      return { sheets: await loadSheets(db, nextAmong(games, store.now())) };
     }),
   );
 
