@@ -1,24 +1,15 @@
 import { closeSync, mkdirSync, openSync, statSync } from "node:fs";
 import { join } from "node:path";
 import Database from "better-sqlite3";
-import { Kysely, SqliteDialect, type SqliteDatabase } from "kysely";
-import { LRUCache } from "lru-cache";
+import { Kysely, SqliteDialect } from "kysely";
 import type { Change, ChangeListener, Engine } from "./engine";
 import { groupCommits } from "./group-commit";
 import { migrate } from "./migrate";
 import { copyDatabase } from "./sqlite-copies";
+import { withStatementCache } from "./sqlite-statements";
 import type { Tables } from "./tables";
 
 export const sqliteFileIn = (dataDir: string): string => join(dataDir, "league.db");
-
-/** Kysely prepares each query afresh, which costs more than running most of ours. */
-function withStatementCache(connection: Database.Database): SqliteDatabase {
-  const statements = new LRUCache<string, Database.Statement>({
-    max: 500,
-    memoMethod: (text) => connection.prepare(text),
-  });
-  return { prepare: (text) => statements.memo(text), close: () => connection.close() };
-}
 
 /** SQLite goes on writing to a file that has been deleted, and would let us acknowledge what nobody can read. */
 function watchForLoss(files: string[]): () => void {
