@@ -33,7 +33,7 @@ export async function recordActions(
   tx: Tx,
   { gameId, batch, actor }: { gameId: string; batch: Batch; actor: Actor },
   recent?: RecentSheets,
-): Promise<BatchResult & { joins: number }> {
+): Promise<{ result: BatchResult; joins: number }> {
   const [{ db, now }, { actions }] = [tx, batch];
   // An admin's action can race a season's close or an award; a referee's touches its own game alone.
   if (actions.some(({ kind }) => isAdminAction(kind))) {
@@ -66,7 +66,7 @@ export async function recordActions(
       countedForAwards: game.countsForAwards === 1,
     });
   }
-  return { ...result, joins: game.joins };
+  return { result, joins: game.joins };
 }
 
 /** An action that the server takes itself on a locked game, with an admin's rights, for `userId` if anyone. */

@@ -71,8 +71,8 @@ export function recordingRoutes({ route, store }: Router): void {
 
   const recent = createRecentSheets();
   async function record(actor: Actor, gameId: string, batch: Batch) {
-    const result = await store.write((tx) => recordActions(tx, { gameId, batch, actor }, recent));
-    recent.keep(result.sheet, result.joins);
+    const { result, joins } = await store.write((tx) => recordActions(tx, { gameId, batch, actor }, recent));
+    recent.keep(result.sheet, joins);
     return result;
   }
 

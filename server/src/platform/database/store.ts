@@ -19,7 +19,7 @@ export async function openStore(settings: Pick<Settings, "dataDir" | "databaseUr
     : await (await import("./sqlite")).openSqlite(settings.dataDir, tell);
   const now = (): string => new Date(clock()).toISOString();
   const write = <Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> =>
-    engine.commit((transaction) => work({ ...transaction, now: now() }));
+    engine.commit(({ db, lock, publish }) => work({ db, lock, publish, now: now() }));
 
   return {
     db: engine.db,
