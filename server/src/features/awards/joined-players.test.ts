@@ -142,3 +142,13 @@ test("confirming warns of a holder with the same name, however it is spelt", asy
     [],
   ]);
 });
+
+test("parting the player who topped a list flags its award, though neither half rates as high as the winner", async () => {
+  const game = await league.finalGame([byLee("int"), by("int", hawks, 0), by("td", owls, 0)]);
+  await join(lee, max);
+  await desk.give(game, "men", ole);
+  expect(await part(lee)).toBe("200");
+  expect(await desk.flagged()).toMatchObject([
+    { userId: ole.id, leaderChanged: true, flagCauses: ["parted"] },
+  ]);
+});
