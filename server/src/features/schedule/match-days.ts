@@ -95,11 +95,9 @@ export async function saveMatchDay(
   const stored = await lockStored(tx, plan);
   await checkPlan(tx.db, season, plan, stored);
 
-  await tx.db
-    .insertInto("matchDays")
-    .values(day)
-    .onConflict((clash) => clash.column("id").doUpdateSet({ number, date }))
-    .execute();
+  // No upsert: another league may have taken the id since it was checked, and that has to clash.
+  if (stored.day) await tx.db.updateTable("matchDays").set({ number, date }).where("id", "=", id).execute();
+  else await tx.db.insertInto("matchDays").values(day).execute();
   await cancelLeftOut(tx, plan, stored, adminId);
   const changedIds = await saveFixtures(tx, plan, stored);
   const saved = await gamesById(tx.db, idsOf(fixtures));
