@@ -3,7 +3,6 @@ import {
   isAdminAction,
   isAdminOf,
   NO_ROLES,
-  type Action,
   type Actor,
   type Batch,
   type BatchResult,
