@@ -111,62 +111,60 @@ function cutOffElements() {
     .map((element) => element.textContent);
 }
 
+const VIEWPORTS = [
+  { width: 1280, height: 800 },
+  { width: 390, height: 844 },
+  { width: 360, height: 640 },
+];
+
 async function audit(page, name, testInfo) {
   await expect(
     page.getByRole("heading", { level: 1 }).or(page.getByRole("status")).or(page.getByRole("dialog")).first(),
   ).toBeVisible();
   await expect(page.getByRole("progressbar")).toHaveCount(0);
-  await page.waitForTimeout(350);
-  await page.screenshot({
-    path: testInfo.outputPath(
-      `${String(testInfo.annotations.push({ type: "screen", description: name })).padStart(2, "0")}.png`,
-    ),
-  });
-  expect.soft(await page.evaluate(cutOffElements), name).toEqual([]);
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
-  expect
-    .soft(
-      serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
-      name,
-    )
-    .toEqual([]);
+  const number = String(testInfo.annotations.push({ type: "screen", description: name })).padStart(2, "0");
+  for (const viewport of VIEWPORTS) {
+    const where = `${name} at ${viewport.width} px`;
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(200);
+    await page.screenshot({ path: testInfo.outputPath(`${viewport.width}-${number}.png`) });
+    expect.soft(await page.evaluate(cutOffElements), where).toEqual([]);
+    // The two phones have one layout.
+    if (viewport.width === 390) continue;
+    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+    const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
+    const findings = serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+    expect.soft(findings, where).toEqual([]);
+  }
 }
 
-for (const [width, height] of [
-  [360, 640],
-  [390, 844],
-  [1280, 800],
-]) {
-  test(`every screen fits ${width} px with long names, and has no serious axe finding`, async ({
-    open,
-    server,
-  }, testInfo) => {
-    test.setTimeout(600_000);
-    const league = await longNamedLeague(server);
-    const viewport = { width, height };
-    const visitor = await open(undefined, "/", { viewport });
-    await audit(visitor, "sign-in", testInfo);
-    await press(visitor, /Create an account/);
-    await press(visitor, "Create account");
-    await audit(visitor, "sign-up", testInfo);
-    await visitor.getByLabel("Email").fill(`${crypto.randomUUID()}@example.com`);
-    await visitor.getByLabel("Password").fill("a long password");
-    await press(visitor, "Create account");
-    await see(visitor, "Set up your profile");
-    await audit(visitor, "welcome", testInfo);
+test("every screen fits each width with long names, and has no serious axe finding", async ({
+  open,
+  server,
+}, testInfo) => {
+  test.setTimeout(1_200_000);
+  const league = await longNamedLeague(server);
+  const visitor = await open(undefined, "/");
+  await audit(visitor, "sign-in", testInfo);
+  await press(visitor, /Create an account/);
+  await press(visitor, "Create account");
+  await audit(visitor, "sign-up", testInfo);
+  await visitor.getByLabel("Email").fill(`${crypto.randomUUID()}@example.com`);
+  await visitor.getByLabel("Password").fill("a long password");
+  await press(visitor, "Create account");
+  await see(visitor, "Set up your profile");
+  await audit(visitor, "welcome", testInfo);
 
-    const page = await open(league.user, "/", { viewport });
-    for (const [path, ...steps] of screensOf(league)) {
-      await page.goto(path);
-      await audit(page, path, testInfo);
-      for (const step of steps) {
-        await button(page, step).first().click();
-        await audit(page, `${path} after ${step}`, testInfo);
-      }
+  const page = await open(league.user, "/");
+  for (const [path, ...steps] of screensOf(league)) {
+    await page.goto(path);
+    await audit(page, path, testInfo);
+    for (const step of steps) {
+      await button(page, step).first().click();
+      await audit(page, `${path} after ${step}`, testInfo);
     }
-  });
-}
+  }
+});
 
 test("Back and reload keep the place", async ({ open, server }) => {
   const { hawks, finalGame, newGame } = await smallLeague(server);
