@@ -11,6 +11,7 @@ import {
   Loaded,
   Page,
   Section,
+  ShowMore,
 } from "@/components/ui";
 import { Invites } from "@/invite";
 import type { AdminSeason } from "@/lib/admin-season";
@@ -90,15 +91,19 @@ export function RegistrationsScreen({ season, league, subtitle, isClosed }: Admi
               return (
                 group.length > 0 && (
                   <Section key={status} title={`${title} · ${group.length}`} note={note}>
-                    <ListCard>
-                      {group.map((registration) => (
-                        <RegistrationRow
-                          key={registration.id}
-                          registration={registration}
-                          isClosed={isClosed}
-                        />
-                      ))}
-                    </ListCard>
+                    <ShowMore items={group} step={10}>
+                      {(shown) => (
+                        <ListCard>
+                          {shown.map((registration) => (
+                            <RegistrationRow
+                              key={registration.id}
+                              registration={registration}
+                              isClosed={isClosed}
+                            />
+                          ))}
+                        </ListCard>
+                      )}
+                    </ShowMore>
                   </Section>
                 )
               );
