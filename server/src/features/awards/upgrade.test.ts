@@ -59,6 +59,7 @@ test("awards given by 0.1.0 stay as flagged or unflagged as they were, and expla
   // Nil's profile said women for this one, and Ole's has said so since the last.
   given("passing-over", earlier, "women", oda, 1, [nil, oda, mia]);
   given("corrected", later, "women", mia, 3, [mia], { ratingNow: 4 });
+  await server.travel(1000);
   await desk.correct(later, [by("flagPull", hawks, 1)]);
   await ole.call(endpoints.saveProfile, { body: { displayName: ole.name, gender: "women" } });
 
