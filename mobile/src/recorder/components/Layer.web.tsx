@@ -30,8 +30,9 @@ export function Layer({ label, inFront, isWaiting, children }: LayerProps) {
       onFocus={(event) => (lastFocused.current = event.target)}
       className={classes(
         "absolute inset-0 flex flex-col outline-none [contain:size_layout]",
-        // Unlike `invisible`, this restyles nothing inside.
+        // `invisible` restyles everything inside, so it is only for browsers such as Safari 17 that have nothing else.
         !inFront && "pointer-events-none [content-visibility:hidden]",
+        !inFront && "invisible supports-[content-visibility:hidden]:visible",
       )}
     >
       {children}
